@@ -1,0 +1,3 @@
+export * from './emoji';
+export * from './locale';
+export * from './profile';

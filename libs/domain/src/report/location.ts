@@ -1,0 +1,39 @@
+import type { Coordinates, TimetableIndex } from '@gleisfunk/timetable';
+
+import type { Report, ReportContent } from './report';
+
+const POINT_ROUNDING_FACTOR = 1000;
+const MAX_STATION_DISTANCE_METERS = 300;
+
+type ReportLocation = Pick<ReportContent, 'stationId' | 'pointLat' | 'pointLon'>;
+
+/** A report with the station that it counts for, as returned by `resolveStationId`. */
+export interface LocatedReport extends Report {
+  resolvedStationId: string | null;
+}
+
+/** Rounds to 3 decimals, about 100 m. */
+export function roundPoint(point: Coordinates): Coordinates {
+  return {
+    lat: Math.round(point.lat * POINT_ROUNDING_FACTOR) / POINT_ROUNDING_FACTOR,
+    lon: Math.round(point.lon * POINT_ROUNDING_FACTOR) / POINT_ROUNDING_FACTOR,
+  };
+}
+
+export function getReportPoint({ pointLat, pointLon }: ReportLocation): Coordinates | null {
+  return pointLat === null || pointLon === null ? null : { lat: pointLat, lon: pointLon };
+}
+
+/** Returns the tagged station, or for a map point the nearest station within 300 m. */
+export function resolveStationId(location: ReportLocation, index: TimetableIndex): string | null {
+  const point = getReportPoint(location);
+  if (point === null) {
+    return location.stationId;
+  }
+  const [nearest] = index.findNearbyStations(point, MAX_STATION_DISTANCE_METERS);
+  return nearest?.station.id ?? null;
+}
+
+export function locateReport(report: Report, index: TimetableIndex): LocatedReport {
+  return { ...report, resolvedStationId: resolveStationId(report, index) };
+}

@@ -1,0 +1,23 @@
+import type { DirectionLabel, Line } from '@gleisfunk/timetable';
+
+import type { Translate } from './translator';
+
+/** Returns the standalone form: "Hermannstr.", "Spandau via Zoo" or "Ring, clockwise". */
+export function formatDirectionName(label: DirectionLabel, t: Translate): string {
+  if (label.kind === 'loop') {
+    return t(`transit.loop.${label.rotation}`);
+  }
+  const { terminusName, viaName } = label;
+  return viaName === null ? terminusName : t('transit.via', { terminusName, viaName });
+}
+
+/** Returns the form that follows a line badge: "toward Hermannstr." or "Ring, clockwise". */
+export function formatDirection(label: DirectionLabel, t: Translate): string {
+  const name = formatDirectionName(label, t);
+  return label.kind === 'loop' ? name : t('transit.toward', { name });
+}
+
+/** Includes the mode, so a replacement bus named "U2" reads "Bus U2". */
+export function formatLineName(line: Pick<Line, 'mode' | 'shortName'>, t: Translate): string {
+  return `${t(`transit.modes.${line.mode}`)} ${line.shortName}`;
+}

@@ -1,0 +1,21 @@
+import type { Messages } from '../en';
+
+export const transit: Messages['transit'] = {
+  toward: 'Richtung %{name}',
+  via: '%{terminusName} über %{viaName}',
+  loop: { clockwise: 'Ring, im Uhrzeigersinn', counterclockwise: 'Ring, gegen den Uhrzeigersinn' },
+  modes: {
+    subway: 'U-Bahn',
+    suburban: 'S-Bahn',
+    tram: 'Tram',
+    regional: 'Regionalzug',
+    ferry: 'Fähre',
+    bus: 'Bus',
+  },
+  reportTypes: {
+    disruption: 'Störung',
+    delay: 'Verspätung',
+    crowding: 'Andrang',
+    inspection: 'Kontrolle',
+  },
+};

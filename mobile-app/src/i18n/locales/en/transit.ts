@@ -1,0 +1,19 @@
+export const transit = {
+  toward: 'toward %{name}',
+  via: '%{terminusName} via %{viaName}',
+  loop: { clockwise: 'Ring, clockwise', counterclockwise: 'Ring, counterclockwise' },
+  modes: {
+    subway: 'U-Bahn',
+    suburban: 'S-Bahn',
+    tram: 'Tram',
+    regional: 'Regional train',
+    ferry: 'Ferry',
+    bus: 'Bus',
+  },
+  reportTypes: {
+    disruption: 'Disruption',
+    delay: 'Delay',
+    crowding: 'Crowding',
+    inspection: 'Inspection',
+  },
+};

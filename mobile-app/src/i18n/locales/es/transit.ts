@@ -1,0 +1,24 @@
+import type { Messages } from '../en';
+
+export const transit: Messages['transit'] = {
+  toward: 'hacia %{name}',
+  via: '%{terminusName} por %{viaName}',
+  loop: {
+    clockwise: 'Circular, sentido horario',
+    counterclockwise: 'Circular, sentido antihorario',
+  },
+  modes: {
+    subway: 'Metro',
+    suburban: 'S-Bahn',
+    tram: 'Tranvía',
+    regional: 'Tren regional',
+    ferry: 'Ferri',
+    bus: 'Bus',
+  },
+  reportTypes: {
+    disruption: 'Incidencia',
+    delay: 'Retraso',
+    crowding: 'Mucha gente',
+    inspection: 'Control',
+  },
+};

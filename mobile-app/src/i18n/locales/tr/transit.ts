@@ -1,0 +1,21 @@
+import type { Messages } from '../en';
+
+export const transit: Messages['transit'] = {
+  toward: '%{name} yönü',
+  via: '%{terminusName} (%{viaName} üzerinden)',
+  loop: { clockwise: 'Ring, saat yönünde', counterclockwise: 'Ring, saat yönünün tersine' },
+  modes: {
+    subway: 'Metro',
+    suburban: 'S-Bahn',
+    tram: 'Tramvay',
+    regional: 'Bölgesel tren',
+    ferry: 'Vapur',
+    bus: 'Otobüs',
+  },
+  reportTypes: {
+    disruption: 'Arıza',
+    delay: 'Gecikme',
+    crowding: 'Kalabalık',
+    inspection: 'Kontrol',
+  },
+};

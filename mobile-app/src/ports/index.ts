@@ -1,0 +1,13 @@
+export type * from './Analytics';
+export type * from './AppLifecycle';
+export type * from './Clock';
+export type * from './DeviceInfo';
+export type * from './FirebaseClients';
+export type * from './KeyValueStorage';
+export type * from './LocalNotifier';
+export type * from './LocationProvider';
+export type * from './MapSurface';
+export type * from './NetworkMonitor';
+export type * from './PermissionStatus';
+export type * from './PushGateway';
+export type * from './Unsubscribe';
