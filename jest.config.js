@@ -1,0 +1,85 @@
+const EMULATOR_TEST_TIMEOUT_MS = 240_000;
+
+/** Dependencies that ship only as ES modules, which Jest's CommonJS runtime cannot load. */
+const ES_MODULE_PACKAGES = ['kdbush', 'uuid'];
+
+const NATIVE_SPECS = [
+  '<rootDir>/**/*.spec.tsx',
+  '<rootDir>/tests/acceptance/**/*.spec.ts',
+  '<rootDir>/mobile-app/src/{components,navigation,screens,theme,services/device}/**/*.spec.ts',
+];
+const EMULATOR_SPECS = [
+  '<rootDir>/{firebase,functions}/**/*.spec.ts',
+  '<rootDir>/**/*.emulator.spec.ts',
+];
+const BROWSER_SPECS = ['<rootDir>/tests/browser/**/*.spec.ts'];
+
+const modulePathIgnorePatterns = ['<rootDir>/(?!node_modules/).*/(dist|build)/'];
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    modulePathIgnorePatterns,
+    testEnvironment: 'node',
+    transform: {
+      '\\.[jt]s$': [
+        'babel-jest',
+        {
+          presets: ['@babel/preset-typescript'],
+          plugins: [
+            '@babel/plugin-transform-export-namespace-from',
+            '@babel/plugin-transform-modules-commonjs',
+          ],
+        },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  };
+}
+
+function createNativeProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  const extraPackages = [...ES_MODULE_PACKAGES, '@shopify/flash-list', '@gorhom'].join('|');
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: NATIVE_SPECS,
+    modulePathIgnorePatterns,
+    testEnvironment: '<rootDir>/tests/support/jest/NativeEnvironment.js',
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          presets: ['expo/internal/babel-preset'],
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
+      ],
+    },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${extraPackages}|`),
+      ...otherPatterns,
+    ],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpNativeTests.js'],
+  };
+}
+
+const otherSpecs = [...NATIVE_SPECS, ...EMULATOR_SPECS, ...BROWSER_SPECS];
+
+module.exports = {
+  globalSetup: '<rootDir>/tests/support/jest/setEnvironmentVariables.js',
+  testTimeout: EMULATOR_TEST_TIMEOUT_MS,
+  projects: [
+    createNodeProject('unit', [
+      '<rootDir>/**/*.spec.ts',
+      ...otherSpecs.map((pattern) => `!${pattern}`),
+    ]),
+    createNodeProject('emulator', EMULATOR_SPECS),
+    createNativeProject('ios'),
+    createNativeProject('android'),
+    createNodeProject('browser', BROWSER_SPECS),
+  ],
+};
