@@ -12,6 +12,7 @@ export const COLLECTIONS = {
   /** Subcollection of a profile. */
   pushTokens: 'pushTokens',
   follows: 'follows',
+  pushDispatches: 'pushDispatches',
   badgeProgress: 'badgeProgress',
   weeklyScores: 'weeklyScores',
   inspectionStats: 'inspectionStats',

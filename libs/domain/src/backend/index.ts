@@ -1,1 +1,4 @@
+export * from './callables';
 export * from './collections';
+export * from './documentId';
+export * from './refusal';

@@ -1,1 +1,2 @@
-export {};
+export * from './badgeProgress';
+export * from './weeklyRanking';

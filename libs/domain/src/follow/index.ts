@@ -1,1 +1,3 @@
-export {};
+export * from './follow';
+export * from './followAlerts';
+export * from './pushToken';

@@ -1,1 +1,3 @@
+export * from './cityTime';
 export * from './durations';
+export * from './instant';

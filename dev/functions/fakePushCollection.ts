@@ -1,0 +1,2 @@
+/** Holds one `{ token, payload, sentAt }` document for each send of the fake sender. */
+export const FAKE_PUSH_COLLECTION = 'fakePushMessages';

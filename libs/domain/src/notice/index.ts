@@ -1,0 +1,2 @@
+export * from './eventNotice';
+export * from './validateEventNotice';
