@@ -1,0 +1,67 @@
+import { getElement, getMapValue, groupByKey, indexById } from './collections';
+import { createDirectionLabel } from './directionLabel';
+import type { BoardingOption, Line, StopSequence, Timetable, TimetableIndex } from './model';
+import { createSpatialIndex } from './spatialIndex';
+
+function memoizeValue<Value extends object>(createValue: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= createValue());
+}
+
+/** The platform and spatial indexes are built on first use, which keeps app start short. */
+export function createTimetableIndex(timetable: Timetable): TimetableIndex {
+  const stationsById = indexById(timetable.stations);
+  const linesById = indexById(timetable.lines);
+  const sequencesByLineId = groupByKey(timetable.stopSequences, ({ lineId }) => lineId);
+  const getPlatformsById = memoizeValue(() => indexById(timetable.platforms));
+  const getSpatialIndex = memoizeValue(() => createSpatialIndex(timetable.stations));
+
+  function getStationLines(stationId: string): Line[] {
+    const lineIds = stationsById.get(stationId)?.lineIds ?? [];
+    return lineIds.map((lineId) => getMapValue(linesById, lineId));
+  }
+
+  function getStopSequences(lineId: string): StopSequence[] {
+    return sequencesByLineId.get(lineId) ?? [];
+  }
+
+  function getStopSequence(lineId: string, direction: string): StopSequence | undefined {
+    return getStopSequences(lineId).find((sequence) => sequence.direction === direction);
+  }
+
+  function getLineBoardingOptions(line: Line, stationId: string): BoardingOption[] {
+    return getStopSequences(line.id).flatMap((sequence) => {
+      const { stationIds, platformIds, isLoop } = sequence;
+      const boardingStationIds = isLoop ? stationIds : stationIds.slice(0, -1);
+      return boardingStationIds.flatMap((id, stopIndex) => {
+        if (id !== stationId) {
+          return [];
+        }
+        const platform = getMapValue(getPlatformsById(), getElement(platformIds, stopIndex));
+        return [{ line, sequence, stopIndex, platform }];
+      });
+    });
+  }
+
+  return {
+    timetable,
+    getStation: (stationId) => stationsById.get(stationId),
+    getPlatform: (platformId) => getPlatformsById().get(platformId),
+    getLine: (lineId) => linesById.get(lineId),
+    getStationLines,
+    getStopSequences,
+    getStopSequence,
+    getDirectionLabel(lineId, direction) {
+      const sequence = getStopSequence(lineId, direction);
+      const getStation = (stationId: string) => getMapValue(stationsById, stationId);
+      return sequence && createDirectionLabel(sequence, getStopSequences(lineId), getStation);
+    },
+    getBoardingOptions: (stationId) =>
+      getStationLines(stationId).flatMap((line) => getLineBoardingOptions(line, stationId)),
+    findNearbyStations: (point, maxDistanceMeters) =>
+      getSpatialIndex()
+        .findNearby(point, maxDistanceMeters)
+        .map(({ item, distanceMeters }) => ({ station: item, distanceMeters })),
+    findStationsInBounds: (bounds) => getSpatialIndex().findInBounds(bounds),
+  };
+}

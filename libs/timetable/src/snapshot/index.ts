@@ -1,0 +1,3 @@
+export * from './decodeTimetable';
+export * from './encodeTimetable';
+export * from './snapshotSchema';

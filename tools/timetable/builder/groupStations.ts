@@ -1,0 +1,102 @@
+import {
+  getDistanceMeters,
+  getElement,
+  getMapValue,
+  groupByKey,
+  MODES,
+  type Coordinates,
+  type TimetableDraft,
+} from '@gleisfunk/timetable';
+
+import type { CityConfig } from '../cityConfig';
+import { findComponents, sumBy } from './aggregates';
+import { compareIds, createIdPart, getNationalId } from './ids';
+import type { SourceNetwork, SourceStop } from './sourceNetwork';
+
+const MAX_MERGE_DISTANCE_METERS = 400;
+
+export type DraftStation = TimetableDraft['stations'][number];
+
+/** The stops that share a parent or a national id. */
+interface StopGroup {
+  station: DraftStation;
+  stops: SourceStop[];
+  /** Index in `MODES` of the most prominent mode that stops here. */
+  modeRank: number;
+}
+
+function applyNameRules(name: string, { nameRules = [] }: CityConfig): string {
+  const cleanedName = nameRules.reduce(
+    (text, { pattern, replacement }) => text.replace(pattern, replacement),
+    name,
+  );
+  return cleanedName.replace(/\s+/g, ' ').trim() || name;
+}
+
+function getCentroid(points: Coordinates[]): Coordinates {
+  return {
+    lat: sumBy(points, ({ lat }) => lat) / points.length,
+    lon: sumBy(points, ({ lon }) => lon) / points.length,
+  };
+}
+
+function getModeRanksByStopId({ routes }: SourceNetwork): Map<string, number> {
+  const modeRanks = new Map<string, number>();
+  for (const { mode, patterns } of routes) {
+    const modeRank = MODES.indexOf(mode);
+    for (const stopId of patterns.flatMap(({ stopIds }) => stopIds)) {
+      modeRanks.set(stopId, Math.min(modeRank, modeRanks.get(stopId) ?? modeRank));
+    }
+  }
+  return modeRanks;
+}
+
+function createStopGroups(network: SourceNetwork, city: CityConfig): StopGroup[] {
+  const modeRanks = getModeRanksByStopId(network);
+  const getModeRank = ({ id }: SourceStop) => getMapValue(modeRanks, id);
+  const servedStops = [...modeRanks.keys()]
+    .map((stopId) => getMapValue(network.stops, stopId))
+    .sort((a, b) => getModeRank(a) - getModeRank(b) || compareIds(a.id, b.id));
+
+  const stopsByGroupId = groupByKey(servedStops, ({ id, parentId }) =>
+    getNationalId(parentId ?? id),
+  );
+  return [...stopsByGroupId].map(([groupId, stops]) => {
+    const mainStop = getElement(stops, 0);
+    const parent = mainStop.parentId === null ? undefined : network.stops.get(mainStop.parentId);
+    const { lat, lon } = parent ?? getCentroid(stops);
+    const name = applyNameRules((parent ?? mainStop).name, city);
+    const station = { id: createIdPart(groupId), name, lat, lon };
+    return { station, stops, modeRank: getModeRank(mainStop) };
+  });
+}
+
+/**
+ * Returns the station of every served stop and of its parent, by source id. Nearby groups with the
+ * same name merge. The group with the most prominent mode, then the lowest id, gives the station
+ * its id and position, so that neither depends on trip counts.
+ */
+export function groupStations(network: SourceNetwork, city: CityConfig): Map<string, DraftStation> {
+  const groups = createStopGroups(network, city).sort(
+    (a, b) => a.modeRank - b.modeRank || compareIds(a.station.id, b.station.id),
+  );
+  const groupsByName = groupByKey(groups, ({ station }) => station.name.toLowerCase());
+  const mergedGroups = [...groupsByName.values()].flatMap((sameNameGroups) =>
+    findComponents(
+      sameNameGroups,
+      (a, b) => getDistanceMeters(a.station, b.station) <= MAX_MERGE_DISTANCE_METERS,
+    ),
+  );
+
+  const stationsByStopId = new Map<string, DraftStation>();
+  for (const members of mergedGroups) {
+    const { station } = getElement(members, 0);
+    for (const { id, parentId } of members.flatMap(({ stops }) => stops)) {
+      stationsByStopId.set(id, station);
+      if (parentId !== null && !stationsByStopId.has(parentId)) {
+        stationsByStopId.set(parentId, station);
+      }
+    }
+  }
+  return stationsByStopId;
+}
