@@ -14,6 +14,8 @@ const EMULATOR_SPECS = [
 ];
 const BROWSER_SPECS = ['<rootDir>/tests/browser/**/*.spec.ts'];
 
+const CLEANUP_SETUP_FILE = '<rootDir>/tests/support/jest/registerCleanup.js';
+
 const modulePathIgnorePatterns = ['<rootDir>/(?!node_modules/).*/(dist|build)/'];
 
 function createNodeProject(displayName, testMatch) {
@@ -22,6 +24,7 @@ function createNodeProject(displayName, testMatch) {
     testMatch,
     modulePathIgnorePatterns,
     testEnvironment: 'node',
+    setupFilesAfterEnv: [CLEANUP_SETUP_FILE],
     transform: {
       '\\.[jt]s$': [
         'babel-jest',
@@ -63,7 +66,7 @@ function createNativeProject(platform) {
       ...otherPatterns,
     ],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpNativeTests.js'],
+    setupFilesAfterEnv: [CLEANUP_SETUP_FILE, '<rootDir>/tests/support/jest/setUpNativeTests.js'],
   };
 }
 

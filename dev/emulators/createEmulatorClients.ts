@@ -1,0 +1,32 @@
+import { FUNCTIONS_REGION } from '@gleisfunk/domain';
+import type { FirebaseClients } from '@gleisfunk/mobile-app/src/ports';
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import { formatOrigin, PROJECT_ID, type EmulatorAddresses } from './config';
+
+export interface EmulatorClientOptions {
+  /** Distinguishes the riders of one process or browser. */
+  appName: string;
+  /** Selects the Firestore data. Accounts and functions always belong to `PROJECT_ID`. */
+  projectId: string;
+  addresses: EmulatorAddresses;
+  persistence: Persistence;
+}
+
+export function createEmulatorClients(options: EmulatorClientOptions): FirebaseClients {
+  const { appName, projectId, addresses, persistence } = options;
+  const app = initializeApp({ projectId, apiKey: 'emulator' }, appName);
+
+  const auth = initializeAuth(app, { persistence });
+  connectAuthEmulator(auth, formatOrigin(addresses.auth), { disableWarnings: true });
+
+  const firestore = getFirestore(app);
+  connectFirestoreEmulator(firestore, addresses.firestore.host, addresses.firestore.port);
+
+  // connectFunctionsEmulator would put `projectId` in the path, where no functions are served.
+  const functionsUrl = `${formatOrigin(addresses.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
+  return { auth, firestore, functions: getFunctions(app, functionsUrl) };
+}

@@ -1,0 +1,45 @@
+import type { EmulatorAddresses } from '@gleisfunk/dev/emulators/config';
+import {
+  createFakeNetworkMonitor,
+  type FakeNetworkMonitor,
+} from '@gleisfunk/dev/fakes/fakeNetworkMonitor';
+
+import { addCleanup } from './cleanup';
+import { startTcpProxy, type ProxyMode, type TcpProxy } from './tcpProxy';
+
+/** The network of one rider: a TCP proxy in front of each emulator, and the device's monitor. */
+export interface TestNetwork {
+  addresses: EmulatorAddresses;
+  monitor: FakeNetworkMonitor;
+  /** For faults that the device does not notice, or that affect one service. */
+  proxies: Record<keyof EmulatorAddresses, TcpProxy>;
+  disconnect(): void;
+  connect(): void;
+}
+
+export async function createTestNetwork(targets: EmulatorAddresses): Promise<TestNetwork> {
+  const monitor = createFakeNetworkMonitor();
+  const proxies = {
+    auth: await startTcpProxy(targets.auth),
+    firestore: await startTcpProxy(targets.firestore),
+    functions: await startTcpProxy(targets.functions),
+  };
+  addCleanup(() => Object.values(proxies).forEach((proxy) => proxy.close()));
+
+  function setState(mode: ProxyMode): void {
+    Object.values(proxies).forEach((proxy) => proxy.setMode(mode));
+    monitor.setConnected(mode === 'forward');
+  }
+
+  return {
+    addresses: {
+      auth: proxies.auth.address,
+      firestore: proxies.firestore.address,
+      functions: proxies.functions.address,
+    },
+    monitor,
+    proxies,
+    disconnect: () => setState('refuse'),
+    connect: () => setState('forward'),
+  };
+}
