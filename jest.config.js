@@ -1,7 +1,7 @@
 const EMULATOR_TEST_TIMEOUT_MS = 240_000;
 
 /** Dependencies that ship only as ES modules, which Jest's CommonJS runtime cannot load. */
-const ES_MODULE_PACKAGES = ['kdbush', 'uuid'];
+const ES_MODULE_PACKAGES = ['@noble/hashes', 'kdbush', 'uuid'];
 
 const NATIVE_SPECS = [
   '<rootDir>/**/*.spec.tsx',

@@ -10,7 +10,10 @@ export function getRotation(points: Coordinates[]): 'clockwise' | 'counterclockw
   return signedArea > 0 ? 'clockwise' : 'counterclockwise';
 }
 
-/** Returns the station with the most lines among those that the fewest `alternatives` serve. */
+/**
+ * Of the stations that the fewest `alternatives` serve, returns the one with the most lines, and
+ * the origin only if there is no other.
+ */
 function findViaStation(stations: Station[], alternatives: StopSequence[]): Station | undefined {
   const countAlternatives = ({ id }: Station) =>
     alternatives.filter(({ stationIds }) => stationIds.includes(id)).length;
@@ -19,6 +22,7 @@ function findViaStation(stations: Station[], alternatives: StopSequence[]): Stat
     .sort(
       (first, second) =>
         countAlternatives(first) - countAlternatives(second) ||
+        Number(first === stations[0]) - Number(second === stations[0]) ||
         second.lineIds.length - first.lineIds.length,
     )[0];
 }

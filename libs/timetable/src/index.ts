@@ -4,6 +4,7 @@ export { getRotation } from './directionLabel';
 export * from './distance';
 export * from './linkTimetable';
 export * from './model';
+export * from './published';
 export * from './search';
 export * from './snapshot';
 export * from './spatialIndex';
