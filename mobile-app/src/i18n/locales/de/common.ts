@@ -1,3 +1,56 @@
 import type { Messages } from '../en';
 
-export const common: Messages['common'] = {};
+export const common: Messages['common'] = {
+  appName: 'Gleisfunk',
+  dismiss: 'Ausblenden',
+  back: 'Zurück',
+  close: 'Schließen',
+  cancel: 'Abbrechen',
+  retry: 'Erneut versuchen',
+  done: 'Fertig',
+  save: 'Speichern',
+  edit: 'Bearbeiten',
+  delete: 'Löschen',
+  remove: 'Entfernen',
+  change: 'Ändern',
+  continue: 'Weiter',
+  notNow: 'Jetzt nicht',
+  openSettings: 'Einstellungen öffnen',
+  loading: 'Wird geladen',
+  optional: 'optional',
+  discard: 'Verwerfen',
+  keepEditing: 'Weiter bearbeiten',
+  showValues: 'Werte anzeigen',
+  hideValues: 'Werte ausblenden',
+  tabs: {
+    Map: 'Karte',
+    Trip: 'Fahrt',
+    Saved: 'Gemerkt',
+    Badges: 'Abzeichen',
+    Settings: 'Einstellungen',
+  },
+  error: {
+    title: 'Laden hat nicht geklappt',
+    message: 'Etwas ist schiefgelaufen. Versuch es gleich noch mal.',
+  },
+  offline: {
+    title: 'Du bist offline',
+    message: 'Prüf deine Verbindung und versuch es noch mal.',
+  },
+  recovery: {
+    title: 'Da ist etwas schiefgelaufen',
+    message:
+      'Gleisfunk konnte diese Seite nicht anzeigen. Deine Fahrt und ungesendete Meldungen bleiben gespeichert.',
+  },
+  ticketReminder: 'Fahr immer mit gültigem Ticket.',
+  noReports: 'Keine Meldungen',
+  hasReports: 'mit Meldungen',
+  reportCount: {
+    one: '%{count} Meldung',
+    other: '%{count} Meldungen',
+  },
+  moreLines: {
+    one: '%{count} weitere Linie',
+    other: '%{count} weitere Linien',
+  },
+};

@@ -1,3 +1,56 @@
 import type { Messages } from '../en';
 
-export const common: Messages['common'] = {};
+export const common: Messages['common'] = {
+  appName: 'Gleisfunk',
+  dismiss: 'Ocultar',
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  retry: 'Reintentar',
+  done: 'Listo',
+  save: 'Guardar',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  remove: 'Quitar',
+  change: 'Cambiar',
+  continue: 'Continuar',
+  notNow: 'Ahora no',
+  openSettings: 'Abrir ajustes',
+  loading: 'Cargando',
+  optional: 'opcional',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
+  showValues: 'Ver valores',
+  hideValues: 'Ocultar valores',
+  tabs: {
+    Map: 'Mapa',
+    Trip: 'Viaje',
+    Saved: 'Guardado',
+    Badges: 'Insignias',
+    Settings: 'Ajustes',
+  },
+  error: {
+    title: 'No se ha podido cargar',
+    message: 'Algo ha fallado. Inténtalo de nuevo en un momento.',
+  },
+  offline: {
+    title: 'Estás sin conexión',
+    message: 'Revisa tu conexión e inténtalo de nuevo.',
+  },
+  recovery: {
+    title: 'Algo ha fallado',
+    message:
+      'Gleisfunk no ha podido mostrar esta pantalla. Tu viaje y tus avisos sin enviar siguen guardados.',
+  },
+  ticketReminder: 'Viaja siempre con un billete válido.',
+  noReports: 'Sin avisos',
+  hasReports: 'con avisos',
+  reportCount: {
+    one: '%{count} aviso',
+    other: '%{count} avisos',
+  },
+  moreLines: {
+    one: '%{count} línea más',
+    other: '%{count} líneas más',
+  },
+};

@@ -1,3 +1,56 @@
 import type { Messages } from '../en';
 
-export const common: Messages['common'] = {};
+export const common: Messages['common'] = {
+  appName: 'Gleisfunk',
+  dismiss: 'Gizle',
+  back: 'Geri',
+  close: 'Kapat',
+  cancel: 'Vazgeç',
+  retry: 'Tekrar dene',
+  done: 'Bitti',
+  save: 'Kaydet',
+  edit: 'Düzenle',
+  delete: 'Sil',
+  remove: 'Kaldır',
+  change: 'Değiştir',
+  continue: 'Devam',
+  notNow: 'Şimdi değil',
+  openSettings: 'Ayarları aç',
+  loading: 'Yükleniyor',
+  optional: 'isteğe bağlı',
+  discard: 'Değişiklikleri sil',
+  keepEditing: 'Düzenlemeye devam et',
+  showValues: 'Değerleri göster',
+  hideValues: 'Değerleri gizle',
+  tabs: {
+    Map: 'Harita',
+    Trip: 'Yolculuk',
+    Saved: 'Kayıtlı',
+    Badges: 'Rozetler',
+    Settings: 'Ayarlar',
+  },
+  error: {
+    title: 'Yüklenemedi',
+    message: 'Bir sorun oluştu. Birazdan tekrar dene.',
+  },
+  offline: {
+    title: 'Çevrimdışısın',
+    message: 'Bağlantını kontrol edip tekrar dene.',
+  },
+  recovery: {
+    title: 'Bir sorun oluştu',
+    message:
+      'Gleisfunk bu ekranı gösteremedi. Yolculuğun ve gönderilmemiş bildirimlerin hâlâ kayıtlı.',
+  },
+  ticketReminder: 'Her zaman geçerli bir biletle yolculuk et.',
+  noReports: 'Bildirim yok',
+  hasReports: 'bildirim var',
+  reportCount: {
+    one: '%{count} bildirim',
+    other: '%{count} bildirim',
+  },
+  moreLines: {
+    one: '%{count} hat daha',
+    other: '%{count} hat daha',
+  },
+};

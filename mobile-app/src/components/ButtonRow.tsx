@@ -1,0 +1,16 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Places two buttons side by side, and stacks them when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { MIN_TARGET_SIZE, createStyles, type IconName } from '../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useLayerColor } from './useLayerColor';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  icon?: IconName;
+  isDisabled?: boolean;
+  role?: 'radio' | 'checkbox' | 'button';
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  isSelected,
+  icon,
+  isDisabled = false,
+  role = 'radio',
+  style,
+  ...pressableProps
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const layerColor = useLayerColor();
+  const color = isSelected ? 'onInverse' : 'text';
+
+  return (
+    <AppPressable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      {...pressableProps}
+      disabled={isDisabled}
+      hitSlop={2}
+      style={[
+        styles.chip,
+        isSelected ? styles.selected : { backgroundColor: layerColor },
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <AppText variant="bodyStrong" color={color} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  chip: {
+    minHeight: 44,
+    minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: 22,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  selected: { backgroundColor: colors.inverse },
+  disabled: { opacity: 0.4 },
+  label: { flexShrink: 1, fontSize: 14 },
+}));

@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+
+import { useTheme, type ColorName, type IconName } from '../theme';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  style?: StyleProp<TextStyle>;
+}
+
+/** Decorative: the enclosing control or the adjacent text carries the accessible name. */
+export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+}

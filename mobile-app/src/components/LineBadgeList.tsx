@@ -1,0 +1,68 @@
+import type { Line } from '@gleisfunk/timetable';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTranslation } from '../i18n/useTranslation';
+import { createStyles } from '../theme';
+import { AppText } from './AppText';
+import { LineBadge } from './LineBadge';
+
+interface LineBadgeListProps {
+  lines: readonly Line[];
+  maxCount?: number;
+  /** Lines with reports. They sort first, so that `maxCount` does not hide them. */
+  markedLineIds?: readonly string[];
+  style?: StyleProp<ViewStyle>;
+}
+
+export function LineBadgeList({
+  lines,
+  maxCount = 6,
+  markedLineIds = [],
+  style,
+}: LineBadgeListProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isMarked = (line: Line): boolean => markedLineIds.includes(line.id);
+  const sortedLines = [...lines.filter(isMarked), ...lines.filter((line) => !isMarked(line))];
+  const overflowCount = lines.length - maxCount;
+
+  return (
+    <View style={[styles.list, style]}>
+      {sortedLines.slice(0, maxCount).map((line) => (
+        <View key={line.id}>
+          <LineBadge line={line} />
+          {isMarked(line) && (
+            <View accessible role="img" aria-label={t('common.hasReports')} style={styles.marker} />
+          )}
+        </View>
+      ))}
+      {overflowCount > 0 && (
+        <AppText
+          variant="label"
+          color="textMuted"
+          aria-label={t('common.moreLines', { count: overflowCount })}
+          style={styles.overflow}
+        >
+          +{overflowCount}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  list: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
+  marker: {
+    position: 'absolute',
+    top: -4,
+    right: -3,
+    width: 12,
+    height: 12,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.statusError,
+  },
+  overflow: { marginLeft: 4 },
+}));

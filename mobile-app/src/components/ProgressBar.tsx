@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles, useTheme, type ColorName } from '../theme';
+
+interface ProgressBarProps {
+  /** Clamped to 0..1. */
+  progress: number;
+  color?: ColorName;
+  trackColor?: ColorName;
+  height?: number;
+  /** If omitted, screen readers skip the bar. */
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ProgressBar({
+  progress,
+  color = 'accent',
+  trackColor = 'surfaceMuted',
+  height = 8,
+  'aria-label': label,
+  style,
+}: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const percentage = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  const isLabeled = label !== undefined;
+
+  return (
+    <View
+      role="progressbar"
+      accessible={isLabeled}
+      aria-hidden={!isLabeled}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.track, { backgroundColor: colors[trackColor] }, style]}
+    >
+      <View
+        style={[styles.track, { width: `${percentage}%`, height, backgroundColor: colors[color] }]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii }) => ({
+  track: { borderRadius: radii.full, overflow: 'hidden' },
+}));

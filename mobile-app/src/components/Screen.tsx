@@ -1,0 +1,150 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Platform, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, createStyles } from '../theme';
+import { AppText } from './AppText';
+import { Hero, HeroStatusBarFill } from './Hero';
+import { ScreenHeader } from './ScreenHeader';
+import { useBottomInset, useIsTabScreen } from './useBottomInset';
+
+interface ScreenProps {
+  /** Shown in the header bar. */
+  title?: string;
+  /** Shown above the content, and scrolls with it. */
+  largeTitle?: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Content of a `Hero` that replaces the header bar. */
+  hero?: ReactNode;
+  heroColor?: string;
+  isModal?: boolean;
+  /** Defaults to true outside the tabs. */
+  hasBackButton?: boolean;
+  onBack?: () => void;
+  /** If false, `children` fill the screen without margins, as a virtualized list needs. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  testID?: string;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  largeTitle,
+  subtitle,
+  trailing,
+  footer,
+  hero,
+  heroColor,
+  isModal = false,
+  hasBackButton,
+  onBack,
+  isScrollable = true,
+  scrollRef,
+  testID,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const isTabScreen = useIsTabScreen();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const hasHeader = !hero && (hasBackButton ?? !isTabScreen);
+  // iOS presents a modal as a sheet that starts below the status bar.
+  const hasTopInset = !hero && !(isModal && Platform.OS === 'ios');
+
+  const heading = (
+    <>
+      {hero ? <Hero color={heroColor}>{hero}</Hero> : null}
+      {largeTitle !== undefined && (
+        <View style={[styles.heading, !hasHeader && styles.headingWithoutHeader]}>
+          <View style={styles.fill}>
+            <AppText role="heading" variant="largeTitle">
+              {largeTitle}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="callout" color="textMuted">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {!hasHeader && trailing}
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View testID={testID} style={[styles.screen, hasTopInset && { paddingTop: insets.top }]}>
+      {hasHeader && (
+        <ScreenHeader title={title} trailing={trailing} isModal={isModal} onBack={onBack} />
+      )}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={(footer ? footerHeight : 0) + 40}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={[styles.scrollContent, !footer && { paddingBottom: bottomInset }]}
+        >
+          {heading}
+          <View style={[styles.content, hero ? styles.contentBelowHero : null]}>{children}</View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+          {heading}
+          <View style={styles.fill}>{children}</View>
+        </KeyboardAvoidingView>
+      )}
+      {hero ? <HeroStatusBarFill color={heroColor} /> : null}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
+            style={[styles.footer, { paddingBottom: bottomInset + 12 }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 6,
+  },
+  headingWithoutHeader: { paddingTop: 16 },
+  content: {
+    flexGrow: 1,
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
+    paddingBottom: SCREEN_MARGIN,
+  },
+  contentBelowHero: { paddingTop: SCREEN_MARGIN },
+  footer: {
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 12,
+    backgroundColor: colors.background,
+  },
+}));

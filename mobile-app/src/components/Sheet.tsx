@@ -1,0 +1,127 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '../i18n/useTranslation';
+import { MOTION_DURATION_MS, SCREEN_MARGIN, createStyles } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { IsInsideCardContext } from './useLayerColor';
+
+const ENTRY_OFFSET = 160;
+const DISMISS_DISTANCE = 80;
+const TIMING = { duration: MOTION_DURATION_MS };
+
+interface SheetProps {
+  isVisible: boolean;
+  /** Called by the close button, the scrim, a downward drag and Android's back button. */
+  onClose: () => void;
+  title: string;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A native modal window, so that it also covers screens that are presented modally. */
+export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
+  return (
+    <Modal
+      visible={isVisible}
+      onRequestClose={panelProps.onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <IsInsideCardContext value={false}>
+        <SheetPanel {...panelProps} />
+      </IsInsideCardContext>
+    </Modal>
+  );
+}
+
+function SheetPanel({
+  onClose,
+  title,
+  footer,
+  children,
+}: Omit<SheetProps, 'isVisible'>): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, TIMING));
+  }, [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      offset.set(withTiming(0, TIMING));
+      if (translationY > DISMISS_DISTANCE) {
+        onClose();
+      }
+    });
+
+  return (
+    <GestureHandlerRootView style={[styles.scrim, { paddingTop: insets.top + 12 }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.shrinkable}>
+        <Animated.View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { paddingBottom: insets.bottom + 12 }, offsetStyle]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <View style={styles.titleRow}>
+                <AppText role="heading" variant="title" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </View>
+            </View>
+          </GestureDetector>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  shrinkable: { flexShrink: 1 },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  header: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flex: 1 },
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  footer: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+}));

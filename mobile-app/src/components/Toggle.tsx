@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { MOTION_DURATION_MS, createStyles } from '../theme';
+
+const THUMB_TRAVEL = 20;
+
+/** Only the graphic of a switch. The enclosing pressable has the role and the state. */
+export function Toggle({ isOn }: { isOn: boolean }): ReactElement {
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
+    ],
+  }));
+
+  return (
+    <View aria-hidden style={[styles.track, isOn && styles.trackOn]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  track: {
+    width: 30 + THUMB_TRAVEL,
+    padding: 3,
+    borderRadius: radii.full,
+    backgroundColor: colors.textSubtle,
+  },
+  trackOn: { backgroundColor: colors.accent },
+  thumb: { width: 24, height: 24, borderRadius: radii.full, backgroundColor: colors.onAccent },
+}));

@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+
+import { useTheme } from '../theme';
+
+export const IsInsideCardContext = createContext(false);
+
+/** Returns the fill that sets a chip, tag or field apart from the layer below it. */
+export function useLayerColor(): string {
+  const { colors, isDark } = useTheme();
+  const isInsideCard = useContext(IsInsideCardContext);
+  if (!isInsideCard) {
+    return colors.surface;
+  }
+  return isDark ? colors.surfaceMuted : colors.background;
+}

@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
+
+import { DARK_THEME, LIGHT_THEME } from './themes';
+import { ThemeContext } from './useTheme';
+
+interface ThemeProviderProps {
+  appearance: 'system' | 'light' | 'dark';
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  // The keyboard, the native map and system dialogs read the scheme from the platform.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
+  // The root view is visible during screen transitions.
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import type { Theme } from './themes';
+import { useTheme } from './useTheme';
+
+/** Returns a hook that calls `buildStyles` once per theme and shares the result. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const stylesByTheme = new WeakMap<Theme, Styles>();
+
+  function getStyles(theme: Theme): Styles {
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  }
+
+  return function useStyles() {
+    return getStyles(useTheme());
+  };
+}
