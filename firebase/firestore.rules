@@ -276,8 +276,12 @@ service cloud.firestore {
       allow read: if true;
     }
 
-    match /timetables/{path=**} {
-      allow read: if true;
+    match /timetables/{timetableId} {
+      allow get: if true;
+
+      match /chunks/{chunkIndex} {
+        allow get: if true;
+      }
     }
 
     match /usageTotals/{totalId} {

@@ -1,9 +1,9 @@
-import { COLLECTIONS } from '@gleisfunk/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { onCall, type CallableFunction, type CallableRequest } from 'firebase-functions/v2/https';
 import * as z from 'zod/mini';
 
 import { createHandlerContext, type CallerContext } from './context';
+import { getProfileReference } from './profiles';
 import { createRefusal } from './refusal';
 
 /** `rider` includes anonymous identities. */
@@ -23,7 +23,7 @@ export async function authorizeCaller(
   }
   if (role === 'moderator') {
     // A revoked claim stays in the token for up to an hour, so the profile must agree.
-    const profile = await firestore.collection(COLLECTIONS.profiles).doc(auth.uid).get();
+    const profile = await getProfileReference(firestore, auth.uid).get();
     if (auth.token.isModerator !== true || profile.get('isModerator') !== true) {
       throw createRefusal('moderatorRequired', 'isModerator is not true in the claim and profile');
     }

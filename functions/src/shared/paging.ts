@@ -2,6 +2,9 @@ import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 const DEFAULT_PAGE_SIZE = 200;
 
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;
+
 /** Yields all results of `query` in non-empty pages. The caller may change or delete them. */
 export async function* readPages(
   query: Query,

@@ -2,3 +2,4 @@ export * from './callables';
 export * from './collections';
 export * from './documentId';
 export * from './refusal';
+export * from './retention';

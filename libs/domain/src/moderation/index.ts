@@ -1,1 +1,2 @@
+export * from './reportTransitions';
 export * from './review';

@@ -9,6 +9,8 @@ export const REQUIRED_NOTICE_LOCALE = 'de' satisfies Locale;
 export const NOTICE_END_HOUR = 4;
 export const MAX_LISTED_NOTICE_COUNT = 100;
 
+const MAX_STATION_ID_LENGTH = 200;
+
 const noticeTextSchema = z.object({
   title: z.string().check(z.trim()),
   body: z.string().check(z.trim()),
@@ -21,7 +23,7 @@ export const eventNoticeDraftSchema = z.object({
   date: z.string(),
   /** A language without a translation has an empty title and body. */
   texts: z.record(z.enum(LOCALES), noticeTextSchema),
-  stationIds: z.array(z.string()),
+  stationIds: z.array(z.string().check(z.maxLength(MAX_STATION_ID_LENGTH))),
 });
 export type EventNoticeDraft = z.infer<typeof eventNoticeDraftSchema>;
 

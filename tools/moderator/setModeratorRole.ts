@@ -1,0 +1,58 @@
+import {
+  COLLECTIONS,
+  DEFAULT_FOLLOW_ALERT_PREFERENCES,
+  DOCUMENT_SCHEMA_VERSION,
+  selectRiderEmoji,
+  type Profile,
+} from '@gleisfunk/domain';
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { InputError } from '../timetable/InputError';
+
+export interface ProjectClients {
+  auth: Auth;
+  firestore: Firestore;
+}
+
+/**
+ * Sets the claim `isModerator` and its mirror in the profile. The server requires both, so a
+ * failure between the two writes never leaves the role in effect. Returns the uid.
+ */
+export async function setModeratorRole(
+  { auth, firestore }: ProjectClients,
+  email: string,
+  isModerator: boolean,
+): Promise<string> {
+  const { users } = await auth.getUsers([{ email: email.trim().toLowerCase() }]);
+  const [user] = users;
+  if (user === undefined) {
+    throw new InputError(`No account has the email ${email}; register it in the app first`);
+  }
+  await firestore.runTransaction(async (transaction) => {
+    const profile = await transaction.get(firestore.collection(COLLECTIONS.profiles).doc(user.uid));
+    if (profile.exists) {
+      transaction.update(profile.ref, { isModerator });
+    } else {
+      transaction.create(profile.ref, {
+        ...createProfile(isModerator),
+        schemaVersion: DOCUMENT_SCHEMA_VERSION,
+      });
+    }
+  });
+  await auth.setCustomUserClaims(user.uid, { ...user.customClaims, isModerator });
+  return user.uid;
+}
+
+/** For an account that was created in the Firebase console and has not opened the app yet. */
+function createProfile(isModerator: boolean): Profile {
+  return {
+    isAnonymous: false,
+    emoji: selectRiderEmoji(Math.random()),
+    weeklyOptIn: false,
+    analyticsConsent: false,
+    isModerator,
+    locale: 'de',
+    followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
+  };
+}
