@@ -1,3 +1,5 @@
+export * from './createReport';
+export * from './findEqualReport';
 export * from './lifetime';
 export * from './location';
 export * from './quota';

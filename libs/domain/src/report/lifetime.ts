@@ -28,6 +28,14 @@ export function isReportActive(report: Pick<Report, 'state' | 'expiresAt'>, now:
   return report.state === 'active' && now < report.expiresAt;
 }
 
+export function getAgeMinutes(report: Pick<Report, 'createdAt'>, now: number): number {
+  return Math.max(0, Math.floor((now - report.createdAt) / MINUTE_MS));
+}
+
+export function getRemainingMinutes(report: Pick<Report, 'expiresAt'>, now: number): number {
+  return Math.max(0, Math.ceil((report.expiresAt - now) / MINUTE_MS));
+}
+
 export function isTooOldToSend(createdAt: number, now: number): boolean {
   return now - createdAt > MAX_QUEUE_AGE_MINUTES * MINUTE_MS;
 }

@@ -5,7 +5,7 @@ import type { Report, ReportContent } from './report';
 const POINT_ROUNDING_FACTOR = 1000;
 const MAX_STATION_DISTANCE_METERS = 300;
 
-type ReportLocation = Pick<ReportContent, 'stationId' | 'pointLat' | 'pointLon'>;
+export type ReportLocationFields = Pick<ReportContent, 'stationId' | 'pointLat' | 'pointLon'>;
 
 /** A report with the station that it counts for, as returned by `resolveStationId`. */
 export interface LocatedReport extends Report {
@@ -20,12 +20,24 @@ export function roundPoint(point: Coordinates): Coordinates {
   };
 }
 
-export function getReportPoint({ pointLat, pointLon }: ReportLocation): Coordinates | null {
+export function roundReportPoint(content: ReportContent): ReportContent {
+  const point = getReportPoint(content);
+  if (point === null) {
+    return content;
+  }
+  const { lat, lon } = roundPoint(point);
+  return { ...content, pointLat: lat, pointLon: lon };
+}
+
+export function getReportPoint({ pointLat, pointLon }: ReportLocationFields): Coordinates | null {
   return pointLat === null || pointLon === null ? null : { lat: pointLat, lon: pointLon };
 }
 
 /** Returns the tagged station, or for a map point the nearest station within 300 m. */
-export function resolveStationId(location: ReportLocation, index: TimetableIndex): string | null {
+export function resolveStationId(
+  location: ReportLocationFields,
+  index: TimetableIndex,
+): string | null {
   const point = getReportPoint(location);
   if (point === null) {
     return location.stationId;

@@ -1,0 +1,83 @@
+// Hermes has no `crypto.getRandomValues`, which `uuid` requires.
+import 'react-native-get-random-values';
+
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { RecoveryScreen } from './components/RecoveryScreen';
+import { MapSurfaceContext } from './MapSurfaceContext';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { MapSurface } from './ports';
+import type { Stores } from './store/createStores';
+import { StoresContext, useAppStore } from './store/hooks';
+import { APP_FONTS } from './theme/fonts';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+interface AppProps {
+  stores: Promise<Stores>;
+  MapSurface: MapSurface;
+}
+
+export function App({ stores, MapSurface }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ErrorBoundary
+            onError={hideSplashScreen}
+            fallbackRender={({ resetErrorBoundary }) => (
+              <ThemeProvider appearance="system">
+                <RecoveryScreen onRetry={resetErrorBoundary} />
+              </ThemeProvider>
+            )}
+          >
+            <MapSurfaceContext value={MapSurface}>
+              <AppLoader pendingStores={stores} />
+            </MapSurfaceContext>
+          </ErrorBoundary>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Keeps the splash screen until the stores and fonts are loaded. */
+function AppLoader({ pendingStores }: { pendingStores: Promise<Stores> }): ReactElement | null {
+  const { showBoundary } = useErrorBoundary();
+  const [stores, setStores] = useState<Stores | null>(null);
+  const [areFontsLoaded, fontError] = useFonts(APP_FONTS);
+  const isLoaded = stores !== null && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    pendingStores.then(setStores, showBoundary);
+  }, [pendingStores, showBoundary]);
+
+  useEffect(() => {
+    if (isLoaded) {
+      hideSplashScreen();
+    }
+  }, [isLoaded]);
+
+  return isLoaded ? (
+    <StoresContext value={stores}>
+      <ThemedNavigator />
+    </StoresContext>
+  ) : null;
+}
+
+function ThemedNavigator(): ReactElement {
+  const appearance = useAppStore('settings', (state) => state.appearance);
+  return (
+    <ThemeProvider appearance={appearance}>
+      <RootNavigator />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,96 @@
+import { MINUTE_MS, getFreshness, type LocatedReport } from '@gleisfunk/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  formatConfirmations,
+  formatOrigin,
+  formatReliability,
+  formatReportHeadline,
+  formatReportLocation,
+  formatReportTitle,
+} from '../../i18n/formatReport';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useTimetable } from '../../store/hooks';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { EmojiAvatar } from '../EmojiAvatar';
+import { ProgressBar } from '../ProgressBar';
+import { ReportTypeTile } from '../ReportTypeTile';
+import { Tag } from '../Tag';
+import { ReportLine } from './ReportLine';
+import { useAgeMinutes } from './useAgeMinutes';
+
+interface ReportCardProps {
+  report: LocatedReport;
+  /** For lists that span several stations. */
+  showsLocation?: boolean;
+}
+
+/** Opens the report's detail screen. */
+export const ReportCard = memo(function ReportCard({
+  report,
+  showsLocation = false,
+}: ReportCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const index = useTimetable();
+  const ageMinutes = useAgeMinutes(report);
+  const isMapPoint = report.stationId === null;
+  const stationScope = t(`report.location.${isMapPoint ? 'nearTheStation' : 'wholeStation'}`);
+  const headline = formatReportHeadline(report, showsLocation ? 'none' : 'station', index, t);
+
+  return (
+    <Card
+      aria-label={`${headline}, ${formatReliability(report, ageMinutes, t)}`}
+      onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}
+    >
+      <View style={styles.header}>
+        <ReportTypeTile type={report.type} />
+        <View style={styles.summary}>
+          <AppText variant="headline">{formatReportTitle(report, t)}</AppText>
+          {showsLocation && (
+            <AppText variant="callout" color="textMuted">
+              {formatReportLocation(report, index, t)}
+            </AppText>
+          )}
+          <ReportLine report={report} fallbackText={showsLocation ? undefined : stationScope} />
+        </View>
+        <View style={styles.age}>
+          {ageMinutes > 0 && <AppText variant="title">{ageMinutes}</AppText>}
+          <AppText variant="caption" color="textSubtle">
+            {t(ageMinutes > 0 ? 'report.age.unit' : 'report.age.justNow')}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.footer}>
+        <View style={styles.tags}>
+          <EmojiAvatar emoji={report.authorEmoji} />
+          <Tag
+            label={formatConfirmations(report, t)}
+            icon="checkmark-circle"
+            iconColor={report.confirmCount > 0 ? 'statusSuccess' : 'textSubtle'}
+          />
+          <Tag label={formatOrigin(report, t)} icon={isMapPoint ? 'location' : 'train'} />
+        </View>
+        <View style={styles.freshness}>
+          <ProgressBar
+            progress={getFreshness(report, report.createdAt + ageMinutes * MINUTE_MS)}
+            color={report.type}
+            height={6}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  summary: { flex: 1, gap: 4 },
+  age: { alignItems: 'flex-end' },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  freshness: { width: 32 },
+});

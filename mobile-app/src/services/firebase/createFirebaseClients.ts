@@ -1,0 +1,21 @@
+import { FUNCTIONS_REGION } from '@gleisfunk/domain';
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Persistence } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import type { FirebaseClients } from '../../ports';
+
+/** `appName` separates the clients of several riders in one process. */
+export function createFirebaseClients(
+  options: FirebaseOptions,
+  authPersistence: Persistence,
+  appName = 'gleisfunk',
+): FirebaseClients {
+  const app = initializeApp(options, { name: appName, automaticDataCollectionEnabled: false });
+  return {
+    auth: initializeAuth(app, { persistence: authPersistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}

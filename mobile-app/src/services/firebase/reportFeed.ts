@@ -1,0 +1,88 @@
+import { COLLECTIONS, MAX_LISTED_REPORT_COUNT, reportSchema, type Report } from '@gleisfunk/domain';
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  where,
+  type Firestore,
+  type QueryDocumentSnapshot,
+  type Timestamp,
+} from 'firebase/firestore';
+
+import type { Unsubscribe } from '../../ports';
+import { logError } from '../logError';
+import { fetchReadableDocument } from './fetchReadableDocument';
+
+interface ReportFeedObserver {
+  /** An unchanged report keeps its object identity between calls. */
+  onServerSnapshot(reports: Report[]): void;
+  onDisconnect(): void;
+  onError(error: unknown): void;
+}
+
+/** Returns `null` for a document that this release cannot parse, such as one of a newer type. */
+export function parseReportDocument(snapshot: QueryDocumentSnapshot): Report | null {
+  const data = snapshot.data() as { createdAt?: Timestamp; expiresAt?: Timestamp };
+  const result = reportSchema.safeParse({
+    ...data,
+    id: snapshot.id,
+    createdAt: data.createdAt?.toMillis(),
+    expiresAt: data.expiresAt?.toMillis(),
+  });
+  if (!result.success) {
+    logError(`Parsing report ${snapshot.id}`, result.error);
+  }
+  return result.data ?? null;
+}
+
+/** Listens to the whole city, so the query reveals nothing about the rider's position. */
+export function subscribeToActiveReports(
+  firestore: Firestore,
+  observer: ReportFeedObserver,
+): Unsubscribe {
+  const activeReports = query(
+    collection(firestore, COLLECTIONS.reports),
+    where('state', '==', 'active'),
+    orderBy('createdAt', 'desc'),
+    limit(MAX_LISTED_REPORT_COUNT),
+  );
+  const reportsById = new Map<string, Report>();
+
+  return onSnapshot(
+    activeReports,
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      for (const change of snapshot.docChanges()) {
+        const report = change.type === 'removed' ? null : parseReportDocument(change.doc);
+        if (report === null) {
+          reportsById.delete(change.doc.id);
+        } else {
+          reportsById.set(report.id, report);
+        }
+      }
+      if (snapshot.metadata.fromCache) {
+        observer.onDisconnect();
+      } else {
+        observer.onServerSnapshot([...reportsById.values()]);
+      }
+    },
+    observer.onError,
+  );
+}
+
+/** Resolves to `null` for a report that is hidden or deleted. */
+export async function fetchReport(firestore: Firestore, reportId: string): Promise<Report | null> {
+  const snapshot = await fetchReadableDocument(doc(firestore, COLLECTIONS.reports, reportId));
+  return snapshot && parseReportDocument(snapshot);
+}
+
+/** Reconnects now instead of after the SDK's backoff, which can reach 60 seconds. */
+export async function restartConnection(firestore: Firestore): Promise<void> {
+  await disableNetwork(firestore);
+  await enableNetwork(firestore);
+}

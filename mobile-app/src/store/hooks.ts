@@ -1,0 +1,34 @@
+import type { TimetableIndex } from '@gleisfunk/timetable';
+import { createContext, useContext } from 'react';
+import { useStore, type ExtractState, type StoreApi } from 'zustand';
+
+import type { Stores, StoresByName } from './createStores';
+
+export const StoresContext = createContext<Stores | null>(null);
+
+/** For actions. It does not subscribe to any state. */
+export function useStores(): Stores {
+  const stores = useContext(StoresContext);
+  if (stores === null) {
+    throw new Error('useStores requires a StoresContext provider');
+  }
+  return stores;
+}
+
+/** `selector` must return a stable value: wrap one that builds an object in `useShallow`. */
+export function useAppStore<Name extends keyof StoresByName, Selection>(
+  storeName: Name,
+  selector: (state: ExtractState<StoresByName[Name]>) => Selection,
+): Selection {
+  const store = useStores()[storeName] as unknown as StoreApi<ExtractState<StoresByName[Name]>>;
+  return useStore(store, selector);
+}
+
+export function useTimetable(): TimetableIndex {
+  return useAppStore('timetable', (state) => state.index);
+}
+
+/** Returns the corrected time and re-renders on every clock tick. */
+export function useNow(): number {
+  return useAppStore('clock', (state) => state.now);
+}

@@ -1,0 +1,71 @@
+import { createReport, isTooOldToSend } from '@gleisfunk/domain';
+
+import { isConnectionError } from '../../services/firebase/errors';
+import { sendReport } from '../../services/firebase/sendReport';
+import { sendVote } from '../../services/firebase/sendVote';
+import { logError } from '../../services/logError';
+import { withTimeout } from '../../services/withTimeout';
+import type { ClockStore } from '../core/createClockStore';
+import type { ConnectivityStore } from '../core/createConnectivityStore';
+import type { ProfileStore } from '../core/createProfileStore';
+import type { SessionStore } from '../core/createSessionStore';
+import type { StoreContext } from '../StoreContext';
+import { getEntryAgeMs, type DeliveryOutcome, type OutboxEntry } from './outboxEntry';
+
+/** A transaction on a stalled connection never settles by itself. */
+const SEND_TIMEOUT_MS = 10_000;
+
+export interface DeliverySources {
+  clock: ClockStore;
+  connectivity: ConnectivityStore;
+  profile: ProfileStore;
+  session: SessionStore;
+}
+
+/** Makes one attempt. Resolves to `null` if the entry must stay in the outbox. */
+export async function deliverEntry(
+  context: StoreContext,
+  sources: DeliverySources,
+  entry: OutboxEntry,
+): Promise<DeliveryOutcome | null> {
+  const { user } = sources.session.getState();
+  if (user !== null && user.uid !== entry.uid) {
+    return 'accountChanged';
+  }
+  if (user !== null && sources.connectivity.getState().isConnected) {
+    try {
+      return await sendEntry(context, sources, { entry, uid: user.uid });
+    } catch (error) {
+      if (!isConnectionError(error)) {
+        logError(`Sending a ${entry.kind}`, error);
+      }
+    }
+  }
+  return isTooOldToSend(entry.deviceCreatedAt, context.deviceClock.getNow()) ? 'tooOld' : null;
+}
+
+async function sendEntry(
+  { deviceClock, firebase }: StoreContext,
+  { clock, profile }: DeliverySources,
+  { entry, uid }: { entry: OutboxEntry; uid: string },
+): Promise<DeliveryOutcome> {
+  if (entry.kind === 'vote') {
+    if (isTooOldToSend(entry.deviceCreatedAt, deviceClock.getNow())) {
+      return 'tooOld';
+    }
+    const vote = { uid, reportId: entry.reportId, kind: entry.voteKind };
+    return withTimeout(sendVote(firebase.firestore, vote), SEND_TIMEOUT_MS);
+  }
+
+  const [{ emoji }] = await Promise.all([
+    profile.getState().ensureProfile(),
+    clock.getState().waitForSynchronization(),
+  ]);
+  const now = clock.getState().getNow();
+  const report = createReport(entry.content, {
+    id: entry.reportId,
+    authorEmoji: emoji,
+    createdAt: now - getEntryAgeMs(entry, deviceClock.getNow()),
+  });
+  return withTimeout(sendReport(firebase.firestore, { uid, report, now }), SEND_TIMEOUT_MS);
+}

@@ -1,0 +1,8 @@
+import type { MessageKey } from '../../i18n/translator';
+import type { OutboxEntry, Refusal } from './outboxEntry';
+
+export function getRefusalMessageKey(entryKind: OutboxEntry['kind'], refusal: Refusal): MessageKey {
+  return entryKind === 'vote' && refusal === 'tooOld'
+    ? 'report.refusals.voteTooOld'
+    : `report.refusals.${refusal}`;
+}
