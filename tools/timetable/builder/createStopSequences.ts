@@ -25,8 +25,8 @@ const ESTIMATE_STEP_SECONDS = 10;
 const MIN_RUN_TIME_SECONDS = 20;
 
 function getRunTimeSeconds(from: PatternStop, to: PatternStop, mode: Mode): number {
-  if (from.offsetSeconds !== null && to.offsetSeconds !== null) {
-    return Math.max(Math.round(to.offsetSeconds - from.offsetSeconds), MIN_RUN_TIME_SECONDS);
+  if (to.runTimeSeconds !== null) {
+    return Math.max(Math.round(to.runTimeSeconds), MIN_RUN_TIME_SECONDS);
   }
   const { dwellSeconds, metersPerSecond } = RUN_TIME_MODELS[mode];
   const seconds = dwellSeconds + getDistanceMeters(from.station, to.station) / metersPerSecond;

@@ -13,7 +13,12 @@ const MIN_LOOP_DISTINCT_SHARE = 0.8;
 export interface PatternStop {
   station: DraftStation;
   stopId: string;
-  offsetSeconds: number | null;
+  /** From the previous stop. `null` at the origin and if the source has no times. */
+  runTimeSeconds: number | null;
+}
+
+interface TimedStop extends Omit<PatternStop, 'runTimeSeconds'> {
+  offsetSeconds: number | undefined;
 }
 
 /** All trips of a line that serve the same stations in the same order, at any platform. */
@@ -25,13 +30,21 @@ export interface StationPattern {
 }
 
 /** Of consecutive stops at one station, keeps the last at the origin and the first elsewhere. */
-function collapseRepeatedStops(stops: PatternStop[]): PatternStop[] {
+function collapseRepeatedStops(stops: TimedStop[]): TimedStop[] {
   const departureIndex = stops.findIndex(
     (stop, index) => stop.station !== stops[index + 1]?.station,
   );
   return stops
     .slice(departureIndex)
     .filter((stop, index, remainingStops) => stop.station !== remainingStops[index - 1]?.station);
+}
+
+function convertToRunTimes(stops: TimedStop[]): PatternStop[] {
+  return stops.map(({ station, stopId, offsetSeconds }, index) => {
+    const previousSeconds = stops[index - 1]?.offsetSeconds;
+    const hasTimes = offsetSeconds !== undefined && previousSeconds !== undefined;
+    return { station, stopId, runTimeSeconds: hasTimes ? offsetSeconds - previousSeconds : null };
+  });
 }
 
 function formsLoop(stops: PatternStop[]): boolean {
@@ -55,10 +68,14 @@ export function createStationPatterns(
         .map((stopId, index) => ({
           station: getMapValue(stationsByStopId, stopId),
           stopId,
-          offsetSeconds: offsetsSeconds?.[index] ?? null,
+          offsetSeconds: offsetsSeconds?.[index],
         }))
         .filter(({ stopId }) => !isExcludedStop(stopId));
-      return { stops: collapseRepeatedStops(stops), weight, sortKey: stopIds.join() };
+      return {
+        stops: convertToRunTimes(collapseRepeatedStops(stops)),
+        weight,
+        sortKey: stopIds.join(),
+      };
     })
     .filter(({ stops }) => stops.length >= 2)
     .sort((a, b) => compareIds(a.sortKey, b.sortKey));

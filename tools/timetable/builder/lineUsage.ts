@@ -1,0 +1,71 @@
+import { getElement } from '@gleisfunk/timetable';
+
+import { addToTotal } from './aggregates';
+import type { DraftStation } from './groupStations';
+import type { PatternStop, StationPattern } from './stationPatterns';
+
+/** A segment below this share of the line's busiest one belongs to a depot run or a diversion. */
+const MIN_SEGMENT_SHARE = 0.13;
+
+/** A real branch takes at least this share of the busiest segment at the station where it forks. */
+const MIN_BRANCH_SHARE = 0.2;
+
+/** A pattern below this share of the line's busiest segment is a special trip. */
+const MIN_PATTERN_SHARE = 0.02;
+
+/** The directed connection between two consecutive stations of a pattern. */
+export interface Segment {
+  from: DraftStation;
+  to: DraftStation;
+}
+
+/** How much all patterns of a line together use each of its parts. */
+export interface LineUsage {
+  isRegularPattern(pattern: StationPattern): boolean;
+  isRegularSegment(segment: Segment): boolean;
+  isBranchSegment(segment: Segment): boolean;
+  /** Returns the use of the less served of both stations, relative to the busiest segment. */
+  getStationShare(segment: Segment): number;
+}
+
+export function getSegments(stops: PatternStop[]): Segment[] {
+  return stops
+    .slice(1)
+    .map(({ station }, index) => ({ from: getElement(stops, index).station, to: station }));
+}
+
+export function measureLineUsage(patterns: StationPattern[]): LineUsage {
+  const segmentWeights = new Map<string, number>();
+  const stationWeights = new Map<DraftStation, number>();
+  const localPeakWeights = new Map<DraftStation, number>();
+  const getKey = ({ from, to }: Segment) => `${from.id} ${to.id}`;
+  const getWeight = (segment: Segment) => segmentWeights.get(getKey(segment)) ?? 0;
+  const getStationWeight = (station: DraftStation) => stationWeights.get(station) ?? 0;
+  const getLocalPeakWeight = (station: DraftStation) => localPeakWeights.get(station) ?? 0;
+
+  for (const { stops, weight } of patterns) {
+    getSegments(stops).forEach((segment) => addToTotal(segmentWeights, getKey(segment), weight));
+    stops.forEach(({ station }) => addToTotal(stationWeights, station, weight));
+  }
+  for (const segment of patterns.flatMap(({ stops }) => getSegments(stops))) {
+    for (const station of [segment.from, segment.to]) {
+      localPeakWeights.set(station, Math.max(getLocalPeakWeight(station), getWeight(segment)));
+    }
+  }
+
+  const peakWeight = Math.max(...segmentWeights.values());
+  const isRegularSegment = (segment: Segment) =>
+    getWeight(segment) >= peakWeight * MIN_SEGMENT_SHARE;
+
+  return {
+    isRegularPattern: ({ weight }) => weight >= peakWeight * MIN_PATTERN_SHARE,
+    isRegularSegment,
+    isBranchSegment: (segment) =>
+      isRegularSegment(segment) &&
+      getWeight(segment) >=
+        Math.max(getLocalPeakWeight(segment.from), getLocalPeakWeight(segment.to)) *
+          MIN_BRANCH_SHARE,
+    getStationShare: ({ from, to }) =>
+      Math.min(getStationWeight(from), getStationWeight(to)) / peakWeight,
+  };
+}
