@@ -1,8 +1,8 @@
 import { FUNCTIONS_REGION } from '@gleisfunk/domain';
 import type { FirebaseClients } from '@gleisfunk/mobile-app/src/ports';
-import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { createFirebaseClients } from '@gleisfunk/mobile-app/src/services/firebase/createFirebaseClients';
+import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import { formatOrigin, PROJECT_ID, type EmulatorAddresses } from './config';
@@ -18,15 +18,12 @@ export interface EmulatorClientOptions {
 
 export function createEmulatorClients(options: EmulatorClientOptions): FirebaseClients {
   const { appName, projectId, addresses, persistence } = options;
-  const app = initializeApp({ projectId, apiKey: 'emulator' }, appName);
-
-  const auth = initializeAuth(app, { persistence });
+  const firebaseOptions = { projectId, apiKey: 'emulator' };
+  const { auth, firestore } = createFirebaseClients(firebaseOptions, persistence, appName);
   connectAuthEmulator(auth, formatOrigin(addresses.auth), { disableWarnings: true });
-
-  const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, addresses.firestore.host, addresses.firestore.port);
 
   // connectFunctionsEmulator would put `projectId` in the path, where no functions are served.
   const functionsUrl = `${formatOrigin(addresses.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
-  return { auth, firestore, functions: getFunctions(app, functionsUrl) };
+  return { auth, firestore, functions: getFunctions(auth.app, functionsUrl) };
 }

@@ -1,0 +1,118 @@
+import { getEmulatorAddresses, type EmulatorAddresses } from '@gleisfunk/dev/emulators/config';
+import { createEmulatorClients } from '@gleisfunk/dev/emulators/createEmulatorClients';
+import type { Analytics, DeviceInfo, FirebaseClients } from '@gleisfunk/mobile-app/src/ports';
+import { createStores, type Stores } from '@gleisfunk/mobile-app/src/store/createStores';
+import type { AppDependencies } from '@gleisfunk/mobile-app/src/store/StoreContext';
+import bundledTimetableSnapshot from '@gleisfunk/timetable/data/berlin.json';
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence, updateCurrentUser, type User } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+
+import { addCleanup } from './cleanup';
+import type { TestProject } from './projects';
+import { createTestDevice, type TestDevice } from './testDevice';
+import { createTestNetwork, type TestNetwork } from './testNetwork';
+import { waitUntil } from './waitUntil';
+
+// The SDK logs every failed connection, which the offline tests cause on purpose.
+setLogLevel('silent');
+
+export interface RiderOptions extends Partial<DeviceInfo> {
+  /** Default: true. */
+  isOnboarded?: boolean;
+  /** Replaces the device's fakes, on every start. */
+  dependencies?: Partial<AppDependencies>;
+  /** Replaces the fake with an adapter that needs the clients of the current start. */
+  createAnalytics?(dependencies: Omit<AppDependencies, 'analytics'>): Analytics;
+  addresses?: Partial<EmulatorAddresses>;
+  /** Prepares the device before the first start, for example its clock or network. */
+  beforeStart?(device: TestDevice & { network: TestNetwork }): void;
+}
+
+/** One installation of the app. `stores` and `firebase` are replaced on every start. */
+export interface Rider extends TestDevice {
+  readonly stores: Stores;
+  readonly firebase: FirebaseClients;
+  network: TestNetwork;
+  /** Waits for the sign-in. */
+  getUserId(): Promise<string>;
+  /** Ends the app, runs `whileStopped`, and starts the app on the same device. */
+  restart(whileStopped?: () => unknown): Promise<void>;
+}
+
+interface RunningApp {
+  stores: Stores;
+  firebase: FirebaseClients;
+}
+
+/** Starts the app's stores with the real Firebase SDK on the emulators. Renders nothing. */
+export async function createRider(
+  project: TestProject,
+  options: RiderOptions = {},
+): Promise<Rider> {
+  const { isOnboarded = true, platform = 'ios', languageCodes = ['en'] } = options;
+  const network = await createTestNetwork({ ...getEmulatorAddresses(), ...options.addresses });
+  const device = createTestDevice();
+
+  async function startApp(user: User | null): Promise<RunningApp> {
+    const firebase = createEmulatorClients({
+      appName: randomUUID(),
+      projectId: project.projectId,
+      addresses: network.addresses,
+      persistence: inMemoryPersistence,
+    });
+    // The SDK's Node build has no persistent storage, so the session is handed over instead.
+    await updateCurrentUser(firebase.auth, user);
+    const dependencies: AppDependencies = {
+      firebase,
+      analytics: device.analytics,
+      appLifecycle: device.lifecycle,
+      deviceClock: device.clock,
+      deviceInfo: { platform, languageCodes },
+      localNotifier: device.notifier,
+      locationProvider: device.location,
+      networkMonitor: network.monitor,
+      pushGateway: device.push,
+      storage: device.storage,
+      bundledTimetableSnapshot,
+      ...options.dependencies,
+    };
+    const analytics = options.createAnalytics?.(dependencies) ?? dependencies.analytics;
+    const stores = await createStores({ ...dependencies, analytics });
+    // A later response would cancel out a test's `clock.advance`.
+    await stores.clock.getState().waitForSynchronization();
+    return { stores, firebase };
+  }
+
+  options.beforeStart?.({ ...device, network });
+  let app = await startApp(null);
+
+  async function stopApp(): Promise<void> {
+    app.stores.dispose();
+    await deleteApp(app.firebase.auth.app);
+  }
+  addCleanup(stopApp);
+
+  if (isOnboarded) {
+    app.stores.settings.getState().completeOnboarding();
+  }
+
+  return {
+    ...device,
+    network,
+    get stores() {
+      return app.stores;
+    },
+    get firebase() {
+      return app.firebase;
+    },
+    getUserId: () => waitUntil(() => app.firebase.auth.currentUser?.uid),
+    async restart(whileStopped) {
+      const user = app.firebase.auth.currentUser;
+      await stopApp();
+      await whileStopped?.();
+      app = await startApp(user);
+    },
+  };
+}
