@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
@@ -15,12 +16,15 @@ export async function readJsonFile(path: string): Promise<unknown> {
 export async function writeJsonFile(path: string, value: unknown): Promise<number> {
   const content = `${JSON.stringify(value)}\n`;
   const temporaryPath = `${path}.${process.pid}.tmp`;
-  await mkdir(dirname(path), { recursive: true });
   try {
+    await mkdir(dirname(path), { recursive: true });
     await writeFile(temporaryPath, content);
     await rename(temporaryPath, path);
-  } finally {
-    await rm(temporaryPath, { force: true });
+  } catch (error) {
+    if (existsSync(temporaryPath)) {
+      await rm(temporaryPath);
+    }
+    throw new InputError(`Cannot write ${path}: ${String(error)}`, { cause: error });
   }
   return Buffer.byteLength(content);
 }

@@ -15,6 +15,9 @@ import type { SourceNetwork, SourceStop } from './sourceNetwork';
 
 const MAX_MERGE_DISTANCE_METERS = 400;
 
+/** Planning systems add a counter, as in "Barmbek(2)", where a line visits a station twice. */
+const COUNTER_SUFFIX_PATTERN = /\(\d\)$/;
+
 export type DraftStation = TimetableDraft['stations'][number];
 
 /** The stops that share a parent or a national id. */
@@ -28,7 +31,7 @@ interface StopGroup {
 function applyNameRules(name: string, { nameRules = [] }: CityConfig): string {
   const cleanedName = nameRules.reduce(
     (text, { pattern, replacement }) => text.replace(pattern, replacement),
-    name,
+    name.replace(COUNTER_SUFFIX_PATTERN, ''),
   );
   return cleanedName.replace(/\s+/g, ' ').trim() || name;
 }

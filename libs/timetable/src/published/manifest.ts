@@ -23,15 +23,8 @@ export type TimetableManifest = z.infer<typeof timetableManifestSchema>;
 export const timetableChunkSchema = z.object({ schemaVersion: z.literal(1), content: z.string() });
 export type TimetableChunk = z.infer<typeof timetableChunkSchema>;
 
-export function getVersionPath(version: string): string {
-  return `timetables/${version}`;
-}
-
 export function getChunkPaths({ version, chunkCount }: TimetableManifest): string[] {
-  return Array.from(
-    { length: chunkCount },
-    (_, index) => `${getVersionPath(version)}/chunks/${index}`,
-  );
+  return Array.from({ length: chunkCount }, (_, index) => `timetables/${version}/chunks/${index}`);
 }
 
 /** Tests whether this build can decode the version and its bundled snapshot is not more recent. */

@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import { getElement } from '../collections';
 import { linkTimetable, type TimetableDraft } from '../linkTimetable';
 import type { Platform, Timetable } from '../model';
@@ -83,6 +85,11 @@ function decodeDraft(snapshot: TimetableSnapshot): TimetableDraft {
       getElement(stations.ids, getElement(walkingTransfers.secondStationIndexes, index)),
     ]),
   };
+}
+
+/** Returns the data date without the cost of decoding `snapshot`. */
+export function getSnapshotDataDate(snapshot: unknown): string {
+  return z.pick(snapshotSchema, { metadata: true }).parse(snapshot).metadata.dataDate;
 }
 
 /** Throws an `InvalidSnapshotError` if `snapshot` is malformed or has another format version. */

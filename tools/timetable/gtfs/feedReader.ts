@@ -1,0 +1,67 @@
+import { addToTotal, sumBy } from '../builder/aggregates';
+import { InputError } from '../InputError';
+import type { ImportLimits } from './limits';
+import type { Feed, FeedFileName } from './openFeed';
+import { readCsv } from './readCsv';
+import type { Row } from './Row';
+
+export interface ImportProgress {
+  fileName: string;
+  readBytes: number;
+  totalBytes: number;
+}
+
+export interface FeedReader {
+  /** Reads no row if the feed lacks the file. */
+  readRows(
+    fileName: FeedFileName,
+    requiredColumns: string[],
+    onRow: (row: Row) => void,
+  ): Promise<void>;
+  countOmission(description: string): void;
+  /** Counts by description. */
+  omissions: Map<string, number>;
+}
+
+/** Throws before reading anything if the feed exceeds `limits.maxUnpackedBytes`. */
+export function createFeedReader(
+  feed: Feed,
+  limits: ImportLimits,
+  onProgress?: (progress: ImportProgress) => void,
+): FeedReader {
+  const totalBytes = sumBy(feed.files.values(), ({ byteCount }) => byteCount);
+  if (totalBytes > limits.maxUnpackedBytes) {
+    throw new InputError(
+      `The feed unpacks to ${totalBytes} bytes, which exceeds the limit of ${limits.maxUnpackedBytes}`,
+    );
+  }
+  const omissions = new Map<string, number>();
+  let readBytes = 0;
+
+  return {
+    omissions,
+    countOmission: (description) => addToTotal(omissions, description, 1),
+    async readRows(fileName, requiredColumns, onRow) {
+      const stream = await feed.files
+        .get(fileName)
+        ?.openStream()
+        .catch((error: unknown) => {
+          throw new InputError(`Cannot open ${fileName}: ${String(error)}`, { cause: error });
+        });
+      if (!stream) {
+        return;
+      }
+      const isSchedule = fileName === 'stop_times.txt' || fileName === 'calendar_dates.txt';
+      await readCsv(stream, {
+        fileName,
+        requiredColumns,
+        maxRowCount: isSchedule ? limits.maxScheduleRowCount : limits.maxRowCount,
+        onRow,
+        onBytesRead(byteCount) {
+          readBytes += byteCount;
+          onProgress?.({ fileName, readBytes, totalBytes });
+        },
+      });
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { DAY_MS } from '@gleisfunk/domain';
+
+import { sumBy } from '../builder/aggregates';
+import type { FeedReader } from './feedReader';
+import type { Row } from './Row';
+
+/** In the order of `Date.getUTCDay`. */
+const WEEKDAY_COLUMNS = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+];
+
+const ADDED_EXCEPTION_TYPE = 1;
+const REMOVED_EXCEPTION_TYPE = 2;
+
+interface WeeklySchedule {
+  weekdays: number[];
+  start: Date;
+  end: Date;
+}
+
+export interface Service {
+  schedule: WeeklySchedule | null;
+  dayCount: number;
+}
+
+export interface Services {
+  servicesById: Map<string, Service>;
+  /** The earliest start of a schedule or added day. `null` if there is neither. */
+  startDate: Date | null;
+}
+
+function parseSchedule(row: Row): WeeklySchedule {
+  const start = row.getDate('start_date');
+  const end = row.getDate('end_date');
+  if (end < start) {
+    throw row.createError('end_date', 'a date that is not before start_date');
+  }
+  const weekdays = WEEKDAY_COLUMNS.flatMap((column, weekday) =>
+    row.getInteger(column, 0, 1) === 1 ? [weekday] : [],
+  );
+  return { weekdays, start, end };
+}
+
+function countDays({ weekdays, start, end }: WeeklySchedule): number {
+  const periodDays = (end.getTime() - start.getTime()) / DAY_MS + 1;
+  return sumBy(weekdays, (weekday) => {
+    const daysUntilFirst = (weekday - start.getUTCDay() + 7) % 7;
+    return Math.ceil((periodDays - daysUntilFirst) / 7);
+  });
+}
+
+function includesDate({ weekdays, start, end }: WeeklySchedule, date: Date): boolean {
+  return date >= start && date <= end && weekdays.includes(date.getUTCDay());
+}
+
+export async function readServices(reader: FeedReader): Promise<Services> {
+  const servicesById = new Map<string, Service>();
+  let startTime = Infinity;
+
+  const calendarColumns = ['service_id', ...WEEKDAY_COLUMNS, 'start_date', 'end_date'];
+  await reader.readRows('calendar.txt', calendarColumns, (row) => {
+    const schedule = parseSchedule(row);
+    servicesById.set(row.getUniqueId('service_id', servicesById), {
+      schedule,
+      dayCount: countDays(schedule),
+    });
+    startTime = Math.min(startTime, schedule.start.getTime());
+  });
+
+  await reader.readRows('calendar_dates.txt', ['service_id', 'date', 'exception_type'], (row) => {
+    const id = row.getText('service_id');
+    const date = row.getDate('date');
+    const type = row.getInteger('exception_type', ADDED_EXCEPTION_TYPE, REMOVED_EXCEPTION_TYPE);
+    const service = servicesById.get(id) ?? { schedule: null, dayCount: 0 };
+    const isScheduled = service.schedule !== null && includesDate(service.schedule, date);
+    if (type === ADDED_EXCEPTION_TYPE && !isScheduled) {
+      service.dayCount++;
+      startTime = Math.min(startTime, date.getTime());
+    } else if (type === REMOVED_EXCEPTION_TYPE && isScheduled) {
+      service.dayCount--;
+    }
+    servicesById.set(id, service);
+  });
+
+  return { servicesById, startDate: startTime === Infinity ? null : new Date(startTime) };
+}

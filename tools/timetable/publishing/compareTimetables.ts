@@ -1,0 +1,112 @@
+import {
+  getMapValue,
+  indexById,
+  type Line,
+  type Mode,
+  type Station,
+  type Timetable,
+} from '@gleisfunk/timetable';
+
+import { formatCount } from '../formatSummary';
+
+const MAX_LISTED_NAME_COUNT = 10;
+const MAX_REMOVED_STATION_SHARE = 0.05;
+const MAX_LOST_LINE_STOP_SHARE = 0.5;
+
+/** A station of these modes rarely closes, so the loss of any suggests a broken feed. */
+const RAPID_TRANSIT_MODES: Mode[] = ['subway', 'suburban'];
+const RAIL_MODES: Mode[] = [...RAPID_TRANSIT_MODES, 'tram', 'regional'];
+
+interface LineChange {
+  line: Line;
+  stopCount: number;
+  lostStopCount: number;
+  addedStopCount: number;
+}
+
+export interface Comparison {
+  /** One sentence per kind of change. */
+  differences: string[];
+  /** Changes that suggest a broken or wrong feed. */
+  objections: string[];
+}
+
+function formatNames(names: string[]): string {
+  const ellipsis = names.length > MAX_LISTED_NAME_COUNT ? ['...'] : [];
+  const list = [...names.slice(0, MAX_LISTED_NAME_COUNT), ...ellipsis].join('; ');
+  return names.length === 0 ? '0' : `${formatCount(names.length)} (${list})`;
+}
+
+function subtractById<Item extends { id: string }>(items: Item[], otherItems: Item[]): Item[] {
+  const otherItemsById = indexById(otherItems);
+  return items.filter(({ id }) => !otherItemsById.has(id));
+}
+
+function getLineStations({ stations }: Timetable, lineId: string): Station[] {
+  return stations.filter(({ lineIds }) => lineIds.includes(lineId));
+}
+
+function getModeStations({ stations, lines }: Timetable, mode: Mode): Station[] {
+  const linesById = indexById(lines);
+  return stations.filter(({ lineIds }) =>
+    lineIds.some((id) => getMapValue(linesById, id).mode === mode),
+  );
+}
+
+function findRailLineChanges(current: Timetable, next: Timetable): LineChange[] {
+  return current.lines
+    .filter(({ mode }) => RAIL_MODES.includes(mode))
+    .map((line) => {
+      const currentStations = getLineStations(current, line.id);
+      const nextStations = getLineStations(next, line.id);
+      return {
+        line,
+        stopCount: currentStations.length,
+        lostStopCount: subtractById(currentStations, nextStations).length,
+        addedStopCount: subtractById(nextStations, currentStations).length,
+      };
+    })
+    .filter(({ lostStopCount, addedStopCount }) => lostStopCount + addedStopCount > 0);
+}
+
+export function compareTimetables(current: Timetable, next: Timetable): Comparison {
+  const formatStations = (stations: Station[]) => formatNames(stations.map(({ name }) => name));
+  const formatLines = (lines: Line[]) => formatNames(lines.map(({ id }) => id));
+  const removedStations = subtractById(current.stations, next.stations);
+  const lineChanges = findRailLineChanges(current, next);
+  const currentDate = current.metadata.dataDate;
+  const nextDate = next.metadata.dataDate;
+
+  const differences = [
+    `data date: ${currentDate} to ${nextDate}`,
+    `added stations: ${formatStations(subtractById(next.stations, current.stations))}`,
+    `removed stations: ${formatStations(removedStations)}`,
+    `added lines: ${formatLines(subtractById(next.lines, current.lines))}`,
+    `removed lines: ${formatLines(subtractById(current.lines, next.lines))}`,
+    `rail lines with other stops: ${formatNames(
+      lineChanges.map(
+        (change) => `${change.line.id} +${change.addedStopCount} -${change.lostStopCount}`,
+      ),
+    )}`,
+  ];
+
+  const objections: string[] = [];
+  if (nextDate < currentDate) {
+    objections.push(`the data date ${nextDate} is before ${currentDate}`);
+  }
+  if (removedStations.length > current.stations.length * MAX_REMOVED_STATION_SHARE) {
+    objections.push(`${removedStations.length} of ${current.stations.length} stations vanish`);
+  }
+  for (const mode of RAPID_TRANSIT_MODES) {
+    const lostStations = subtractById(getModeStations(current, mode), getModeStations(next, mode));
+    if (lostStations.length > 0) {
+      objections.push(`${mode} stops vanish: ${formatStations(lostStations)}`);
+    }
+  }
+  for (const { line, stopCount, lostStopCount } of lineChanges) {
+    if (lostStopCount > stopCount * MAX_LOST_LINE_STOP_SHARE) {
+      objections.push(`${line.id} loses ${lostStopCount} of ${stopCount} stops`);
+    }
+  }
+  return { differences, objections };
+}
