@@ -45,7 +45,7 @@ export async function createCoreStores(context: StoreContext): Promise<CoreStore
   const base = await createBaseStores(context);
   const feed = await createFeedStore(context, base);
   const timetable = await createTimetableStore(context, base);
-  const usage = await createUsageStore(context, base);
+  const usage = await createUsageStore(context, { ...base, timetable });
   const activity = await createActivityStore(context, { ...base, usage });
   const reports = createReportsStore(context, { ...base, activity, feed, timetable });
   const outbox = await createOutboxStore(context, { ...base, activity, feed, usage });

@@ -4,6 +4,8 @@ import { useStore, type ExtractState, type StoreApi } from 'zustand';
 
 import type { Stores, StoresByName } from './createStores';
 
+type States = { [Name in keyof StoresByName]: ExtractState<StoresByName[Name]> };
+
 export const StoresContext = createContext<Stores | null>(null);
 
 /** For actions. It does not subscribe to any state. */
@@ -16,12 +18,12 @@ export function useStores(): Stores {
 }
 
 /** `selector` must return a stable value: wrap one that builds an object in `useShallow`. */
-export function useAppStore<Name extends keyof StoresByName, Selection>(
+export function useAppStore<Name extends keyof States, Selection>(
   storeName: Name,
-  selector: (state: ExtractState<StoresByName[Name]>) => Selection,
+  selector: (state: States[Name]) => Selection,
 ): Selection {
-  const store = useStores()[storeName] as unknown as StoreApi<ExtractState<StoresByName[Name]>>;
-  return useStore(store, selector);
+  const stores: { [Key in keyof States]: StoreApi<States[Key]> } = useStores();
+  return useStore<StoreApi<States[Name]>, Selection>(stores[storeName], selector);
 }
 
 export function useTimetable(): TimetableIndex {

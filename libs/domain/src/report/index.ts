@@ -4,6 +4,7 @@ export * from './lifetime';
 export * from './location';
 export * from './quota';
 export * from './report';
+export * from './reportableLines';
 export * from './reportInput';
 export * from './score';
 export * from './vote';

@@ -26,6 +26,10 @@ export const reportRoutes = (
       component={NewReportScreen}
       options={{ animation: 'slide_from_bottom' }}
     />
-    <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+    <Stack.Screen
+      name="ReportDetail"
+      component={ReportDetailScreen}
+      getId={({ params }) => params.reportId}
+    />
   </Stack.Group>
 );

@@ -7,8 +7,6 @@ export const report: Messages['report'] = {
     justNow: 'Gerade eben',
     minutesAgo: 'vor %{minutes} Min.',
     unit: 'Min. her',
-    minutes: '%{minutes} Min.',
-    ago: 'her',
     posted: 'gemeldet',
   },
   confirmed: {

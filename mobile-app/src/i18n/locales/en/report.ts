@@ -5,8 +5,6 @@ export const report = {
     justNow: 'Just now',
     minutesAgo: '%{minutes} min ago',
     unit: 'min ago',
-    minutes: '%{minutes} min',
-    ago: 'ago',
     posted: 'posted',
   },
   confirmed: {

@@ -7,8 +7,6 @@ export const report: Messages['report'] = {
     justNow: 'Ahora',
     minutesAgo: 'hace %{minutes} min',
     unit: 'min atrás',
-    minutes: '%{minutes} min',
-    ago: 'atrás',
     posted: 'publicado',
   },
   confirmed: {

@@ -7,8 +7,6 @@ export const report: Messages['report'] = {
     justNow: 'Az önce',
     minutesAgo: '%{minutes} dk önce',
     unit: 'dk önce',
-    minutes: '%{minutes} dk',
-    ago: 'önce',
     posted: 'bildirildi',
   },
   confirmed: {

@@ -1,0 +1,80 @@
+import type { VoteKind } from '@gleisfunk/domain';
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { InlineNotice } from '../../components/InlineNotice';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAppStore, useStores } from '../../store/hooks';
+import { WithdrawButton } from './WithdrawButton';
+
+export function ReportActions({ reportId }: { reportId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { outbox } = useStores();
+  const action = useAppStore('activity', (state) => state.getAction(reportId));
+  const isPending = useAppStore('outbox', ({ entries }) =>
+    entries.some((entry) => entry.reportId === reportId),
+  );
+  const [isFlagSheetVisible, setIsFlagSheetVisible] = useState(false);
+  const isAuthor = action === 'author';
+
+  function vote(kind: VoteKind): void {
+    void outbox.getState().submitVote(reportId, kind);
+  }
+
+  if (action === 'confirm' || action === 'deny') {
+    const answer = t(`report.detail.${action === 'confirm' ? 'confirmedByYou' : 'deniedByYou'}`);
+    return isPending ? (
+      <InlineNotice icon="cloud-upload" title={answer} message={t('report.detail.votePending')} />
+    ) : (
+      <InlineNotice variant="success" message={answer} />
+    );
+  }
+
+  return (
+    <>
+      <AppText role="heading" variant="title">
+        {t(isAuthor ? 'report.detail.own' : 'report.detail.question')}
+      </AppText>
+      <ButtonRow>
+        <Button
+          label={t('report.detail.deny')}
+          variant="secondary"
+          isDisabled={isAuthor}
+          onPress={() => vote('deny')}
+        />
+        <Button
+          label={t('report.detail.confirm')}
+          icon="checkmark"
+          haptic="success"
+          isDisabled={isAuthor}
+          onPress={() => vote('confirm')}
+        />
+      </ButtonRow>
+      {isAuthor ? (
+        <WithdrawButton reportId={reportId} />
+      ) : (
+        <Button
+          label={t('report.detail.flag')}
+          icon="flag-outline"
+          variant="muted"
+          onPress={() => setIsFlagSheetVisible(true)}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={isFlagSheetVisible}
+        title={t('report.detail.flagTitle')}
+        message={t('report.detail.flagMessage')}
+        confirmLabel={t('report.detail.flag')}
+        isDestructive
+        onConfirm={() => {
+          setIsFlagSheetVisible(false);
+          vote('flag');
+        }}
+        onCancel={() => setIsFlagSheetVisible(false)}
+      />
+    </>
+  );
+}

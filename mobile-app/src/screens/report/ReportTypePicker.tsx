@@ -1,0 +1,67 @@
+import { REPORT_TYPES, type ReportType } from '@gleisfunk/domain';
+import type { ReactElement } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+
+import { AppPressable } from '../../components/AppPressable';
+import { AppText } from '../../components/AppText';
+import { ReportTypeTile } from '../../components/ReportTypeTile';
+import { useTranslation } from '../../i18n/useTranslation';
+import { createStyles, useTheme } from '../../theme';
+
+/** Below this window width, divided by the font scale, a label does not fit beside its icon. */
+const MIN_WIDTH_FOR_ROW_LAYOUT = 360;
+
+interface ReportTypePickerProps {
+  value: ReportType | null;
+  onChange: (type: ReportType) => void;
+}
+
+export function ReportTypePicker({ value, onChange }: ReportTypePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_WIDTH_FOR_ROW_LAYOUT;
+
+  return (
+    <View role="radiogroup" aria-label={t('report.form.typeLabel')} style={styles.grid}>
+      {REPORT_TYPES.map((type) => (
+        <AppPressable
+          key={type}
+          role="radio"
+          aria-label={t(`transit.reportTypes.${type}`)}
+          aria-checked={type === value}
+          onPress={() => onChange(type)}
+          style={[
+            styles.option,
+            isStacked && styles.stackedOption,
+            type === value && { borderColor: colors[type] },
+          ]}
+        >
+          <ReportTypeTile type={type} size={44} />
+          <AppText variant="bodyStrong" style={styles.label}>
+            {t(`transit.reportTypes.${type}`)}
+          </AppText>
+        </AppPressable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  option: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 12,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  stackedOption: { flexDirection: 'column', gap: 4, paddingHorizontal: 4, paddingVertical: 8 },
+  label: { flexShrink: 1 },
+}));

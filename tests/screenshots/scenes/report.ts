@@ -1,0 +1,119 @@
+import { seedReport, type ReportSeed } from '@gleisfunk/dev/seed/reports';
+
+import { ALEXANDERPLATZ_ID } from '../../support/reportData';
+import type { Scene } from '../Scene';
+
+const REPORT_ID = '5d0c7f0e-3a52-4c8e-9d0a-6f1f4b7a2c11';
+const U8_SOUTHBOUND = { lineId: 'subway:U8', direction: 'de:11000:900079221' };
+const FORM_PARAMS = { source: 'station', location: { stationId: ALEXANDERPLATZ_ID } } as const;
+const DELAY_FORM_PARAMS = { ...FORM_PARAMS, ...U8_SOUTHBOUND, type: 'delay' } as const;
+
+function seedDelay(fields?: ReportSeed): Scene['seed'] {
+  return async ({ firestore }) => {
+    await seedReport(firestore, {
+      ...U8_SOUTHBOUND,
+      id: REPORT_ID,
+      stationId: 'de:11000:900100008',
+      delayMin: 8,
+      comment: 'Standing in the tunnel, driver says a door is stuck.',
+      authorEmoji: '🐢',
+      ageMinutes: 2,
+      confirmCount: 2,
+      ...fields,
+    });
+  };
+}
+
+function showDetail(expectedText: string): Scene['show'] {
+  return async ({ page, navigate }) => {
+    await navigate('ReportDetail', { reportId: REPORT_ID });
+    await page.getByText(expectedText, { exact: true }).waitFor();
+  };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'new-report',
+    isInReadme: true,
+    async show({ page, navigate }) {
+      await navigate('NewReport', DELAY_FORM_PARAMS);
+      await page.getByRole('radio', { name: '10', exact: true }).click();
+    },
+  },
+  {
+    name: 'new-report-invalid',
+    async show({ page, navigate }) {
+      await navigate('NewReport', { source: 'map', type: 'delay' });
+      await page.getByRole('radio', { name: 'Other' }).click();
+      await page.getByRole('textbox', { name: 'Minutes' }).fill('181');
+      await page.getByRole('button', { name: 'Send report' }).click();
+    },
+  },
+  {
+    name: 'new-report-equal',
+    seed: seedDelay({ stationId: ALEXANDERPLATZ_ID }),
+    async show({ page, navigate }) {
+      await navigate('NewReport', DELAY_FORM_PARAMS);
+      await page.getByText('Already reported').waitFor();
+    },
+  },
+  {
+    name: 'new-report-discard',
+    async show({ page, navigate }) {
+      await navigate('NewReport', FORM_PARAMS);
+      await page.getByRole('textbox', { name: 'Add a comment' }).fill('Elevator is out');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await page.getByText('Discard this report?').waitFor();
+    },
+  },
+  {
+    name: 'report-pending',
+    async show({ page, navigate, goOffline }) {
+      await navigate('Station', { stationId: ALEXANDERPLATZ_ID });
+      await navigate('NewReport', DELAY_FORM_PARAMS);
+      await goOffline();
+      await page.getByRole('button', { name: 'Send report' }).click();
+      await page.getByText('Waiting to send').last().waitFor();
+    },
+  },
+  { name: 'report-detail', seed: seedDelay(), show: showDetail('Still true?') },
+  {
+    name: 'report-detail-own',
+    seed: seedDelay({ type: 'inspection', delayMin: null, comment: null, confirmCount: 0 }),
+    async show(context) {
+      await context.preview.evaluate(
+        ({ stores }, reportId) => stores.activity.getState().recordAction(reportId, 'author'),
+        REPORT_ID,
+      );
+      await showDetail('This is your report')(context);
+    },
+  },
+  {
+    name: 'report-detail-offline-vote',
+    seed: seedDelay({ stationId: null, pointLat: 52.511, pointLon: 13.416, denyCount: 1 }),
+    async show(context) {
+      await showDetail('Still true?')(context);
+      await context.goOffline();
+      await context.page.getByRole('button', { name: 'Confirm', exact: true }).click();
+    },
+  },
+  {
+    name: 'report-detail-flag',
+    seed: seedDelay(),
+    async show(context) {
+      await showDetail('Still true?')(context);
+      await context.page.getByRole('button', { name: 'Flag' }).click();
+      await context.page.getByText('Flag this report?').waitFor();
+    },
+  },
+  {
+    name: 'report-detail-expired',
+    seed: seedDelay({ ageMinutes: 60 }),
+    show: showDetail('This report has expired'),
+  },
+  {
+    name: 'report-detail-hidden',
+    seed: seedDelay({ state: 'hidden' }),
+    show: showDetail('This report is no longer available'),
+  },
+];

@@ -1,0 +1,40 @@
+import { COLLECTIONS, type ReportContent } from '@gleisfunk/domain';
+import type { DocumentData } from 'firebase-admin/firestore';
+
+import type { TestProject } from './projects';
+import type { Rider } from './rider';
+import { waitUntil } from './waitUntil';
+
+export const ALEXANDERPLATZ_ID = 'de:11000:900100003';
+
+export function createReportContent(fields: Partial<ReportContent> = {}): ReportContent {
+  return {
+    type: 'delay',
+    stationId: ALEXANDERPLATZ_ID,
+    pointLat: null,
+    pointLon: null,
+    lineId: null,
+    direction: null,
+    delayMin: null,
+    comment: null,
+    ...fields,
+  };
+}
+
+export async function readDocuments(
+  project: TestProject,
+  collection: keyof typeof COLLECTIONS,
+): Promise<DocumentData[]> {
+  const snapshot = await project.firestore.collection(COLLECTIONS[collection]).get();
+  return snapshot.docs.map((document) => document.data());
+}
+
+/** Waits until the rider is signed in, has a profile and receives the live report list. */
+export async function waitUntilOnline(rider: Rider): Promise<void> {
+  await waitUntil(() => rider.stores.profile.getState().isStoredOnServer);
+  await waitUntil(() => rider.stores.feed.getState().status === 'live');
+}
+
+export async function waitForEmptyOutbox(rider: Rider): Promise<void> {
+  await waitUntil(() => rider.stores.outbox.getState().entries.length === 0);
+}
