@@ -8,6 +8,7 @@ export const USAGE_SCREENS = [
   'station',
   'line',
   'inspectionHistory',
+  'pickReportLocation',
   'newReport',
   'reportDetail',
   'startTrip',
@@ -17,10 +18,12 @@ export const USAGE_SCREENS = [
   'recentAlerts',
   'badges',
   'account',
+  'signIn',
   'eventNotice',
   'settings',
   'notificationSettings',
   'usageStatistics',
+  'usageCatalog',
   'about',
   'admin',
 ] as const;
@@ -67,4 +70,18 @@ export type UsageEvent = {
   [Name in UsageEventName]: { name: Name } & {
     [Property in keyof UsageEventCatalog[Name]]: AllowedValue<UsageEventCatalog[Name][Property]>;
   };
+}[UsageEventName];
+
+/** The shape of one language's labels. The compiler requires one for each event and value. */
+export type UsageEventLabels = {
+  [Name in UsageEventName]: { title: string } & {
+    [Property in keyof UsageEventCatalog[Name]]: Record<
+      AllowedValue<UsageEventCatalog[Name][Property]> & string,
+      string
+    >;
+  };
+};
+
+export type UsagePropertyName = {
+  [Name in UsageEventName]: keyof UsageEventCatalog[Name];
 }[UsageEventName];

@@ -1,1 +1,61 @@
-export const dashboard = {};
+export const dashboard = {
+  title: 'Usage',
+  refresh: 'Refresh',
+  period: 'Period',
+  days: '%{dayCount} days',
+  consentNote:
+    'Only riders who agreed to share are counted. Values under %{minimum} show as “<%{minimum}”.',
+  reloadFailed: 'Couldn’t refresh. These are the last loaded figures.',
+  empty: {
+    title: 'No counts in this period',
+    message: 'Figures appear a few minutes after a rider who shares statistics uses the app.',
+  },
+  denied: { title: 'Moderators only', message: 'This account can’t see usage figures.' },
+  series: {
+    activeDevices: 'Active devices',
+    trips: 'Trips',
+    reports: 'Reports',
+  },
+  dailyAverage: 'a day on average',
+  total: 'in total',
+  today: 'Today',
+  todaySoFar: 'today so far',
+  change: '%{change} against the period before',
+  changeNote: 'Trends compare complete days with the period before. Touch a chart to read a day.',
+  countOfTotal: '%{part} of %{total}',
+  noRatio: 'too few to tell',
+  sections: {
+    funnels: 'Funnels',
+    engagement: 'Alerts, search and permissions',
+    audience: 'Audience',
+  },
+  tripFunnel: {
+    title: 'Trip funnel',
+    started: 'Started',
+    boarded: 'Boarded',
+    arrived: 'Arrived',
+  },
+  reportFunnel: {
+    title: 'Report funnel',
+    started: 'Started',
+    submitted: 'Sent',
+    published: 'Published',
+  },
+  alerts: {
+    title: 'Alert open rate',
+    trip: 'Trip alerts',
+    follow: 'Followed lines and stations',
+  },
+  successRates: {
+    search: 'Searches with a result',
+    location: 'Location allowed',
+    notifications: 'Notifications allowed',
+  },
+  breakdowns: {
+    tripEndings: 'How trips ended',
+    reportRefusals: 'Why reports were refused',
+    languages: 'Languages',
+    platforms: 'Platforms',
+    screens: 'Most opened screens',
+  },
+};

@@ -1,0 +1,143 @@
+import type { UsageEventLabels } from '@gleisfunk/domain';
+
+import { transit } from './transit';
+
+export const usageEvents: UsageEventLabels = {
+  deviceActive: {
+    title: 'Günün ilk açılışı',
+    language: {
+      de: 'Almanca',
+      en: 'İngilizce',
+      es: 'İspanyolca',
+      tr: 'Türkçe',
+    },
+    platform: { ios: 'iOS', android: 'Android' },
+  },
+  screenViewed: {
+    title: 'Ekran açıldı',
+    screen: {
+      onboarding: 'Karşılama',
+      map: 'Harita',
+      search: 'Arama',
+      station: 'İstasyon',
+      line: 'Hat',
+      inspectionHistory: 'Kontrol geçmişi',
+      pickReportLocation: 'Bildirim yeri',
+      newReport: 'Yeni bildirim',
+      reportDetail: 'Bildirim',
+      startTrip: 'Yolculuğu başlat',
+      trip: 'Yolculuk',
+      changeLine: 'Hat değiştir',
+      saved: 'Kaydedilenler',
+      recentAlerts: 'Son uyarılar',
+      badges: 'Rozetler',
+      account: 'Hesap',
+      signIn: 'Giriş',
+      eventNotice: 'Etkinlik duyurusu',
+      settings: 'Ayarlar',
+      notificationSettings: 'Uyarı ayarları',
+      usageStatistics: 'Kullanım istatistikleri',
+      usageCatalog: 'Neler sayılıyor',
+      about: 'Hakkında ve yasal',
+      admin: 'Yönetim',
+    },
+  },
+  searchCompleted: {
+    title: 'Arama yapıldı',
+    outcome: { result: 'Sonuç var', noResult: 'Sonuç yok' },
+  },
+  reportStarted: {
+    title: 'Bildirime başlandı',
+    source: {
+      map: 'Harita',
+      station: 'İstasyon',
+      line: 'Hat',
+      trip: 'Yolculuk',
+    },
+  },
+  reportSubmitted: { title: 'Bildirim gönderildi', type: transit.reportTypes },
+  reportRefused: {
+    title: 'Bildirim kabul edilmedi',
+    reason: {
+      rateLimited: 'Saatlik sınır',
+      tooOld: 'Çok eski',
+      rejected: 'Başka neden',
+    },
+  },
+  reportWithdrawn: { title: 'Bildirim geri çekildi' },
+  voteSubmitted: {
+    title: 'Bildirime oy verildi',
+    kind: {
+      confirm: 'Onaylandı',
+      deny: 'Artık geçerli değil',
+      flag: 'Şikâyet edildi',
+    },
+  },
+  outboxEntrySent: {
+    title: 'Bildirim veya oy iletildi',
+    entry: { report: 'Bildirim', vote: 'Oy' },
+    delivery: { immediate: 'Hemen', delayed: 'Sonradan' },
+  },
+  outboxEntryDropped: {
+    title: 'Bildirim veya oy iletilemedi',
+    entry: { report: 'Bildirim', vote: 'Oy' },
+  },
+  tripStarted: {
+    title: 'Yolculuk başladı',
+    source: { station: 'İstasyon', recent: 'Son yolculuk' },
+    exit: { chosen: 'Durak seçildi', open: 'Seçilmedi' },
+  },
+  tripBoarded: {
+    title: 'Araca binildi',
+    source: { location: 'Algılandı', tap: 'Dokunarak' },
+  },
+  tripEnded: {
+    title: 'Yolculuk bitti',
+    reason: {
+      manual: 'Elle bitirildi',
+      arrived: 'Varıldı',
+      timeout: 'Süre doldu',
+      replaced: 'Yeni yolculuk başladı',
+    },
+  },
+  lineChanged: {
+    title: 'Hat değiştirildi',
+    kind: {
+      planned: 'Planlı',
+      unplanned: 'Plansız',
+      replacementBus: 'Yedek otobüs',
+    },
+  },
+  alertRaised: {
+    title: 'Uyarı gösterildi',
+    source: { trip: 'Yolculuk', follow: 'Kaydedilenler' },
+  },
+  alertOpened: {
+    title: 'Uyarı açıldı',
+    source: { trip: 'Yolculuk', follow: 'Kaydedilenler' },
+  },
+  permissionAnswered: {
+    title: 'İzin yanıtlandı',
+    permission: { location: 'Konum', notifications: 'Uyarılar' },
+    outcome: { granted: 'Verildi', denied: 'Verilmedi' },
+  },
+  followChanged: {
+    title: 'Takip değişti',
+    target: { station: 'İstasyon', line: 'Hat' },
+    action: { followed: 'Takip edildi', unfollowed: 'Takip bırakıldı' },
+  },
+  accountChanged: {
+    title: 'Hesap işlemi',
+    action: {
+      created: 'Oluşturuldu',
+      signedIn: 'Giriş yapıldı',
+      signedInWithCode: 'Kodla giriş yapıldı',
+      signedOut: 'Çıkış yapıldı',
+    },
+  },
+  tierReached: { title: 'Rozet kazanıldı' },
+  weeklyOptInChanged: {
+    title: 'Haftalık liste',
+    choice: { on: 'Katılındı', off: 'Ayrılındı' },
+  },
+};
