@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -26,6 +26,7 @@ interface ScreenProps {
   /** Content of a `Hero` that replaces the header bar. */
   hero?: ReactNode;
   heroColor?: string;
+  /** Shows a close button in place of the back button, for a screen that slides up. */
   isModal?: boolean;
   /** Defaults to true outside the tabs. */
   hasBackButton?: boolean;
@@ -60,8 +61,6 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
 
   const hasHeader = !hero && (hasBackButton ?? !isTabScreen);
-  // iOS presents a modal as a sheet that starts below the status bar.
-  const hasTopInset = !hero && !(isModal && Platform.OS === 'ios');
 
   const heading = (
     <>
@@ -85,7 +84,7 @@ export function Screen({
   );
 
   return (
-    <View testID={testID} style={[styles.screen, hasTopInset && { paddingTop: insets.top }]}>
+    <View testID={testID} style={[styles.screen, !hero && { paddingTop: insets.top }]}>
       {hasHeader && (
         <ScreenHeader title={title} trailing={trailing} isModal={isModal} onBack={onBack} />
       )}

@@ -24,7 +24,7 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** A native modal window, so that it also covers screens that are presented modally. */
+/** A native modal window, so that it covers the tab bar and receives Android's back button. */
 export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
   return (
     <Modal

@@ -1,8 +1,7 @@
-import { Fragment, useEffect, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 
 import { useTranslation } from '../i18n/useTranslation';
 import type { Toast } from '../store/core/createToastStore';
@@ -29,27 +28,17 @@ const TONE_ICONS: Record<Toast['tone'], IconName> = {
   error: 'alert-circle',
 };
 
-// iOS presents a modal screen above the root view, where it would cover the toasts.
-const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
-const OVERLAY_PROPS =
-  Platform.OS === 'ios' ? { unstable_accessibilityContainerViewIsModal: false } : {};
-
-export function ToastHost(): ReactElement | null {
+export function ToastHost(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toasts = useAppStore('toasts', (state) => state.toasts);
 
-  if (toasts.length === 0) {
-    return null;
-  }
   return (
-    <Overlay {...OVERLAY_PROPS}>
-      <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        {toasts.map((toast) => (
-          <ToastView key={toast.id} toast={toast} />
-        ))}
-      </View>
-    </Overlay>
+    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      {toasts.map((toast) => (
+        <ToastView key={toast.id} toast={toast} />
+      ))}
+    </View>
   );
 }
 

@@ -1,1 +1,104 @@
-export const admin = {};
+export const admin = {
+  title: 'Moderation',
+  detail: 'Flagged reports and event notices',
+  statistics: 'Statistics',
+  offlineList: 'Offline – this list may be out of date',
+  outdatedList: 'This list couldn’t be updated.',
+  queue: {
+    title: 'Flagged',
+    count: {
+      one: '%{count} report to review',
+      other: '%{count} reports to review',
+    },
+    hiddenGroup: 'Hidden after %{flagCount} flags',
+    visibleGroup: 'Still visible to riders',
+    flags: {
+      one: '%{count} flag',
+      other: '%{count} flags',
+    },
+    denials: '%{count} no longer true',
+    hoursAgo: '%{hours} h ago',
+    daysAgo: {
+      one: '%{count} day ago',
+      other: '%{count} days ago',
+    },
+    expired: 'Already expired. Keeping it won’t show it to riders again.',
+    hide: 'Hide',
+    keep: 'Keep',
+    empty: {
+      title: 'No flagged reports',
+      message: 'When riders flag a report, it shows up here right away.',
+    },
+  },
+  hide: {
+    title: 'Hide this report?',
+    message:
+      'It disappears for all riders right away and won’t count in the inspection history. This can’t be undone.',
+    confirm: 'Hide report',
+    asModerator: 'Hide as moderator',
+  },
+  notices: {
+    title: 'Notices',
+    create: 'New notice',
+    active: 'Showing now',
+    upcoming: 'Upcoming',
+    mapOnly: 'On the map only',
+    empty: {
+      title: 'No event notices',
+      message:
+        'Tell riders about a match, concert or demonstration. The notice shows on the map that day.',
+    },
+  },
+  editor: {
+    editTitle: 'Edit notice',
+    publish: 'Publish notice',
+    date: 'Day of the event',
+    chooseDate: 'Choose a day',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    dayWithNotice: 'Already has a notice',
+    text: 'Text',
+    fields: {
+      title: 'Title',
+      body: 'Details',
+    },
+    requiredLanguage: 'German is required. The ticket reminder is added for you.',
+    optionalLanguage: 'Optional. If you leave both fields empty, riders see the German text.',
+    preview: 'Preview · %{language}',
+    addStation: 'Add a station',
+    removeStation: 'Remove %{name}',
+    stationsHint: 'The notice also shows at these stations and on trips through them.',
+    errors: {
+      invalidDate: 'Choose a day.',
+      pastDate: 'This day is over. Choose another one.',
+      distantDate: 'Choose a day within the next year.',
+      required: 'Fill in this field.',
+      tooLong: 'Shorten this to %{maxCount} characters.',
+      tooManyStations: 'A notice can name up to %{maxCount} stations.',
+    },
+    discard: {
+      title: 'Discard your changes?',
+      message: 'What you entered hasn’t been saved.',
+    },
+    delete: {
+      label: 'Delete notice',
+      title: 'Delete this notice?',
+      message: 'Riders will no longer see it. This can’t be undone.',
+    },
+  },
+  results: {
+    hidden: 'Report hidden',
+    kept: 'Kept. Riders can see it.',
+    keptEnded: 'Kept. The report had already ended.',
+    noticeSaved: 'Notice saved',
+    noticeDeleted: 'Notice deleted',
+  },
+  failures: {
+    offline: 'The server can’t be reached. Check your connection and try again.',
+    moderatorRequired: 'You’re no longer a moderator.',
+    reportNotFound: 'This report no longer exists.',
+    alreadyReviewed: 'Another moderator has already hidden this report.',
+    invalidNotice: 'The notice wasn’t accepted. Check the day and the stations.',
+    unknown: 'That didn’t work. Try again.',
+  },
+};

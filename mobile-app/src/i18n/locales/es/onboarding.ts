@@ -1,3 +1,7 @@
 import type { Messages } from '../en';
 
-export const onboarding: Messages['onboarding'] = {};
+export const onboarding: Messages['onboarding'] = {
+  headline: 'Entérate antes,',
+  headlineEmphasis: 'por otros viajeros.',
+  openMap: 'Abrir el mapa',
+};

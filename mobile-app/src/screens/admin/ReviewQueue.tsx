@@ -1,0 +1,44 @@
+import { HIDING_FLAG_COUNT, REVIEW_QUEUE_STATES } from '@gleisfunk/domain';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Section } from '../../components/Section';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAppStore } from '../../store/hooks';
+import { LiveList } from './LiveList';
+import { ReviewCard } from './ReviewCard';
+
+export function ReviewQueue(): ReactElement {
+  const { t } = useTranslation();
+  const { reports, status, retry } = useAppStore('reviewQueue', (state) => state);
+  const groups = REVIEW_QUEUE_STATES.map((state) => ({
+    title:
+      state === 'hidden'
+        ? t('admin.queue.hiddenGroup', { flagCount: HIDING_FLAG_COUNT })
+        : t('admin.queue.visibleGroup'),
+    reports: reports.filter((report) => report.state === state),
+  })).filter((group) => group.reports.length > 0);
+
+  return (
+    <LiveList
+      status={status}
+      isEmpty={reports.length === 0}
+      onRetry={retry}
+      emptyState={
+        <EmptyState
+          icon="flag"
+          title={t('admin.queue.empty.title')}
+          message={t('admin.queue.empty.message')}
+        />
+      }
+    >
+      {groups.map((group) => (
+        <Section key={group.title} title={group.title}>
+          {group.reports.map((report) => (
+            <ReviewCard key={report.id} report={report} />
+          ))}
+        </Section>
+      ))}
+    </LiveList>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { IconTile } from '../../components/IconTile';
+import type { IconName } from '../../theme';
+
+interface StatementProps {
+  icon: IconName;
+  title: string;
+  body: string;
+}
+
+export function Statement({ icon, title, body }: StatementProps): ReactElement {
+  return (
+    <View accessible style={styles.statement}>
+      <IconTile icon={icon} />
+      <View style={styles.text}>
+        <AppText variant="headline">{title}</AppText>
+        <AppText variant="callout" color="textMuted">
+          {body}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  statement: { flexDirection: 'row', gap: 12 },
+  text: { flex: 1 },
+});
