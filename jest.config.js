@@ -70,16 +70,19 @@ function createNativeProject(platform) {
   };
 }
 
-const otherSpecs = [...NATIVE_SPECS, ...EMULATOR_SPECS, ...BROWSER_SPECS];
+/** Jest replaces `<rootDir>` only at the start of a pattern, so not after a negation. */
+const UNIT_SPECS = [
+  '<rootDir>/**/*.spec.ts',
+  ...[...NATIVE_SPECS, ...EMULATOR_SPECS, ...BROWSER_SPECS].map((pattern) =>
+    pattern.replace('<rootDir>', `!${__dirname}`),
+  ),
+];
 
 module.exports = {
   globalSetup: '<rootDir>/tests/support/jest/setEnvironmentVariables.js',
   testTimeout: EMULATOR_TEST_TIMEOUT_MS,
   projects: [
-    createNodeProject('unit', [
-      '<rootDir>/**/*.spec.ts',
-      ...otherSpecs.map((pattern) => `!${pattern}`),
-    ]),
+    createNodeProject('unit', UNIT_SPECS),
     createNodeProject('emulator', EMULATOR_SPECS),
     createNativeProject('ios'),
     createNativeProject('android'),

@@ -8,6 +8,7 @@ export const STATIONS = {
   jannowitzbruecke: 'de:11000:900100004',
   kottbusserTor: 'de:11000:900013102',
   moritzplatz: 'de:11000:900013101',
+  olympiastadion: 'de:11000:900025321',
   stadtmitte: 'de:11000:900100011',
   warschauerStrasse: 'de:11000:900120004',
 };

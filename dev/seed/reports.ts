@@ -4,6 +4,7 @@ import {
   getExpiresAt,
   MINUTE_MS,
   type Report,
+  type ReviewStatus,
 } from '@gleisfunk/domain';
 import { Timestamp, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
@@ -12,6 +13,8 @@ export interface ReportSeed extends Partial<Report> {
   /** Alternative to `createdAt`. */
   ageMinutes?: number;
   authorId?: string;
+  /** `pending` puts the report in the moderators' queue. */
+  reviewStatus?: ReviewStatus;
 }
 
 function createReport({ ageMinutes = 0, ...fields }: Omit<ReportSeed, 'authorId'>): Report {

@@ -10,6 +10,7 @@ import { setLogLevel } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { addCleanup } from './cleanup';
+import { ignoreShutdownWarnings } from './ignoreShutdownWarnings';
 import type { TestProject } from './projects';
 import { createTestDevice, type TestDevice } from './testDevice';
 import { createTestNetwork, type TestNetwork } from './testNetwork';
@@ -17,6 +18,7 @@ import { waitUntil } from './waitUntil';
 
 // The SDK logs every failed connection, which the offline tests cause on purpose.
 setLogLevel('silent');
+ignoreShutdownWarnings();
 
 export interface RiderOptions extends Partial<DeviceInfo> {
   /** Default: true. */

@@ -1,0 +1,10 @@
+export interface Login {
+  email: string;
+  password: string;
+}
+
+/** These accounts exist only in the Auth emulator. */
+export const TEST_LOGINS = {
+  rider: { email: 'rider@example.com', password: 'gleisfunk-dev' },
+  moderator: { email: 'moderator@example.com', password: 'gleisfunk-dev' },
+} satisfies Record<string, Login>;

@@ -1,0 +1,50 @@
+import {
+  createReport,
+  DEFAULT_FOLLOW_ALERT_PREFERENCES,
+  selectRiderEmoji,
+  type ReportContent,
+} from '@gleisfunk/domain';
+import { fetchOrCreateProfile } from '@gleisfunk/mobile-app/src/services/firebase/profile';
+import { sendReport } from '@gleisfunk/mobile-app/src/services/firebase/sendReport';
+import { fetchServerTime } from '@gleisfunk/mobile-app/src/services/firebase/serverTime';
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence, signInAnonymously } from 'firebase/auth';
+import { v4 as createUuid } from 'uuid';
+
+import {
+  createEmulatorClients,
+  type EmulatorClientOptions,
+} from '../emulators/createEmulatorClients';
+
+/** Publishes `content` through the security rules as a new anonymous rider. */
+export async function postAsOtherRider(
+  target: Pick<EmulatorClientOptions, 'projectId' | 'addresses'>,
+  content: ReportContent,
+): Promise<void> {
+  const id = createUuid();
+  const { auth, firestore, functions } = createEmulatorClients({
+    ...target,
+    appName: id,
+    persistence: inMemoryPersistence,
+  });
+  try {
+    const { uid } = (await signInAnonymously(auth)).user;
+    const { emoji } = await fetchOrCreateProfile(firestore, uid, {
+      isAnonymous: true,
+      emoji: selectRiderEmoji(Math.random()),
+      weeklyOptIn: false,
+      analyticsConsent: false,
+      isModerator: false,
+      locale: 'en',
+      followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
+    });
+    const now = await fetchServerTime(functions);
+    const report = createReport(content, { id, authorEmoji: emoji, createdAt: now });
+    const outcome = await sendReport(firestore, { uid, report, now });
+    if (outcome !== 'sent') {
+      throw new Error(`Report ${id} was refused with outcome ${outcome}`);
+    }
+  } finally {
+    await deleteApp(auth.app);
+  }
+}
