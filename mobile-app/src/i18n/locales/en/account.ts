@@ -1,1 +1,121 @@
-export const account = {};
+export const account = {
+  title: 'Account',
+  signIn: 'Sign in',
+  createAccount: 'Create account',
+  haveAccount: 'I already have an account',
+  anonymous: {
+    title: 'No account',
+    message: 'The map, reports and trips work without one.',
+  },
+  emojiHint: 'Other riders only see your emoji.',
+  emojiLabel: 'Your emoji: %{emoji}',
+  signedIn: 'Signed in',
+  benefits: {
+    title: 'What an account adds',
+    follows: {
+      title: 'Follow lines and stations',
+      message: 'Get an alert in the app when something is reported there.',
+    },
+    badges: {
+      title: 'Earn badges',
+      message: 'Reports that other riders confirm earn you points.',
+    },
+    devices: {
+      title: 'Keep it on any phone',
+      message: 'Your reports stay anonymous.',
+    },
+  },
+  form: {
+    mode: 'Sign in or create an account',
+    signIn: {
+      title: 'Welcome back',
+      subtitle: 'Your saved lines and badges are waiting.',
+    },
+    createAccount: {
+      title: 'Join in',
+      subtitle: 'Your reports and points so far come with you.',
+    },
+    code: {
+      title: 'Enter your code',
+      subtitle:
+        'On your signed-in phone, open Account in Settings and tap “Sign in on another phone”.',
+    },
+    email: 'Email',
+    password: 'Password',
+    passwordHint: 'At least %{minLength} characters',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    forgotPassword: 'Forgot your password?',
+    codeLabel: 'Sign-in code',
+    useCode: 'Sign in with a code',
+    useEmail: 'Sign in with email',
+    privacy: 'We use your email only to sign you in. No other rider sees it.',
+  },
+  reset: {
+    title: 'Reset password',
+    message: 'We’ll email you a link to choose a new one.',
+    send: 'Send link',
+    sentTitle: 'Check your inbox',
+    sent: 'If %{email} has an account, the link is on its way. Look in spam, too.',
+  },
+  code: {
+    title: 'Sign in on another phone',
+    subtitle: 'With a one-time code, no password',
+    instructions: 'On the other phone, tap “Sign in”, then “Sign in with a code”.',
+    warning: 'The code works once and opens your account. Don’t give it to anyone.',
+    remaining: 'Valid for %{time}',
+    expired: 'This code has expired',
+    copy: 'Copy code',
+    copied: 'Copied',
+    renew: 'Get a new code',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your saved items and badges leave this phone. They’re back when you sign in again.',
+    unsentChanges: 'Some changes haven’t been sent yet. If you sign out now, they’re lost.',
+  },
+  deletion: {
+    registered: {
+      action: 'Delete account',
+      title: 'Delete your account?',
+      message:
+        'This deletes your profile, saved items, votes, badges and weekly scores for good, and resets the app on this phone.',
+    },
+    anonymous: {
+      action: 'Delete my data',
+      title: 'Delete your data?',
+      message:
+        'This deletes your anonymous profile, votes and points for good, and resets the app on this phone.',
+    },
+    reports: 'Your reports stay, with a neutral emoji and no link to you.',
+    passwordHint: 'Enter it to confirm that it’s you.',
+    confirm: 'Delete for good',
+  },
+  results: {
+    created: 'Your account is ready',
+    signedIn: 'You’re signed in',
+    signedInWithCode: 'You’re signed in on this phone',
+    signedOut: 'You’re signed out',
+    deleted: 'Your data has been deleted',
+  },
+  failures: {
+    emailMissing: 'Enter your email address.',
+    emailInvalid: 'That doesn’t look like an email address.',
+    emailInUse: 'This address already has an account. Sign in instead.',
+    passwordMissing: 'Enter your password.',
+    passwordWeak: 'Use at least %{minLength} characters.',
+    passwordRejected: 'Choose a stronger password, with capitals, digits and symbols.',
+    passwordWrong: 'That password isn’t right.',
+    credentialsWrong: 'Email or password isn’t right.',
+    codeIncomplete: 'The code has %{codeLength} characters.',
+    codeInvalid: 'This code is wrong, used or expired.',
+    accountDisabled: 'This account has been disabled.',
+    sessionExpired: 'Your session has ended. Sign in again.',
+    tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
+    unavailable: 'Accounts aren’t available right now. Try again later.',
+    offline: 'No connection. Try again when you’re back online.',
+    signOutOffline: 'Go online to sign out, so this phone stops getting your alerts.',
+    unknown: 'That didn’t work. Try again in a moment.',
+  },
+};

@@ -1,3 +1,51 @@
 import type { Messages } from '../en';
 
-export const saved: Messages['saved'] = {};
+export const saved: Messages['saved'] = {
+  sections: {
+    active: 'Güncel bildirimler',
+    unavailable: 'Artık yok',
+  },
+  empty: {
+    title: 'Burada görmek için bir hattı veya durağı takip et.',
+    message: 'Orada bir şey bildirilince uyarı alırsın.',
+    signedOut: 'Ücretsiz bir hesapla, orada bir şey bildirilince uyarı alırsın.',
+    search: 'Durak ara',
+  },
+  notSynchronized: 'Diğer telefonlarındaki değişiklikler yüklenemedi.',
+  unavailable: {
+    station: 'Takip ettiğin bir durak',
+    line: 'Takip ettiğin bir hat',
+    message: 'Güncel tarifede yok',
+    remove: 'Kaldır: %{name}',
+  },
+  follow: {
+    action: 'Takip et',
+    active: 'Takipte',
+    gateTitle: 'Hesapla takip et',
+    notSaved: 'Değişiklik kaydedilemedi. Tekrar dene.',
+  },
+  recentAlerts: {
+    title: 'Son uyarılar',
+    emptyTitle: 'Henüz uyarı yok',
+    emptyMessage: 'Yolculukların ve takip ettiklerinle ilgili uyarılar bir gün burada kalır.',
+    settings: 'Uyarı ayarları',
+    clear: 'Listeyi temizle',
+    current: 'Hâlâ geçerli',
+    earlier: 'Daha önce',
+    sources: {
+      trip: 'Yolculuğunda',
+      follow: 'Kayıtlı’dan',
+    },
+  },
+  alertSettings: {
+    title: 'Takip ettiğin hatlar ve duraklar',
+    signedOut: 'Hat ve durak takip etmek için giriş yap',
+    push: 'Anlık bildirimler',
+    pushHint: 'Uygulama kapalıyken de',
+    inAppOnly: 'Bu telefonda bu uyarılar uygulama açıkken görünür.',
+    quietHours: 'Sessiz saatler',
+    quietHoursHint: '%{city} saatiyle, takip ettiklerin için uyarı yok',
+    startHour: 'Başlangıç',
+    endHour: 'Bitiş',
+  },
+};

@@ -1,0 +1,76 @@
+import {
+  BADGE_TIERS,
+  BADGE_TIER_POINTS,
+  type BadgeProgress,
+  type BadgeTier,
+  type Locale,
+} from '@gleisfunk/domain';
+import { isSameYear } from 'date-fns/isSameYear';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { TierMedal } from '../../components/TierMedal';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useStores } from '../../store/hooks';
+
+/** Fits the longest word of a tier name at the default text size. */
+const MIN_TIER_WIDTH = 80;
+/** The screen margins and the card's padding. */
+const HORIZONTAL_INSETS = 48;
+
+function formatEarnedDate(earnedAt: number, now: number, locale: Locale): string {
+  return new Intl.DateTimeFormat(locale === 'en' ? 'en-GB' : locale, {
+    day: 'numeric',
+    month: 'short',
+    year: isSameYear(earnedAt, now) ? undefined : 'numeric',
+  }).format(earnedAt);
+}
+
+/** Shows every tier: an earned one with its date, any other with its threshold. */
+export function TierStrip({ progress }: { progress: BadgeProgress }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = BADGE_TIERS.length * MIN_TIER_WIDTH * fontScale <= width - HORIZONTAL_INSETS;
+  return (
+    <Card style={styles.strip}>
+      {BADGE_TIERS.map((tier) => (
+        <View key={tier} style={fitsOneRow ? styles.quarterWidth : styles.halfWidth}>
+          <Tier tier={tier} earnedAt={progress.earnedAt[tier]} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function Tier({ tier, earnedAt }: { tier: BadgeTier; earnedAt?: number }): ReactElement {
+  const { t, locale } = useTranslation();
+  const { now } = useStores().clock.getState();
+  const name = t(`badges.tiers.${tier}`);
+  const points = BADGE_TIER_POINTS[tier];
+  const date = earnedAt === undefined ? null : formatEarnedDate(earnedAt, now, locale);
+  const label =
+    date === null
+      ? t('badges.lockedLabel', { tier: name, points })
+      : t('badges.earnedLabel', { tier: name, date });
+
+  return (
+    <View accessible role="img" aria-label={label} style={styles.tier}>
+      <TierMedal tier={tier} isEarned={date !== null} />
+      <AppText variant="micro" isCentered style={styles.name}>
+        {name}
+      </AppText>
+      <AppText variant="caption" color="textMuted" isCentered>
+        {date ?? points}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 8 },
+  quarterWidth: { width: '25%' },
+  halfWidth: { width: '50%' },
+  tier: { alignItems: 'center', gap: 2, paddingVertical: 6 },
+  name: { marginTop: 4 },
+});

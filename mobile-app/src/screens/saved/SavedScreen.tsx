@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { IconButton } from '../../components/IconButton';
+import { InlineNotice } from '../../components/InlineNotice';
+import { FeedStatusNotice } from '../../components/report/FeedStatusNotice';
+import { Screen } from '../../components/Screen';
+import { SkeletonList } from '../../components/SkeletonList';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAppStore } from '../../store/hooks';
+import { SavedItemList } from './SavedItemList';
+
+export function SavedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isRegistered = useAppStore('account', (state) => state.isRegistered);
+
+  return (
+    <Screen
+      largeTitle={t('common.tabs.Saved')}
+      trailing={
+        <IconButton
+          icon="notifications-outline"
+          label={t('saved.recentAlerts.title')}
+          onPress={() => navigation.navigate('RecentAlerts')}
+        />
+      }
+    >
+      {isRegistered ? (
+        <SavedContent />
+      ) : (
+        <EmptyState
+          icon="bookmark"
+          title={t('saved.empty.title')}
+          message={t('saved.empty.signedOut')}
+          action={{
+            label: t('account.createAccount'),
+            onPress: () => navigation.navigate('SignIn', { mode: 'createAccount' }),
+          }}
+          secondaryAction={{
+            label: t('account.signIn'),
+            onPress: () => navigation.navigate('SignIn'),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function SavedContent(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { follows, hasLoaded, status, retry } = useAppStore('follows', (state) => state);
+
+  if (follows.length > 0) {
+    return (
+      <>
+        <FeedStatusNotice />
+        {status === 'error' && (
+          <InlineNotice
+            variant="error"
+            message={t('saved.notSynchronized')}
+            action={{ label: t('common.retry'), onPress: retry }}
+          />
+        )}
+        <SavedItemList follows={follows} />
+      </>
+    );
+  }
+  if (status === 'error' || (status === 'offline' && !hasLoaded)) {
+    return <ErrorState isOffline={status === 'offline'} onRetry={retry} />;
+  }
+  if (!hasLoaded) {
+    return <SkeletonList />;
+  }
+  return (
+    <EmptyState
+      icon="bookmark"
+      title={t('saved.empty.title')}
+      message={t('saved.empty.message')}
+      action={{
+        label: t('saved.empty.search'),
+        icon: 'search',
+        onPress: () => navigation.navigate('Search'),
+      }}
+    />
+  );
+}

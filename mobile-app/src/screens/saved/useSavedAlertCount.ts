@@ -1,0 +1,5 @@
+import { useFollowedReports } from './useFollowedReports';
+
+export function useSavedAlertCount(): number {
+  return useFollowedReports().length;
+}
