@@ -5,8 +5,9 @@ import {
   selectRiderEmoji,
   type Profile,
 } from '@gleisfunk/domain';
-import type { Auth } from 'firebase-admin/auth';
+import type { Auth, UserRecord } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import * as z from 'zod/mini';
 
 import { InputError } from '../timetable/InputError';
 
@@ -24,11 +25,7 @@ export async function setModeratorRole(
   email: string,
   isModerator: boolean,
 ): Promise<string> {
-  const { users } = await auth.getUsers([{ email: email.trim().toLowerCase() }]);
-  const [user] = users;
-  if (user === undefined) {
-    throw new InputError(`No account has the email ${email}; register it in the app first`);
-  }
+  const user = await getUserByEmail(auth, email.trim().toLowerCase());
   await firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(firestore.collection(COLLECTIONS.profiles).doc(user.uid));
     if (profile.exists) {
@@ -42,6 +39,17 @@ export async function setModeratorRole(
   });
   await auth.setCustomUserClaims(user.uid, { ...user.customClaims, isModerator });
   return user.uid;
+}
+
+async function getUserByEmail(auth: Auth, email: string): Promise<UserRecord> {
+  if (!z.email().safeParse(email).success) {
+    throw new InputError(`email ${email} is not a valid address`);
+  }
+  const [user] = (await auth.getUsers([{ email }])).users;
+  if (user === undefined) {
+    throw new InputError(`No account has the email ${email}; register it in the app first`);
+  }
+  return user;
 }
 
 /** For an account that was created in the Firebase console and has not opened the app yet. */

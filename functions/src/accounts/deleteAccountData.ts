@@ -33,11 +33,13 @@ export async function deleteAccountData(
   { firestore, now }: HandlerContext,
   userId: string,
 ): Promise<void> {
-  // The tombstone comes first: from here on, neither a client nor a function writes this uid.
+  // The tombstone comes first: from here on, neither a client nor a callable writes this uid.
   await getTombstoneReference(firestore, userId).set({
     schemaVersion: DOCUMENT_SCHEMA_VERSION,
     deleteAt: getDeleteAt(now, RETENTION_DAYS.deletionTombstone),
   });
+  // Owner records go before points: without them, a late vote trigger cannot credit this uid.
+  await anonymizeReports(firestore, userId);
   await deleteQueryResults(
     getProfileReference(firestore, userId).collection(COLLECTIONS.pushTokens),
   );
@@ -47,7 +49,6 @@ export async function deleteAccountData(
   for (const collection of COLLECTIONS_WITH_USER_ID_FIELD) {
     await deleteQueryResults(firestore.collection(collection).where('userId', '==', userId));
   }
-  await anonymizeReports(firestore, userId);
   await anonymizeModerationLog(firestore, userId);
 }
 

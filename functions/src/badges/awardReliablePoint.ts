@@ -7,42 +7,47 @@ import {
   getWeekStart,
   INITIAL_BADGE_PROGRESS,
   RETENTION_DAYS,
+  type BadgeProgress,
 } from '@gleisfunk/domain';
-import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentData,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 
 import { getOwnerReference, parseAuthorId } from '../reports/reportRecord';
 import type { HandlerContext } from '../shared/context';
 import { getDeleteAt } from '../shared/timeToLive';
-import { isAccountDeleted } from '../shared/tombstone';
 
-/** Credits the author of `reportId`. It reads, so it must precede the writes of `transaction`. */
+/** Adds the writes that credit the author of `reportId` to `batch`, with their preconditions. */
 export async function awardReliablePoint(
   { firestore, now }: HandlerContext,
-  transaction: Transaction,
+  batch: WriteBatch,
   reportId: string,
   timeZone: string,
 ): Promise<void> {
-  const userId = parseAuthorId(await transaction.get(getOwnerReference(firestore, reportId)));
-  if (userId === null || (await isAccountDeleted(firestore, transaction, userId))) {
+  const ownerReference = getOwnerReference(firestore, reportId);
+  const userId = parseAuthorId(await ownerReference.get());
+  if (userId === null) {
     return;
   }
+  // Changes nothing, but fails the commit once account deletion has removed the owner record.
+  batch.update(ownerReference, { authorId: userId });
 
-  const stored = await transaction.get(firestore.collection(COLLECTIONS.badgeProgress).doc(userId));
-  const progress = addReliablePoint(
-    stored.exists ? badgeProgressSchema.parse(stored.data()) : INITIAL_BADGE_PROGRESS,
-    now,
-  );
-  transaction.set(stored.ref, {
-    ...progress,
-    schemaVersion: DOCUMENT_SCHEMA_VERSION,
-    userId,
-    earnedAt: Object.fromEntries(
-      Object.entries(progress.earnedAt).map(([tier, time]) => [tier, Timestamp.fromMillis(time)]),
-    ),
-  });
+  const stored = await firestore.collection(COLLECTIONS.badgeProgress).doc(userId).get();
+  const progress = stored.exists
+    ? badgeProgressSchema.parse(stored.data())
+    : INITIAL_BADGE_PROGRESS;
+  const progressDocument = createProgressDocument(userId, addReliablePoint(progress, now));
+  if (stored.exists) {
+    batch.update(stored.ref, progressDocument, { lastUpdateTime: stored.updateTime });
+  } else {
+    batch.create(stored.ref, progressDocument);
+  }
 
   const weekStart = getWeekStart(now, timeZone);
-  transaction.set(
+  batch.set(
     firestore.collection(COLLECTIONS.weeklyScores).doc(getWeeklyScoreId(weekStart, userId)),
     {
       schemaVersion: DOCUMENT_SCHEMA_VERSION,
@@ -54,4 +59,11 @@ export async function awardReliablePoint(
     },
     { merge: true },
   );
+}
+
+function createProgressDocument(userId: string, progress: BadgeProgress): DocumentData {
+  const earnedAt = Object.fromEntries(
+    Object.entries(progress.earnedAt).map(([tier, time]) => [tier, Timestamp.fromMillis(time)]),
+  );
+  return { ...progress, schemaVersion: DOCUMENT_SCHEMA_VERSION, userId, earnedAt };
 }

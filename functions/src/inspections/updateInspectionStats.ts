@@ -8,22 +8,24 @@ import {
   type Report,
 } from '@gleisfunk/domain';
 import type { TimetableIndex } from '@gleisfunk/timetable';
-import { FieldValue, Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type Firestore } from 'firebase-admin/firestore';
+
+import type { DocumentWriter } from '../shared/writes';
 
 /**
  * Adds `report` to the history when it starts to qualify, and removes it when a moderator hides
- * it afterwards. Returns the `inspectionStatId` that the same transaction must store on the report.
+ * it afterwards. Returns the `inspectionStatId` that the same commit must store on the report.
  */
 export function updateInspectionStats(
   firestore: Firestore,
-  transaction: Transaction,
+  writer: DocumentWriter,
   report: Report & { inspectionStatId: string | null },
   timetableIndex: TimetableIndex,
 ): string | null {
   const stats = firestore.collection(COLLECTIONS.inspectionStats);
   if (!isCountedInInspectionHistory(report)) {
     if (report.inspectionStatId !== null) {
-      transaction.update(stats.doc(report.inspectionStatId), { count: FieldValue.increment(-1) });
+      writer.update(stats.doc(report.inspectionStatId), { count: FieldValue.increment(-1) });
     }
     return null;
   }
@@ -38,7 +40,7 @@ export function updateInspectionStats(
   const { timeZone } = timetableIndex.timetable.metadata;
   const bucket = getInspectionBucket(stationId, report.createdAt, timeZone);
   const statId = getInspectionStatId(bucket);
-  transaction.set(
+  writer.set(
     stats.doc(statId),
     {
       ...bucket,

@@ -1,65 +1,67 @@
 import { applyVotes, COLLECTIONS, expireReportIfDue, VOTE_KINDS } from '@gleisfunk/domain';
 import type { TimetableIndex } from '@gleisfunk/timetable';
-import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
 import { awardReliablePoint } from '../badges/awardReliablePoint';
 import type { HandlerContext } from '../shared/context';
 import { loadTimetableIndex } from '../shared/timetable';
+import { commitUnlessConflict } from '../shared/writes';
 import { getReportReference, parseReportRecord, writeReportRecord } from './reportRecord';
 
 const VOTE_BATCH_SIZE = 400;
+const MAX_ATTEMPT_COUNT = 100;
 
 const voteKindSchema = z.enum(VOTE_KINDS);
 
 /**
- * Applies all uncounted votes of a report, then expires it if it is due. Idempotent. Counting in
- * batches keeps a burst of votes from queueing one transaction each on the report.
+ * Applies all uncounted votes of a report, then expires it if it is due. Idempotent.
+ *
+ * The commit has preconditions instead of a transaction's locks. In a burst of votes, concurrent
+ * transactions on one report deadlock and block the voters' own writes, whereas of concurrent
+ * conditional commits one always succeeds and counts the votes of the others.
  */
 export async function countVotes(context: HandlerContext, reportId: string): Promise<void> {
   const timetableIndex = await loadTimetableIndex(context);
-  let hasMoreVotes = true;
-  while (hasMoreVotes) {
-    hasMoreVotes = await context.firestore.runTransaction((transaction) =>
-      countVoteBatch(context, transaction, reportId, timetableIndex),
-    );
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+    if (await countVoteBatch(context, reportId, timetableIndex)) {
+      return;
+    }
   }
+  throw new Error(`reportId ${reportId} has uncounted votes after ${MAX_ATTEMPT_COUNT} attempts`);
 }
 
-/** Returns whether uncounted votes can remain. */
+/** Returns `false` if votes remain, after a conflict or a full batch. */
 async function countVoteBatch(
   context: HandlerContext,
-  transaction: Transaction,
   reportId: string,
   timetableIndex: TimetableIndex,
 ): Promise<boolean> {
   const { firestore, now } = context;
-  const storedReport = parseReportRecord(
-    await transaction.get(getReportReference(firestore, reportId)),
-  );
+  // The report is read first, so its precondition also covers the votes.
+  const storedReport = parseReportRecord(await getReportReference(firestore, reportId).get());
   if (storedReport === null) {
-    return false;
+    return true;
   }
-  const votes = await transaction.get(
-    firestore
-      .collection(COLLECTIONS.votes)
-      .where('reportId', '==', reportId)
-      .where('isCounted', '==', false)
-      .orderBy('createdAt')
-      .limit(VOTE_BATCH_SIZE),
-  );
+  const votes = await firestore
+    .collection(COLLECTIONS.votes)
+    .where('reportId', '==', reportId)
+    .where('isCounted', '==', false)
+    .orderBy('createdAt')
+    .limit(VOTE_BATCH_SIZE)
+    .get();
   const kinds = votes.docs.map((vote) => voteKindSchema.parse(vote.get('kind')));
   const { report: votedReport, isPointEarned } = applyVotes(storedReport, kinds);
-  const hasMoreVotes = votes.size === VOTE_BATCH_SIZE;
-  const report = hasMoreVotes ? votedReport : expireReportIfDue(votedReport, now);
+  const isLastBatch = votes.size < VOTE_BATCH_SIZE;
+  const report = isLastBatch ? expireReportIfDue(votedReport, now) : votedReport;
+  if (report === storedReport) {
+    return true;
+  }
 
+  const batch = firestore.batch();
+  writeReportRecord(firestore, batch, report, timetableIndex);
+  votes.forEach((vote) => batch.update(vote.ref, { isCounted: true }));
   if (isPointEarned) {
-    const { timeZone } = timetableIndex.timetable.metadata;
-    await awardReliablePoint(context, transaction, reportId, timeZone);
+    await awardReliablePoint(context, batch, reportId, timetableIndex.timetable.metadata.timeZone);
   }
-  if (report !== storedReport) {
-    writeReportRecord(firestore, transaction, report, timetableIndex);
-  }
-  votes.forEach((vote) => transaction.update(vote.ref, { isCounted: true }));
-  return hasMoreVotes;
+  return (await commitUnlessConflict(batch)) && isLastBatch;
 }

@@ -5,7 +5,7 @@ import type { HandlerContext } from '../shared/context';
 import { readPages } from '../shared/paging';
 import { countVotes } from './countVotes';
 
-/** Also the number of concurrent transactions. */
+/** Also the number of concurrent commits. */
 const PAGE_SIZE = 50;
 
 /** Counts each due report's outstanding votes first, because a confirmation can extend it. */

@@ -11,6 +11,7 @@ import * as z from 'zod/mini';
 
 import { updateInspectionStats } from '../inspections/updateInspectionStats';
 import { createRefusal } from '../shared/refusal';
+import type { DocumentWriter } from '../shared/writes';
 
 /** The server's fields are absent until its first update. Anyone can read them. */
 const reportRecordSchema = z.extend(reportSchema, {
@@ -19,6 +20,8 @@ const reportRecordSchema = z.extend(reportSchema, {
   reviewStatus: z.prefault(z.enum(REVIEW_STATUSES), 'unflagged'),
   /** The document of `inspectionStats` that counts this report. */
   inspectionStatId: z.prefault(z.nullable(z.string()), null),
+  /** The version of the document that was read; not a stored field. */
+  updateTime: z.custom<Timestamp>(),
 });
 export type ReportRecord = z.infer<typeof reportRecordSchema>;
 
@@ -32,7 +35,8 @@ export function getOwnerReference(firestore: Firestore, reportId: string): Docum
 
 /** Returns `null` for a missing document. */
 export function parseReportRecord(snapshot: DocumentSnapshot): ReportRecord | null {
-  return snapshot.exists ? reportRecordSchema.parse({ ...snapshot.data(), id: snapshot.id }) : null;
+  const { exists, id, updateTime } = snapshot;
+  return exists ? reportRecordSchema.parse({ ...snapshot.data(), id, updateTime }) : null;
 }
 
 /** Returns `null` for a missing owner record, which means that the account was deleted. */
@@ -53,21 +57,28 @@ export async function readRequestedReport(
   return report;
 }
 
-/** Writes the fields that the server changes, and keeps the inspection history consistent. */
+/**
+ * Writes the fields that the server changes, and keeps the inspection history consistent. The
+ * commit fails if the report has changed since it was read.
+ */
 export function writeReportRecord(
   firestore: Firestore,
-  transaction: Transaction,
+  writer: DocumentWriter,
   report: ReportRecord,
   timetableIndex: TimetableIndex,
 ): void {
   const { confirmCount, denyCount, flagCount, state, reviewStatus } = report;
-  transaction.update(getReportReference(firestore, report.id), {
-    confirmCount,
-    denyCount,
-    flagCount,
-    state,
-    reviewStatus,
-    expiresAt: Timestamp.fromMillis(report.expiresAt),
-    inspectionStatId: updateInspectionStats(firestore, transaction, report, timetableIndex),
-  });
+  writer.update(
+    getReportReference(firestore, report.id),
+    {
+      confirmCount,
+      denyCount,
+      flagCount,
+      state,
+      reviewStatus,
+      expiresAt: Timestamp.fromMillis(report.expiresAt),
+      inspectionStatId: updateInspectionStats(firestore, writer, report, timetableIndex),
+    },
+    { lastUpdateTime: report.updateTime },
+  );
 }

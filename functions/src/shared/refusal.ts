@@ -14,6 +14,7 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   invalidCode: 'not-found',
   tooManyAttempts: 'resource-exhausted',
   invalidNotice: 'invalid-argument',
+  usageQuotaExceeded: 'resource-exhausted',
 };
 
 /** `message` is for developers; the app translates `reason`. */

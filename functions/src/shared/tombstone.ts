@@ -8,24 +8,15 @@ export function getTombstoneReference(firestore: Firestore, userId: string): Doc
 }
 
 /**
- * Every transaction that writes a uid reads its tombstone. It then commits either before the
- * tombstone, so that the cleanup finds the write, or not at all.
+ * Every transaction that writes the caller's uid starts with this. It then commits either before
+ * the tombstone, so that the cleanup finds the write, or not at all.
  */
-export async function isAccountDeleted(
-  firestore: Firestore,
-  transaction: Transaction,
-  userId: string,
-): Promise<boolean> {
-  return (await transaction.get(getTombstoneReference(firestore, userId))).exists;
-}
-
-/** Like `isAccountDeleted`, but refuses the call. */
 export async function assertAccountExists(
   firestore: Firestore,
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  if (await isAccountDeleted(firestore, transaction, userId)) {
+  if ((await transaction.get(getTombstoneReference(firestore, userId))).exists) {
     throw createRefusal('accountDeleted', "The caller's account has a deletion tombstone");
   }
 }

@@ -18,6 +18,8 @@ export const REFUSAL_REASONS = [
   'tooManyAttempts',
   // saveEventNotice
   'invalidNotice',
+  // recordUsageBatch
+  'usageQuotaExceeded',
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 

@@ -5,7 +5,7 @@ interface TimestampLike {
 }
 
 function isTimestampLike(value: unknown): value is TimestampLike {
-  return typeof value === 'object' && value !== null && 'toMillis' in value;
+  return typeof (value as Partial<TimestampLike> | null)?.toMillis === 'function';
 }
 
 /** Parses a Firestore timestamp or epoch milliseconds (a cached copy) to epoch milliseconds. */

@@ -1,0 +1,175 @@
+import { seedReport, type ReportSeed } from '@gleisfunk/dev/seed/reports';
+import {
+  DEFAULT_FOLLOW_ALERT_PREFERENCES,
+  HOUR_MS,
+  type FollowAlertPreferences,
+} from '@gleisfunk/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { createPrivateProject } from '../../../tests/support/projects';
+import { findUserId } from '../testing/findUserId';
+import {
+  ALEXANDERPLATZ_ID,
+  HERMANNPLATZ_ID,
+  NOW,
+  readCollection,
+  seedFollowers,
+  U8_ID,
+} from '../testing/fixtures';
+import { dispatchFollowAlerts } from './dispatchFollowAlerts';
+import { unconfiguredPushSender } from './unconfiguredPushSender';
+
+jest.mock('firebase-functions/logger');
+
+const LINE = { targetType: 'line', targetId: U8_ID } as const;
+const STATION = { targetType: 'station', targetId: HERMANNPLATZ_ID } as const;
+
+let firestore: Firestore;
+const send = jest.fn();
+
+beforeEach(async () => {
+  ({ firestore } = await createPrivateProject());
+  jest.resetAllMocks();
+  send.mockResolvedValue('sent');
+  await seedNewReport();
+});
+
+function seedNewReport(seed: ReportSeed = {}) {
+  const defaults = { id: 'report', stationId: HERMANNPLATZ_ID, lineId: U8_ID, authorId: 'author' };
+  return seedReport(firestore, { ...defaults, createdAt: NOW, ...seed });
+}
+
+function seedFollowerWithAlerts(preferences: Partial<FollowAlertPreferences>) {
+  const followAlerts = { ...DEFAULT_FOLLOW_ALERT_PREFERENCES, ...preferences };
+  return seedFollowers(firestore, [{ userId: 'rider', profile: { followAlerts } }]);
+}
+
+const runDispatch = (now = NOW) => dispatchFollowAlerts({ firestore, now }, { send }, 'report');
+const getSentTokens = () => send.mock.calls.map(([token]) => token).sort();
+
+describe('recipients', () => {
+  it('are the followers of the line and of the station', async () => {
+    await seedFollowers(firestore, [
+      { userId: 'line', targets: [LINE] },
+      { userId: 'station', targets: [STATION] },
+      { userId: 'otherStation', targets: [{ ...STATION, targetId: ALEXANDERPLATZ_ID }] },
+    ]);
+    await runDispatch();
+    expect(getSentTokens()).toEqual(['line', 'station']);
+  });
+
+  it('include every device of a follower', async () => {
+    await seedFollowers(firestore, [{ userId: 'rider', tokens: ['phone', 'tablet'] }]);
+    await runDispatch();
+    expect(getSentTokens()).toEqual(['phone', 'tablet']);
+  });
+
+  it('include the followers of the station nearest to a map point', async () => {
+    await seedNewReport({ stationId: null, lineId: null, pointLat: 52.487, pointLon: 13.425 });
+    await seedFollowers(firestore, [{ userId: 'rider', targets: [STATION] }]);
+    await runDispatch();
+    expect(getSentTokens()).toEqual(['rider']);
+  });
+
+  it('are nobody for a map point at no station and without a line', async () => {
+    await seedNewReport({ stationId: null, lineId: null, pointLat: 0, pointLon: 0 });
+    await seedFollowers(firestore, [{ userId: 'rider' }]);
+    await runDispatch();
+    expect(getSentTokens()).toEqual([]);
+  });
+
+  it('never include the author', async () => {
+    await seedFollowers(firestore, [{ userId: 'author' }]);
+    await runDispatch();
+    expect(getSentTokens()).toEqual([]);
+  });
+
+  it('get the text in their own language', async () => {
+    await seedFollowers(firestore, [
+      { userId: 'german', profile: { locale: 'de' } },
+      { userId: 'turkish', profile: { locale: 'tr' } },
+    ]);
+    await runDispatch();
+    expect(Object.fromEntries(send.mock.calls)).toMatchObject({
+      german: { reportId: 'report', title: 'Verspätung · U8' },
+      turkish: { reportId: 'report', title: 'Gecikme · U8' },
+    });
+  });
+
+  it.each<[string, Partial<FollowAlertPreferences>, number]>([
+    ['push is off', { isPushEnabled: false }, 0],
+    ['the type is off', { reportTypes: ['disruption'] }, 0],
+    ["the city's hour is quiet", { quietHours: { startHour: 17, endHour: 18 } }, 0],
+    ['only the UTC hour is quiet', { quietHours: { startHour: 15, endHour: 16 } }, 1],
+  ])('honor the preferences when %s', async (_name, preferences, sendCount) => {
+    await seedFollowerWithAlerts(preferences);
+    await runDispatch();
+    expect(send).toHaveBeenCalledTimes(sendCount);
+  });
+});
+
+describe('delivery', () => {
+  // One single follow shifts the pairs, so that a rider's two follows straddle a page boundary.
+  const userIds = Array.from({ length: 300 }, (_, index) => `rider${1000 + index}`);
+  const seedTwoPages = () =>
+    seedFollowers(
+      firestore,
+      userIds.map((userId, index) => ({ userId, targets: index === 0 ? [LINE] : [LINE, STATION] })),
+    );
+
+  it('happens once per device across pages, for followers of both line and station', async () => {
+    await seedTwoPages();
+    await runDispatch();
+    expect(getSentTokens()).toEqual(userIds);
+  });
+
+  it('happens once when the trigger is delivered concurrently and again later', async () => {
+    await seedTwoPages();
+    await Promise.all([runDispatch(), runDispatch()]);
+    await runDispatch();
+    expect(getSentTokens()).toEqual(userIds);
+  });
+
+  it('continues after the last claimed page of an interrupted run', async () => {
+    await seedFollowers(firestore, [{ userId: 'rider1' }, { userId: 'rider2' }]);
+    await firestore.doc('pushDispatches/report').set({ cursor: 'rider1' });
+    await runDispatch();
+    expect(getSentTokens()).toEqual(['rider2']);
+  });
+
+  it('is cancelled, and its cursor cleared, when the report has ended before a retry', async () => {
+    await seedFollowers(firestore, [{ userId: 'rider2' }]);
+    await firestore.doc('pushDispatches/report').set({ cursor: 'rider1' });
+    await runDispatch(NOW + HOUR_MS);
+    expect(getSentTokens()).toEqual([]);
+    expect(await findUserId(firestore, 'rider1')).toEqual([]);
+  });
+});
+
+describe('failures', () => {
+  const readTokens = async () =>
+    (await readCollection(firestore, 'profiles/rider/pushTokens')).map(({ token }) => token);
+
+  beforeEach(() => seedFollowers(firestore, [{ userId: 'rider', tokens: ['phone', 'tablet'] }]));
+
+  it('remove an invalid token and keep the others', async () => {
+    send.mockImplementation(async (token) => (token === 'phone' ? 'invalidToken' : 'sent'));
+    await runDispatch();
+    expect(await readTokens()).toEqual(['tablet']);
+  });
+
+  it('of one send are logged, and neither stop the others nor remove the token', async () => {
+    const error = new Error('Connection reset');
+    send.mockRejectedValueOnce(error);
+    await runDispatch();
+    expect(getSentTokens()).toEqual(['phone', 'tablet']);
+    expect(await readTokens()).toEqual(['phone', 'tablet']);
+    expect(logger.error).toHaveBeenCalledWith('1 of 2 sends failed', error);
+  });
+
+  it('include a missing transport, which is logged', async () => {
+    await dispatchFollowAlerts({ firestore, now: NOW }, unconfiguredPushSender, 'report');
+    expect(logger.warn).toHaveBeenCalledWith(expect.stringContaining('No push transport'));
+  });
+});

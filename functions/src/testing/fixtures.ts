@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  DEFAULT_FOLLOW_ALERT_PREFERENCES,
+  getFollowId,
+  getPushTokenId,
+  getVoteId,
+  type FollowTarget,
+  type Profile,
+  type VoteKind,
+} from '@gleisfunk/domain';
+import { Timestamp, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
+
+export const ALEXANDERPLATZ_ID = 'de:11000:900100003';
+export const HERMANNPLATZ_ID = 'de:11000:900078101';
+export const U8_ID = 'subway:U8';
+
+/** Wednesday, 17:30 in Berlin. */
+export const NOW = Date.parse('2026-07-08T15:30:00Z');
+
+export function createProfileData(fields: Partial<Profile> = {}) {
+  return {
+    schemaVersion: 1,
+    isAnonymous: false,
+    emoji: '🦊',
+    weeklyOptIn: false,
+    analyticsConsent: false,
+    isModerator: false,
+    locale: 'en',
+    followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
+    ...fields,
+  };
+}
+
+export function createVoteData(reportId: string, userId: string, kind: VoteKind, createdAt = NOW) {
+  return {
+    schemaVersion: 1,
+    reportId,
+    userId,
+    kind,
+    createdAt: Timestamp.fromMillis(createdAt),
+    isCounted: false,
+  };
+}
+
+/** Writes one uncounted vote of a new rider for each of `kinds`, in that order. */
+export async function seedVotes(firestore: Firestore, reportId: string, kinds: VoteKind[]) {
+  const batch = firestore.batch();
+  kinds.forEach((kind, index) => {
+    const userId = randomUUID();
+    const vote = createVoteData(reportId, userId, kind, NOW + index);
+    batch.set(firestore.doc(`votes/${getVoteId(reportId, userId)}`), vote);
+  });
+  await batch.commit();
+}
+
+export function repeatVote(kind: VoteKind, count: number): VoteKind[] {
+  return Array.from({ length: count }, () => kind);
+}
+
+export interface FollowerSeed {
+  userId: string;
+  /** Default: U8. */
+  targets?: FollowTarget[];
+  /** Default: one token, equal to the uid. */
+  tokens?: string[];
+  profile?: Partial<Profile>;
+}
+
+function addFollowerWrites(firestore: Firestore, batch: WriteBatch, seed: FollowerSeed) {
+  const { userId, targets = [{ targetType: 'line', targetId: U8_ID }], tokens = [userId] } = seed;
+  batch.set(firestore.doc(`profiles/${userId}`), createProfileData(seed.profile));
+  for (const target of targets) {
+    const follow = { schemaVersion: 1, userId, ...target, createdAt: Timestamp.fromMillis(NOW) };
+    batch.set(firestore.doc(`follows/${getFollowId(userId, target)}`), follow);
+  }
+  for (const token of tokens) {
+    const path = `profiles/${userId}/pushTokens/${getPushTokenId(token)}`;
+    batch.set(firestore.doc(path), { schemaVersion: 1, userId, token });
+  }
+}
+
+export async function seedFollowers(firestore: Firestore, seeds: FollowerSeed[]) {
+  const batch = firestore.batch();
+  seeds.forEach((seed) => addFollowerWrites(firestore, batch, seed));
+  await batch.commit();
+}
+
+export async function readDocument(firestore: Firestore, path: string) {
+  return (await firestore.doc(path).get()).data();
+}
+
+export async function readCollection(firestore: Firestore, path: string) {
+  return (await firestore.collection(path).get()).docs.map((document) => document.data());
+}
+
+/** Matches the error of a refused callable. */
+export function describeRefusal(reason: string) {
+  return { details: { reason } };
+}

@@ -1,0 +1,44 @@
+import type { EventNoticeDraft, NoticeText } from '../notice';
+import type { Locale } from '../profile';
+import { getExpiresAt, type Report } from '../report';
+
+export const CREATED_AT = Date.parse('2026-07-08T15:30:00Z');
+
+/** An active delay report at station A, unless `fields` say otherwise. */
+export function createTestReport(fields: Partial<Report> = {}): Report {
+  const report: Omit<Report, 'expiresAt'> = {
+    id: 'report',
+    authorEmoji: '🦊',
+    type: 'delay',
+    stationId: 'A',
+    pointLat: null,
+    pointLon: null,
+    lineId: null,
+    direction: null,
+    delayMin: null,
+    comment: null,
+    createdAt: CREATED_AT,
+    confirmCount: 0,
+    denyCount: 0,
+    flagCount: 0,
+    state: 'active',
+    ...fields,
+  };
+  return { expiresAt: getExpiresAt(report), ...report };
+}
+
+interface NoticeFields extends Partial<Omit<EventNoticeDraft, 'texts'>> {
+  texts?: Partial<Record<Locale, NoticeText>>;
+}
+
+/** A valid notice in German only, unless `fields` say otherwise. */
+export function createNoticeDraft({ texts, ...fields }: NoticeFields = {}): EventNoticeDraft {
+  const blank = { title: '', body: '' };
+  const german = { title: 'Marathon', body: 'Die Innenstadt ist gesperrt.' };
+  return {
+    date: '2026-07-25',
+    stationIds: ['A'],
+    texts: { de: german, en: blank, es: blank, tr: blank, ...texts },
+    ...fields,
+  };
+}
