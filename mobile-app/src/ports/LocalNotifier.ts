@@ -1,8 +1,9 @@
 import type { PermissionStatus } from './PermissionStatus';
 import type { Unsubscribe } from './Unsubscribe';
 
-/** The screen that a tap on a notification opens. */
-export type NotificationTarget = { kind: 'report'; reportId: string } | { kind: 'trip' };
+/** What a tap opens. `trip` (a group of alerts) and `reminder` both open the Trip tab. */
+export type NotificationTarget =
+  { kind: 'report'; reportId: string } | { kind: 'trip' | 'reminder' | 'recentAlerts' };
 
 export interface LocalNotification {
   /** A notification replaces an earlier one with the same id. */
@@ -11,6 +12,8 @@ export interface LocalNotification {
   title: string;
   body: string;
   target: NotificationTarget;
+  /** Updates an earlier notification without sound or vibration. */
+  isSilent?: boolean;
 }
 
 export interface LocalNotifier {

@@ -1,1 +1,11 @@
-export {};
+export * from './alertRules';
+export * from './applyFix';
+export * from './changeOptions';
+export * from './leg';
+export * from './matchReportToTrip';
+export * from './matchScope';
+export * from './progress';
+export * from './summary';
+export * from './transfers';
+export * from './transitions';
+export * from './trip';

@@ -1,1 +1,168 @@
-export const trip = {};
+export const trip = {
+  stopCount: {
+    one: '%{count} stop',
+    other: '%{count} stops',
+  },
+  minutes: '%{minutes} min',
+  aboutMinutes: 'about %{minutes} min',
+  estimated: 'estimated',
+  fromStation: 'From %{station}',
+  walk: '%{distance} walk to %{station}',
+  replacementBus: 'Replacement bus',
+  quickReport: 'Report: %{type}',
+  home: {
+    subtitle: 'Where are you getting on?',
+    featuresTitle: 'On a trip',
+    features: {
+      reports: {
+        title: 'Alerts for your route',
+        message: 'Hear about reports on your line, at stops ahead and at transfers.',
+      },
+      reminder: {
+        title: 'Never miss your stop',
+        message: 'Get a reminder one stop before, even in a tunnel.',
+      },
+      privacy: {
+        title: 'Your location stays with you',
+        message: 'It’s never stored or sent.',
+      },
+    },
+  },
+  recent: {
+    title: 'Recent trips',
+    footnote: 'Saved on this phone only. A trip uses your location and notifications.',
+    then: 'then %{line}',
+    clear: 'Clear',
+    clearTitle: 'Clear recent trips?',
+    clearMessage: 'They’re removed from this phone.',
+    clearAction: 'Clear trips',
+  },
+  start: {
+    title: 'Start trip',
+    pickPlatform: 'Pick your line and direction',
+    pickExit: 'Start now, or add where you get off',
+    permissions:
+      'Location tracks your stops on this phone only; notifications bring alerts to your lock screen.',
+    empty: {
+      title: 'No departures here',
+      message: 'The timetable has no line that leaves from this station.',
+      action: 'Find another station',
+    },
+  },
+  plan: {
+    platform: 'Platform %{code}',
+    impaired: 'Problems reported',
+    editLine: 'Pick another line',
+    exit: 'Where to get off',
+    exitHint: 'Pick a stop to get a reminder',
+    editExit: 'Pick another stop',
+    noExit: 'Decide later',
+    change: 'Change to',
+    addChange: 'Add a line',
+    addChangeHint: 'Get its alerts before you change',
+    noChange: 'Don’t change',
+  },
+  replace: {
+    title: 'Replace your current trip?',
+    message: 'This ends your trip on %{line}.',
+    action: 'Start new trip',
+    cancel: 'Keep current trip',
+  },
+  hero: {
+    nextStop: 'Next stop',
+    exitHere: 'Get off here',
+    changeHere: 'Change here',
+    estimated: 'estimated, no GPS here',
+  },
+  bar: {
+    label: 'Your trip',
+    next: 'Next: %{station}',
+    exit: 'Get off: %{station}',
+    change: 'Change: %{station}',
+  },
+  prompt: {
+    waiting: 'Waiting at %{station}',
+    waitingHint: 'Tap when you leave, so your stops keep moving without GPS.',
+    board: 'I’m on board',
+    change: 'Change to %{line}',
+    arrivalHint: 'Not there yet? Tap the stop you’re at.',
+  },
+  arrival: {
+    title: 'Arrived at %{station}?',
+    message: 'This ends your trip and stops location and alerts.',
+    action: 'I’ve arrived',
+    cancel: 'Not yet',
+  },
+  question: {
+    skip: 'Can’t tell',
+    thanks: 'Thanks, that helps other riders.',
+  },
+  timeline: {
+    passed: {
+      one: '%{count} stop passed',
+      other: '%{count} stops passed',
+    },
+    now: 'now',
+    exit: 'get off',
+    change: 'change',
+    stopHint: 'Sets this stop as your position',
+    footnote:
+      'Times are approximate. Tap a stop to correct your position. A red dot marks a line with a disruption or delay.',
+  },
+  sections: {
+    nextLeg: 'After your change',
+    elsewhere: 'Elsewhere on your line',
+  },
+  actions: {
+    station: 'Station details',
+    alerts: 'Alert settings',
+  },
+  change: {
+    title: 'Change line',
+    currentStation: 'You’re here',
+    estimatedStation: 'Estimated position',
+    correctStation: 'Change current station',
+    whereAreYou: 'Where are you?',
+    planned: 'Planned change at %{station}',
+    replacementBus: 'Continue by replacement bus',
+    replacementBusHint: 'Same stops, with bus timing',
+    findLine: 'Find a line',
+    unavailable: 'Not available here',
+    doesNotServe: 'Doesn’t stop at %{station}',
+    endsHere: 'Ends at %{station}',
+    noLine: {
+      title: 'No line found',
+      message: 'Try a name like U2, S41 or M29.',
+    },
+    ended: {
+      title: 'Your trip has ended',
+      message: 'Start a new trip to continue on another line.',
+      action: 'Plan a trip',
+    },
+  },
+  end: {
+    action: 'End trip',
+    actionShort: 'End trip',
+    title: 'End this trip?',
+    message: 'Location and alerts for this trip stop.',
+    cancel: 'Keep riding',
+  },
+  summary: {
+    arrived: 'You’ve arrived',
+    manual: 'Trip ended',
+    timeout: 'Trip ended after 3 hours',
+    stopped: 'Location and trip alerts are off.',
+    minutes: {
+      one: 'minute',
+      other: 'minutes',
+    },
+    stops: {
+      one: 'stop',
+      other: 'stops',
+    },
+    alerts: {
+      one: 'alert',
+      other: 'alerts',
+    },
+  },
+};

@@ -1,3 +1,171 @@
 import type { Messages } from '../en';
 
-export const trip: Messages['trip'] = {};
+export const trip: Messages['trip'] = {
+  stopCount: {
+    one: '%{count} parada',
+    other: '%{count} paradas',
+  },
+  minutes: '%{minutes} min',
+  aboutMinutes: 'unos %{minutes} min',
+  estimated: 'estimado',
+  fromStation: 'Desde %{station}',
+  walk: '%{distance} a pie hasta %{station}',
+  replacementBus: 'Bus de sustitución',
+  quickReport: 'Avisar: %{type}',
+  home: {
+    subtitle: '¿Dónde subes?',
+    featuresTitle: 'Durante el viaje',
+    features: {
+      reports: {
+        title: 'Alertas de tu ruta',
+        message:
+          'Entérate de los avisos en tu línea, en las próximas paradas y en los transbordos.',
+      },
+      reminder: {
+        title: 'No te pases de parada',
+        message: 'Te avisamos una parada antes, incluso en el túnel.',
+      },
+      privacy: {
+        title: 'Tu ubicación se queda contigo',
+        message: 'Nunca se guarda ni se envía.',
+      },
+    },
+  },
+  recent: {
+    title: 'Viajes recientes',
+    footnote: 'Solo se guardan en este móvil. Un viaje usa tu ubicación y las notificaciones.',
+    then: 'luego %{line}',
+    clear: 'Borrar',
+    clearTitle: '¿Borrar los viajes recientes?',
+    clearMessage: 'Se eliminan de este móvil.',
+    clearAction: 'Borrar viajes',
+  },
+  start: {
+    title: 'Iniciar viaje',
+    pickPlatform: 'Elige línea y sentido',
+    pickExit: 'Empieza ya o indica dónde bajas',
+    permissions:
+      'La ubicación sigue tus paradas, solo en este móvil; las notificaciones te alertan con la pantalla bloqueada.',
+    empty: {
+      title: 'Aquí no hay salidas',
+      message: 'El horario no tiene ninguna línea que salga de esta estación.',
+      action: 'Buscar otra estación',
+    },
+  },
+  plan: {
+    platform: 'Andén %{code}',
+    impaired: 'Hay incidencias',
+    editLine: 'Elegir otra línea',
+    exit: 'Dónde bajas',
+    exitHint: 'Elige una parada y te lo recordamos',
+    editExit: 'Elegir otra parada',
+    noExit: 'Decidir más tarde',
+    change: 'Transbordo',
+    addChange: 'Añadir una línea',
+    addChangeHint: 'Recibe sus alertas antes del transbordo',
+    noChange: 'Sin transbordo',
+  },
+  replace: {
+    title: '¿Sustituir el viaje en curso?',
+    message: 'Termina tu viaje en %{line}.',
+    action: 'Iniciar nuevo viaje',
+    cancel: 'Mantener el actual',
+  },
+  hero: {
+    nextStop: 'Próxima parada',
+    exitHere: 'Baja aquí',
+    changeHere: 'Haz transbordo aquí',
+    estimated: 'estimada, sin GPS',
+  },
+  bar: {
+    label: 'Tu viaje',
+    next: 'Próxima: %{station}',
+    exit: 'Baja en %{station}',
+    change: 'Transbordo en %{station}',
+  },
+  prompt: {
+    waiting: 'Esperando en %{station}',
+    waitingHint: 'Toca al salir y tus paradas avanzarán también sin GPS.',
+    board: 'Ya he subido',
+    change: 'Cambiar a %{line}',
+    arrivalHint: '¿Aún no? Toca la parada en la que estás.',
+  },
+  arrival: {
+    title: '¿Has llegado a %{station}?',
+    message: 'Tu viaje termina y se detienen la ubicación y las alertas.',
+    action: 'He llegado',
+    cancel: 'Todavía no',
+  },
+  question: {
+    skip: 'No lo sé',
+    thanks: 'Gracias, ayudas a los demás.',
+  },
+  timeline: {
+    passed: {
+      one: '%{count} parada pasada',
+      other: '%{count} paradas pasadas',
+    },
+    now: 'ahora',
+    exit: 'baja',
+    change: 'transbordo',
+    stopHint: 'Marca esta parada como tu posición',
+    footnote:
+      'Los tiempos son aproximados. Toca una parada para corregir tu posición. Un punto rojo marca una línea con incidencias o retrasos.',
+  },
+  sections: {
+    nextLeg: 'Tras el transbordo',
+    elsewhere: 'En otros puntos de tu línea',
+  },
+  actions: {
+    station: 'Detalles de la estación',
+    alerts: 'Ajustes de alertas',
+  },
+  change: {
+    title: 'Cambiar de línea',
+    currentStation: 'Estás aquí',
+    estimatedStation: 'Posición estimada',
+    correctStation: 'Cambiar la estación actual',
+    whereAreYou: '¿Dónde estás?',
+    planned: 'Transbordo previsto en %{station}',
+    replacementBus: 'Seguir en bus de sustitución',
+    replacementBusHint: 'Mismas paradas, con tiempos de bus',
+    findLine: 'Buscar una línea',
+    unavailable: 'No disponibles aquí',
+    doesNotServe: 'No para en %{station}',
+    endsHere: 'Termina en %{station}',
+    noLine: {
+      title: 'No hay ninguna línea',
+      message: 'Prueba con un nombre como U2, S41 o M29.',
+    },
+    ended: {
+      title: 'Tu viaje ha terminado',
+      message: 'Inicia otro viaje para seguir en otra línea.',
+      action: 'Planear un viaje',
+    },
+  },
+  end: {
+    action: 'Terminar viaje',
+    actionShort: 'Terminar',
+    title: '¿Terminar el viaje?',
+    message: 'Se detienen la ubicación y las alertas de este viaje.',
+    cancel: 'Seguir de viaje',
+  },
+  summary: {
+    arrived: 'Has llegado',
+    manual: 'Viaje terminado',
+    timeout: 'Viaje terminado tras 3 horas',
+    stopped: 'La ubicación y las alertas están desactivadas.',
+    minutes: {
+      one: 'minuto',
+      other: 'minutos',
+    },
+    stops: {
+      one: 'parada',
+      other: 'paradas',
+    },
+    alerts: {
+      one: 'alerta',
+      other: 'alertas',
+    },
+  },
+};

@@ -1,0 +1,83 @@
+import { getDistanceMeters, type TimetableIndex } from '@gleisfunk/timetable';
+
+import { SECOND_MS } from '../time';
+import { findStopCoordinates, getRunTimeSeconds, getStop } from './leg';
+import { locateOnLeg, type LegLocation, type TripFix } from './locateOnLeg';
+import type { Trip } from './trip';
+
+export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+export const MAX_FIX_ACCURACY_METERS = 100;
+
+/** Within this distance of the current stop, a fix neither boards the rider nor moves them back. */
+const NOISE_RADIUS_METERS = 150;
+
+/** No vehicle needs less than this part of its run time. */
+const MIN_RUN_TIME_FRACTION = 0.5;
+
+export interface AgedTripFix extends TripFix {
+  ageMs: number;
+}
+
+function isNearCurrentStop(trip: Trip, fix: TripFix, timetable: TimetableIndex): boolean {
+  const point = findStopCoordinates(getStop(trip.leg, trip.position.stopIndex), timetable);
+  return (
+    point !== undefined && getDistanceMeters(point, fix) <= NOISE_RADIUS_METERS + fix.accuracyMeters
+  );
+}
+
+/** On a loop, a location just behind the rider also lies almost one lap ahead. */
+function isBehindOnLoop({ leg, position }: Trip, stopIndex: number, now: number): boolean {
+  if (leg.directionLabel.kind !== 'loop' || stopIndex - position.stopIndex < leg.stops.length / 2) {
+    return false;
+  }
+  const runTimeMs = getRunTimeSeconds(leg, position.stopIndex, stopIndex) * SECOND_MS;
+  return now - position.confirmedAt < runTimeMs * MIN_RUN_TIME_FRACTION;
+}
+
+function moveToLocation(trip: Trip, { stopIndex, fraction }: LegLocation, now: number): Trip {
+  const { leg, position } = trip;
+  const boardedBy = position.ride?.boardedBy ?? 'location';
+  // Fixes that lead to the boarding stop came from a rider on the way to the station.
+  if (stopIndex === leg.boardingIndex && fraction === 0 && boardedBy === 'location') {
+    return { ...trip, position: { stopIndex, confirmedAt: now, ride: null } };
+  }
+  const coveredSeconds =
+    fraction === 0 ? 0 : fraction * getRunTimeSeconds(leg, stopIndex, stopIndex + 1);
+  const ride = { boardedBy, departedAt: Math.round(now - coveredSeconds * SECOND_MS) };
+  return { ...trip, position: { stopIndex, confirmedAt: now, ride } };
+}
+
+/** Returns `trip` itself if `fix` is stale, inaccurate, off the route or implausible. */
+export function applyFix(
+  trip: Trip,
+  fix: AgedTripFix,
+  timetable: TimetableIndex,
+  now: number,
+): Trip {
+  const { leg, position } = trip;
+  if (fix.ageMs > MAX_FIX_AGE_MS || fix.accuracyMeters > MAX_FIX_ACCURACY_METERS) {
+    return trip;
+  }
+  const location = locateOnLeg(leg, fix, position.stopIndex, timetable);
+  if (location === null || isBehindOnLoop(trip, location.stopIndex, now)) {
+    return trip;
+  }
+
+  const isWaiting = position.ride === null;
+  const isBehind = location.stopIndex < position.stopIndex;
+  if ((isWaiting || isBehind) && isNearCurrentStop(trip, fix, timetable)) {
+    return isWaiting
+      ? { ...trip, position: { ...position, confirmedAt: now } }
+      : moveToLocation(trip, { stopIndex: position.stopIndex, fraction: 0 }, now);
+  }
+  if (location.stopIndex < leg.exitIndex) {
+    return moveToLocation(trip, location, now);
+  }
+
+  // A rider who plans a trip from near its exit has not arrived.
+  const runTimeMs = getRunTimeSeconds(leg, position.stopIndex, leg.exitIndex) * SECOND_MS;
+  if (isWaiting && now - position.confirmedAt < runTimeMs * MIN_RUN_TIME_FRACTION) {
+    return trip;
+  }
+  return moveToLocation(trip, { stopIndex: leg.exitIndex, fraction: 0 }, now);
+}

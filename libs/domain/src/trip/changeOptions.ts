@@ -1,0 +1,56 @@
+import type { BoardingOption, Line, Station, TimetableIndex } from '@gleisfunk/timetable';
+
+import type { TripLeg } from './leg';
+
+export interface ChangeOptionGroup {
+  station: Station;
+  /** 0 for the station itself. */
+  distanceMeters: number;
+  options: BoardingOption[];
+}
+
+export interface UnavailableLine {
+  line: Line;
+  reason: 'endsHere' | 'doesNotServe';
+}
+
+/**
+ * Returns the departures of `stationId`, then those of its walking transfers, nearest first. A line
+ * and direction is listed at the nearest station only, and that of `excludedLeg` not at all.
+ */
+export function getChangeOptions(
+  stationId: string,
+  excludedLeg: TripLeg | null,
+  timetable: TimetableIndex,
+): ChangeOptionGroup[] {
+  const getKey = ({ sequence }: BoardingOption) => `${sequence.lineId} ${sequence.direction}`;
+  const listedKeys = new Set(excludedLeg && [`${excludedLeg.line.id} ${excludedLeg.direction}`]);
+  const walkingTransfers = timetable.getStation(stationId)?.walkingTransfers ?? [];
+
+  return [{ stationId, distanceMeters: 0 }, ...walkingTransfers].flatMap((transfer) => {
+    const station = timetable.getStation(transfer.stationId);
+    const options = timetable
+      .getBoardingOptions(transfer.stationId)
+      .filter((option) => !listedKeys.has(getKey(option)));
+    options.forEach((option) => listedKeys.add(getKey(option)));
+    const { distanceMeters } = transfer;
+    return station && options.length > 0 ? [{ station, distanceMeters, options }] : [];
+  });
+}
+
+/** Returns those of `lines` that depart neither from `stationId` nor from its walking transfers. */
+export function getUnavailableLines(
+  lines: readonly Line[],
+  stationId: string,
+  timetable: TimetableIndex,
+): UnavailableLine[] {
+  const groups = getChangeOptions(stationId, null, timetable);
+  const availableIds = new Set(groups.flatMap(({ options }) => options.map(({ line }) => line.id)));
+  const stationLineIds = timetable.getStation(stationId)?.lineIds ?? [];
+  return lines
+    .filter(({ id }) => !availableIds.has(id))
+    .map((line) => ({
+      line,
+      reason: stationLineIds.includes(line.id) ? 'endsHere' : 'doesNotServe',
+    }));
+}

@@ -1,0 +1,103 @@
+import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
+
+import { version } from './package.json';
+
+const BRAND_COLOR = '#2f4bff';
+const BACKGROUND_COLORS = { light: '#f4f5fa', dark: '#0b1020' };
+
+const LOCATION_USAGE_DESCRIPTIONS = {
+  de: 'Gleisfunk zeigt dir Stationen in der Nähe und während einer Fahrt deinen nächsten Halt. Dein Standort bleibt auf diesem Handy.',
+  en: 'Gleisfunk shows you nearby stations and, during a trip, your next stop. Your location stays on this phone.',
+  es: 'Gleisfunk te muestra las estaciones cercanas y, durante un viaje, tu próxima parada. Tu ubicación se queda en este móvil.',
+  tr: 'Gleisfunk yakınındaki istasyonları ve yolculuk sırasında sonraki durağını gösterir. Konumun bu telefonda kalır.',
+};
+
+/** Libraries and Expo's project template declare these; the app uses none of them. */
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_BACKGROUND_LOCATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+/** expo-task-manager adds the `fetch` background mode, which the app does not use. */
+function withLocationBackgroundModeOnly(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (plistConfig) => {
+    plistConfig.modResults.UIBackgroundModes = ['location'];
+    return plistConfig;
+  });
+}
+
+/** `assetDirectory` is the path of mobile-app/assets from the Expo project that is being built. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  const { APP_BUNDLE_IDENTIFIER, GOOGLE_MAPS_API_KEY, PUBLISHER_CONTACT, PUBLISHER_NAME } =
+    process.env;
+  const notificationIcon = `${assetDirectory}/notification-icon.png`;
+
+  return withLocationBackgroundModeOnly({
+    name: 'Gleisfunk',
+    slug: 'gleisfunk',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetDirectory}/icon.png`,
+    locales: Object.fromEntries(
+      Object.entries(LOCATION_USAGE_DESCRIPTIONS).map(([locale, description]) => [
+        locale,
+        { ios: { NSLocationWhenInUseUsageDescription: description } },
+      ]),
+    ),
+    ios: {
+      bundleIdentifier: APP_BUNDLE_IDENTIFIER,
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
+    android: {
+      package: APP_BUNDLE_IDENTIFIER,
+      // A backup would copy recent trips and the sign-in off the device.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetDirectory}/monochrome-icon.png`,
+        backgroundColor: BRAND_COLOR,
+      },
+      // Without it, the system can deliver the get-off reminder minutes late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+    },
+    plugins: [
+      'expo-font',
+      ['expo-localization', { supportedLocales: Object.keys(LOCATION_USAGE_DESCRIPTIONS) }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_USAGE_DESCRIPTIONS.en,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+          androidForegroundServiceIcon: notificationIcon,
+        },
+      ],
+      ['expo-notifications', { icon: notificationIcon, color: BRAND_COLOR }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetDirectory}/splash-icon.png`,
+          imageWidth: 160,
+          backgroundColor: BACKGROUND_COLORS.light,
+          dark: { backgroundColor: BACKGROUND_COLORS.dark },
+        },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ],
+    extra: { publisher: { name: PUBLISHER_NAME, contact: PUBLISHER_CONTACT } },
+  });
+}
+
+export default createAppConfig('./assets');

@@ -1,0 +1,51 @@
+import { getStop, getTripProgress, type Trip } from '@gleisfunk/domain';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FeedStatusNotice } from '../../../components/report/FeedStatusNotice';
+import { PendingReports } from '../../../components/report/PendingReports';
+import { Screen } from '../../../components/Screen';
+import { TicketReminder } from '../../../components/TicketReminder';
+import { useNow } from '../../../store/hooks';
+import { NoticeBanners } from '../../notices/NoticeBanners';
+import { LocationPermissionNotice, NotificationPermissionNotice } from '../PermissionNotices';
+import { Timeline } from '../timeline/Timeline';
+import { useMatchingReports } from '../useMatchingReports';
+import { OtherTripReports } from './OtherTripReports';
+import { ProgressPrompt } from './ProgressPrompt';
+import { QuickReportBar } from './QuickReportBar';
+import { StillTrueCard } from './StillTrueCard';
+import { TripActions } from './TripActions';
+import { TripHero } from './TripHero';
+
+export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
+  const { leg } = trip;
+  const progress = getTripProgress(trip, useNow());
+  const reports = useMatchingReports();
+  const currentStationId = getStop(leg, progress.stopIndex).stationId;
+  const routeStationIds = useMemo(
+    () => leg.stops.slice(leg.boardingIndex, leg.exitIndex + 1).map((stop) => stop.stationId),
+    [leg],
+  );
+
+  return (
+    <View testID="active-trip" style={styles.container}>
+      <Screen hero={<TripHero trip={trip} progress={progress} />} heroColor={leg.line.color}>
+        <FeedStatusNotice />
+        <ProgressPrompt trip={trip} progress={progress} />
+        <StillTrueCard trip={trip} reports={reports} stationId={currentStationId} />
+        <LocationPermissionNotice />
+        <NotificationPermissionNotice />
+        <NoticeBanners stationIds={routeStationIds} />
+        <PendingReports />
+        <Timeline trip={trip} progress={progress} reports={reports} />
+        <OtherTripReports trip={trip} reports={reports} />
+        <TripActions trip={trip} progress={progress} />
+        <TicketReminder />
+      </Screen>
+      <QuickReportBar leg={leg} stationId={currentStationId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,85 @@
+import { getStop, type Trip, type TripProgress } from '@gleisfunk/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button, type ButtonAction } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { formatDirection } from '../../../i18n/formatTransit';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { useStores } from '../../../store/hooks';
+import { LegBadge } from '../LegBadge';
+
+interface ProgressPromptProps {
+  trip: Trip;
+  progress: TripProgress;
+}
+
+/** Offers the one tap that the trip waits for: boarding, the planned change or the arrival. */
+export function ProgressPrompt({ trip, progress }: ProgressPromptProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { boardVehicle, confirmStop, takePlannedChange } = useStores().trip.getState();
+  const { leg, nextLeg, position } = trip;
+  const station = getStop(leg, progress.stopIndex).name;
+  const isAtExit = progress.stopIndex === leg.exitIndex;
+
+  if (isAtExit && nextLeg !== null) {
+    const label = t('trip.prompt.change', { line: nextLeg.line.shortName });
+    return (
+      <PromptCard
+        leading={<LegBadge leg={nextLeg} size="large" />}
+        title={formatDirection(nextLeg.directionLabel, t)}
+        message={t('trip.fromStation', { station: getStop(nextLeg, nextLeg.boardingIndex).name })}
+        action={{ label, onPress: takePlannedChange }}
+      />
+    );
+  }
+  if (isAtExit) {
+    return (
+      <PromptCard
+        title={t('trip.arrival.title', { station })}
+        message={t('trip.prompt.arrivalHint')}
+        action={{ label: t('trip.arrival.action'), onPress: () => confirmStop(leg.exitIndex) }}
+      />
+    );
+  }
+  if (position.ride === null) {
+    return (
+      <PromptCard
+        title={t('trip.prompt.waiting', { station })}
+        message={t('trip.prompt.waitingHint')}
+        action={{ label: t('trip.prompt.board'), onPress: boardVehicle }}
+      />
+    );
+  }
+  return null;
+}
+
+interface PromptCardProps {
+  leading?: ReactNode;
+  title: string;
+  message: string;
+  action: ButtonAction;
+}
+
+function PromptCard({ leading, title, message, action }: PromptCardProps): ReactElement {
+  return (
+    <Card>
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.text}>
+          <AppText variant="headline">{title}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      <Button {...action} isCompact haptic="success" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1, gap: 2 },
+});

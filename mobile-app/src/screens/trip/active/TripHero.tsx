@@ -1,0 +1,98 @@
+import { getMinutesToStop, getStop, type Trip, type TripProgress } from '@gleisfunk/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { formatDirection } from '../../../i18n/formatTransit';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { useAppStore } from '../../../store/hooks';
+import { LegBadge } from '../LegBadge';
+
+export function TripHero({ trip, progress }: { trip: Trip; progress: TripProgress }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const endTrip = useAppStore('trip', (state) => state.endTrip);
+  const [isEndSheetVisible, setIsEndSheetVisible] = useState(false);
+  const { leg, nextLeg } = trip;
+  const stopCount = leg.exitIndex - progress.stopIndex;
+  const exitKey = nextLeg === null ? 'exitHere' : 'changeHere';
+  const caption = t(`trip.hero.${stopCount > 0 ? 'nextStop' : exitKey}`);
+  const minutes = getMinutesToStop(trip, progress, leg.exitIndex);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.line}>
+          <LegBadge leg={leg} size="large" isInverted />
+          <View style={styles.direction}>
+            {leg.isReplacementBus && (
+              <AppText variant="caption" color="onHeroMuted">
+                {t('trip.replacementBus')}
+              </AppText>
+            )}
+            <AppText variant="bodyStrong" color="onHero">
+              {formatDirection(leg.directionLabel, t)}
+            </AppText>
+          </View>
+        </View>
+        <Button
+          label={t('trip.end.actionShort')}
+          aria-label={t('trip.end.action')}
+          variant="onHero"
+          isCompact
+          onPress={() => setIsEndSheetVisible(true)}
+        />
+      </View>
+      <View accessible>
+        <AppText variant="callout" color="onHeroMuted">
+          {progress.isEstimated ? `${caption} · ${t('trip.hero.estimated')}` : caption}
+        </AppText>
+        <AppText testID="next-stop" role="heading" variant="largeTitle" color="onHero">
+          {getStop(leg, Math.min(progress.stopIndex + 1, leg.exitIndex)).name}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <Button
+          label={t('trip.change.title')}
+          icon="swap-horizontal"
+          variant="onHero"
+          isCompact
+          onPress={() => navigation.navigate('ChangeLine')}
+        />
+        {stopCount > 0 && (
+          <AppText color="onHeroMuted">
+            <AppText variant="bodyStrong" color="onHero">
+              {t('trip.stopCount', { count: stopCount })}
+            </AppText>
+            {` · ${t('trip.aboutMinutes', { minutes })}`}
+          </AppText>
+        )}
+      </View>
+      <ConfirmSheet
+        isVisible={isEndSheetVisible}
+        title={t('trip.end.title')}
+        message={t('trip.end.message')}
+        confirmLabel={t('trip.end.action')}
+        cancelLabel={t('trip.end.cancel')}
+        isDestructive
+        onConfirm={endTrip}
+        onCancel={() => setIsEndSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  line: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  direction: { flex: 1 },
+});

@@ -1,0 +1,150 @@
+import {
+  getChangeOptions,
+  getRunTimeSeconds,
+  getStop,
+  setLegExit,
+  type TripLeg,
+  type TripRoute,
+} from '@gleisfunk/domain';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { Sheet } from '../../../components/Sheet';
+import { formatDirection } from '../../../i18n/formatTransit';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { useTimetable } from '../../../store/hooks';
+import { LegBadge } from '../LegBadge';
+import { ChangeOptionSections } from './ChangeOptionSections';
+import { StopList } from './StopList';
+
+interface RoutePlannerProps {
+  route: TripRoute;
+  /** `null` returns to the choice of a platform. */
+  onChangeRoute(route: TripRoute | null): void;
+}
+
+/** The optional steps after the platform: where to get off, and a line to change to there. */
+export function RoutePlanner({ route, onChangeRoute }: RoutePlannerProps): ReactElement {
+  const { t } = useTranslation();
+  const { leg } = route;
+  const selectExit = (exitIndex: number | null) =>
+    onChangeRoute({ leg: setLegExit(leg, exitIndex), nextLeg: null });
+  const stopCount = leg.exitIndex - leg.boardingIndex;
+  const minutes = Math.ceil(getRunTimeSeconds(leg, leg.boardingIndex, leg.exitIndex) / 60);
+
+  return (
+    <>
+      <Card isList>
+        <ListRow
+          leading={<LegBadge leg={leg} size="large" />}
+          title={formatDirection(leg.directionLabel, t)}
+          subtitle={t('trip.fromStation', { station: getStop(leg, leg.boardingIndex).name })}
+          trailing={
+            <IconButton
+              icon="pencil"
+              label={t('trip.plan.editLine')}
+              variant="plain"
+              color="accent"
+              onPress={() => onChangeRoute(null)}
+            />
+          }
+        />
+      </Card>
+      <Section title={`${t('trip.plan.exit')} · ${t('common.optional')}`}>
+        {leg.isExitChosen ? (
+          <Card isList>
+            <ListRow
+              icon="exit"
+              tone="accent"
+              title={getStop(leg, leg.exitIndex).name}
+              subtitle={`${t('trip.stopCount', { count: stopCount })} · ${t('trip.aboutMinutes', { minutes })}`}
+              trailing={
+                <IconButton
+                  icon="pencil"
+                  label={t('trip.plan.editExit')}
+                  variant="plain"
+                  color="accent"
+                  onPress={() => selectExit(null)}
+                />
+              }
+            />
+          </Card>
+        ) : (
+          <StopList
+            leg={leg}
+            firstIndex={leg.boardingIndex + 1}
+            selectedIndex={null}
+            onSelectStop={selectExit}
+          />
+        )}
+      </Section>
+      {leg.isExitChosen && (
+        <NextLegPicker route={route} onSelectLeg={(nextLeg) => onChangeRoute({ leg, nextLeg })} />
+      )}
+    </>
+  );
+}
+
+interface NextLegPickerProps {
+  route: TripRoute;
+  onSelectLeg(nextLeg: TripLeg | null): void;
+}
+
+function NextLegPicker({ route, onSelectLeg }: NextLegPickerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const timetable = useTimetable();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { leg, nextLeg } = route;
+  const groups = getChangeOptions(getStop(leg, leg.exitIndex).stationId, leg, timetable);
+  if (groups.length === 0) {
+    return null;
+  }
+
+  function selectLeg(selectedLeg: TripLeg | null): void {
+    setIsSheetVisible(false);
+    onSelectLeg(selectedLeg);
+  }
+
+  const rowProps =
+    nextLeg === null
+      ? ({
+          icon: 'swap-horizontal',
+          title: t('trip.plan.addChange'),
+          subtitle: t('trip.plan.addChangeHint'),
+        } as const)
+      : {
+          leading: <LegBadge leg={nextLeg} size="large" />,
+          title: formatDirection(nextLeg.directionLabel, t),
+          subtitle: t('trip.fromStation', {
+            station: getStop(nextLeg, nextLeg.boardingIndex).name,
+          }),
+        };
+
+  return (
+    <Section title={`${t('trip.plan.change')} · ${t('common.optional')}`}>
+      <Card isList>
+        <ListRow {...rowProps} tone="accent" onPress={() => setIsSheetVisible(true)} />
+      </Card>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('trip.plan.change')}
+        onClose={() => setIsSheetVisible(false)}
+        footer={
+          nextLeg && (
+            <Button
+              label={t('trip.plan.noChange')}
+              variant="text"
+              onPress={() => selectLeg(null)}
+            />
+          )
+        }
+      >
+        <ChangeOptionSections groups={groups} onSelectLeg={selectLeg} />
+      </Sheet>
+    </Section>
+  );
+}

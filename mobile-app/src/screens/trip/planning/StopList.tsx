@@ -1,0 +1,94 @@
+import { getRunTimeSeconds, type TripLeg } from '@gleisfunk/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppPressable } from '../../../components/AppPressable';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { LineBadgeList } from '../../../components/LineBadgeList';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { useTimetable } from '../../../store/hooks';
+import { MIN_TARGET_SIZE, getLineStrokeColor, useTheme } from '../../../theme';
+import { Track } from '../timeline/Track';
+
+interface StopListProps {
+  leg: TripLeg;
+  /** The list runs from this stop to the last. */
+  firstIndex: number;
+  selectedIndex: number | null;
+  /** Default: true. The times count from the stop before `firstIndex`. */
+  showsMinutes?: boolean;
+  onSelectStop(stopIndex: number): void;
+}
+
+export function StopList(props: StopListProps): ReactElement {
+  const { leg, firstIndex, selectedIndex, showsMinutes = true, onSelectStop } = props;
+  const { t } = useTranslation();
+  const timetable = useTimetable();
+  const color = getLineStrokeColor(leg.line.color, useTheme());
+
+  function formatMinutes(stopIndex: number): string {
+    const runTimeSeconds = getRunTimeSeconds(leg, firstIndex - 1, stopIndex);
+    return t('trip.minutes', { minutes: Math.max(1, Math.round(runTimeSeconds / 60)) });
+  }
+
+  return (
+    <Card isList style={styles.card}>
+      {leg.stops.slice(firstIndex).map(({ name, stationId }, listIndex) => {
+        const stopIndex = firstIndex + listIndex;
+        const isSelected = stopIndex === selectedIndex;
+        const lines = timetable
+          .getStationLines(stationId)
+          .filter(({ id, mode }) => id !== leg.line.id && mode !== 'bus');
+        const unselectedMarker = lines.length > 0 ? 'interchange' : 'stop';
+        return (
+          <AppPressable
+            key={stopIndex}
+            role="radio"
+            aria-label={name}
+            aria-checked={isSelected}
+            onPress={() => onSelectStop(stopIndex)}
+            style={styles.row}
+          >
+            <Track
+              color={color}
+              above={listIndex === 0 ? 'none' : 'ahead'}
+              below={stopIndex === leg.stops.length - 1 ? 'none' : 'ahead'}
+              marker={isSelected ? 'current' : unselectedMarker}
+            />
+            <View style={styles.content}>
+              <View style={styles.header}>
+                <AppText variant="bodyStrong" style={styles.name}>
+                  {name}
+                </AppText>
+                {showsMinutes && (
+                  <AppText variant="callout" color="textSubtle">
+                    {formatMinutes(stopIndex)}
+                  </AppText>
+                )}
+                {isSelected && <Icon name="checkmark-circle" color="accent" />}
+              </View>
+              {lines.length > 0 && <LineBadgeList lines={lines} style={styles.lines} />}
+            </View>
+          </AppPressable>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingLeft: 8, paddingRight: 16 },
+  row: { flexDirection: 'row', gap: 4 },
+  content: { flex: 1 },
+  header: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 12,
+  },
+  name: { flex: 1 },
+  lines: { marginTop: -8, paddingBottom: 6 },
+});

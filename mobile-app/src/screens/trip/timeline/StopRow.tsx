@@ -1,0 +1,128 @@
+import { getStop, getStopTransfers, type LocatedReport, type TripLeg } from '@gleisfunk/domain';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppPressable } from '../../../components/AppPressable';
+import { AppText } from '../../../components/AppText';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { useTimetable } from '../../../store/hooks';
+import { MIN_TARGET_SIZE, getLineStrokeColor, useTheme } from '../../../theme';
+import { MatchRow } from './MatchRow';
+import { Track, type MarkerStyle, type SegmentStyle } from './Track';
+import { TransferList } from './TransferList';
+
+interface StopRowProps {
+  leg: TripLeg;
+  stopIndex: number;
+  currentIndex: number;
+  isEstimated: boolean;
+  hasPlannedChange: boolean;
+  minutes: number;
+  reports: readonly LocatedReport[] | undefined;
+  impairedLineIds: readonly string[];
+  onPress(stopIndex: number): void;
+}
+
+/** Returns the style of the segment that starts at the stop `segmentIndex`. */
+function getSegmentStyle(props: StopRowProps, segmentIndex: number): SegmentStyle {
+  const { leg, currentIndex, isEstimated } = props;
+  const hasPassedStops = currentIndex > leg.boardingIndex;
+  if (segmentIndex >= leg.exitIndex || (segmentIndex < leg.boardingIndex && !hasPassedStops)) {
+    return 'none';
+  }
+  if (segmentIndex < currentIndex) {
+    return 'passed';
+  }
+  return segmentIndex === currentIndex && isEstimated ? 'estimated' : 'ahead';
+}
+
+function getMarkerStyle({ stopIndex, currentIndex }: StopRowProps, isMajor: boolean): MarkerStyle {
+  if (stopIndex <= currentIndex) {
+    return stopIndex === currentIndex ? 'current' : 'passed';
+  }
+  return isMajor ? 'interchange' : 'stop';
+}
+
+export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement {
+  const { leg, stopIndex, currentIndex, minutes, reports } = props;
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const timetable = useTimetable();
+  const { name, stationId } = getStop(leg, stopIndex);
+  const transfers = useMemo(
+    () => getStopTransfers(stationId, leg.line.id, timetable),
+    [stationId, leg.line.id, timetable],
+  );
+
+  const isPassed = stopIndex < currentIndex;
+  const isExit = stopIndex === leg.exitIndex;
+  const isInterchange = transfers.lines.some(({ mode }) => mode !== 'bus');
+  const exitNote = t(`trip.timeline.${props.hasPlannedChange ? 'change' : 'exit'}`);
+  const title = isExit && leg.isExitChosen ? `${name} · ${exitNote}` : name;
+  const time = stopIndex === currentIndex ? t('trip.timeline.now') : t('trip.minutes', { minutes });
+
+  return (
+    <View style={styles.row}>
+      <Track
+        color={getLineStrokeColor(leg.line.color, theme)}
+        above={getSegmentStyle(props, stopIndex - 1)}
+        below={getSegmentStyle(props, stopIndex)}
+        marker={getMarkerStyle(props, isExit || isInterchange)}
+      />
+      <View style={styles.content}>
+        <AppPressable
+          aria-label={isPassed ? title : `${title}, ${time}`}
+          accessibilityHint={t('trip.timeline.stopHint')}
+          haptic="action"
+          onPress={() => props.onPress(stopIndex)}
+          style={styles.header}
+        >
+          <AppText
+            variant={isExit ? 'headline' : 'bodyStrong'}
+            color={isPassed ? 'textSubtle' : 'text'}
+            style={styles.name}
+          >
+            {title}
+          </AppText>
+          {!isPassed && (
+            <AppText variant="callout" color="textSubtle">
+              {time}
+            </AppText>
+          )}
+        </AppPressable>
+        {(stopIndex > currentIndex || isExit) && (
+          <TransferList
+            transfers={transfers}
+            impairedLineIds={props.impairedLineIds}
+            isExit={isExit}
+          />
+        )}
+        {reports !== undefined && (
+          <View style={styles.reports}>
+            {reports.map((report) => (
+              <MatchRow
+                key={report.id}
+                report={report}
+                showsStation={report.resolvedStationId !== stationId}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 4 },
+  content: { flex: 1 },
+  header: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 12,
+  },
+  name: { flex: 1 },
+  reports: { gap: 6, paddingTop: 2, paddingBottom: 6 },
+});
