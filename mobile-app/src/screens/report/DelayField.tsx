@@ -1,4 +1,3 @@
-import { MAX_DELAY_MINUTES, MIN_DELAY_MINUTES } from '@gleisfunk/domain';
 import { useState, type ReactElement } from 'react';
 
 import { ChoiceGroup } from '../../components/ChoiceGroup';
@@ -44,11 +43,7 @@ export function DelayField({ form }: { form: ReportForm }): ReactElement {
           inputMode="numeric"
           value={delayText}
           onChangeText={(text) => form.setValues({ delayText: text })}
-          error={
-            form.isDelayValid
-              ? null
-              : t('report.form.delayInvalid', { min: MIN_DELAY_MINUTES, max: MAX_DELAY_MINUTES })
-          }
+          error={form.errors.delay}
         />
       )}
     </Section>

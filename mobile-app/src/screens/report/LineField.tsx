@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppPressable } from '../../components/AppPressable';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { LineBadge } from '../../components/LineBadge';
 import { Section } from '../../components/Section';
@@ -13,23 +12,23 @@ import { useTimetable } from '../../store/hooks';
 import { MIN_TARGET_SIZE, createStyles } from '../../theme';
 import type { ReportForm } from './useReportForm';
 
-const COLLAPSED_LINE_COUNT = 8;
-
 /** Tapping the selected line or direction again clears it. */
 export function LineField({ form }: { form: ReportForm }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const index = useTimetable();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { lineOptions, values, setValues } = form;
   const { lineId, direction } = values;
+  const [initialLineId] = useState(lineId);
 
   if (lineOptions.length === 0) {
     return null;
   }
-  const visibleLines = lineOptions.filter(
-    (line, lineIndex) => isExpanded || lineIndex < COLLAPSED_LINE_COUNT || line.id === lineId,
-  );
+  // The preselected line comes first, so that it is visible without scrolling.
+  const lines = [
+    ...lineOptions.filter((line) => line.id === initialLineId),
+    ...lineOptions.filter((line) => line.id !== initialLineId),
+  ];
   const directionChoices = form.directionOptions.flatMap((value) => {
     const label = lineId === null ? undefined : index.getDirectionLabel(lineId, value);
     return label === undefined ? [] : { value, label: formatDirectionName(label, t) };
@@ -38,8 +37,15 @@ export function LineField({ form }: { form: ReportForm }): ReactElement | null {
   return (
     <Section title={t('report.form.line')}>
       <Card style={styles.card}>
-        <View role="radiogroup" aria-label={t('report.form.line')} style={styles.lines}>
-          {visibleLines.map((line) => (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          role="radiogroup"
+          aria-label={t('report.form.line')}
+          contentContainerStyle={styles.inset}
+        >
+          {lines.map((line) => (
             <AppPressable
               key={line.id}
               role="radio"
@@ -53,24 +59,16 @@ export function LineField({ form }: { form: ReportForm }): ReactElement | null {
               <LineBadge line={line} size="large" />
             </AppPressable>
           ))}
-          {visibleLines.length < lineOptions.length && (
-            <Chip
-              role="button"
-              label={`+${lineOptions.length - visibleLines.length}`}
-              aria-label={t('report.form.moreLines', { count: lineOptions.length })}
-              isSelected={false}
-              onPress={() => setIsExpanded(true)}
-              style={styles.moreLines}
-            />
-          )}
-        </View>
+        </ScrollView>
         {directionChoices.length > 0 && (
-          <ChoiceGroup
-            label={t('report.form.direction')}
-            options={directionChoices}
-            value={direction}
-            onChange={(value) => setValues({ direction: value === direction ? null : value })}
-          />
+          <View style={styles.inset}>
+            <ChoiceGroup
+              label={t('report.form.direction')}
+              options={directionChoices}
+              value={direction}
+              onChange={(value) => setValues({ direction: value === direction ? null : value })}
+            />
+          </View>
         )}
       </Card>
     </Section>
@@ -78,8 +76,8 @@ export function LineField({ form }: { form: ReportForm }): ReactElement | null {
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  card: { padding: 12, gap: 8 },
-  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  card: { paddingHorizontal: 0, paddingVertical: 12, gap: 8, overflow: 'hidden' },
+  inset: { paddingHorizontal: 12 },
   line: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
@@ -91,5 +89,4 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderRadius: radii.tile,
   },
   selectedLine: { borderColor: colors.text },
-  moreLines: { marginLeft: 4 },
 }));

@@ -28,7 +28,7 @@ export function ReportSummary({ report }: { report: LocatedReport }): ReactEleme
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <ReportTypeTile type={report.type} size={56} />
+        <ReportTypeTile type={report.type} size={52} />
         <View style={styles.heading}>
           <AppText role="heading" variant="display">
             {formatReportTitle(report, t)}
@@ -62,7 +62,7 @@ export function ReportSummary({ report }: { report: LocatedReport }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 20, gap: 16 },
+  card: { gap: 16 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   heading: { flex: 1, gap: 4 },
   comment: { fontSize: 17, lineHeight: 25 },

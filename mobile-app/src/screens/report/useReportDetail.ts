@@ -29,6 +29,13 @@ export function useReportDetail(reportId: string): ReportDetail {
     setLookup('pending');
   }
 
+  const [lookupFeedStatus, setLookupFeedStatus] = useState(feedStatus);
+  // A lookup that failed offline is repeated when the connection returns.
+  if (feedStatus !== lookupFeedStatus) {
+    setLookupFeedStatus(feedStatus);
+    setLookup(lookup === 'failed' ? 'pending' : lookup);
+  }
+
   const hasExpired = lastListedReport !== undefined && !isReportActive(lastListedReport, now);
   const isEndKnown = action === 'flag' || action === 'withdraw' || hasExpired;
   const needsLookup =

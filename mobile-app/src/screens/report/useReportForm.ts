@@ -1,4 +1,7 @@
 import {
+  MAX_COMMENT_LENGTH,
+  MAX_DELAY_MINUTES,
+  MIN_DELAY_MINUTES,
   getReportableDirections,
   getReportableLines,
   parseComment,
@@ -11,6 +14,7 @@ import {
 import type { Line } from '@gleisfunk/timetable';
 import { useState } from 'react';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ReportLocation, ReportParamList } from '../../navigation/routes/reportRoutes';
 import { useTimetable } from '../../store/hooks';
 
@@ -29,8 +33,8 @@ export interface ReportForm {
   location: (ReportLocationFields & { resolvedStationId: string | null }) | null;
   lineOptions: Line[];
   directionOptions: string[];
-  isDelayValid: boolean;
-  isCommentValid: boolean;
+  /** The translated message of each invalid field, in the order of the form. */
+  errors: Record<'type' | 'location' | 'delay' | 'comment', string | null>;
   /** `null` until every field is valid. */
   content: ReportContent | null;
 }
@@ -43,6 +47,7 @@ function toLocationFields(location: ReportLocation): ReportLocationFields {
 
 /** The location stays in the route parameters, where the location picker returns it. */
 export function useReportForm(params: ReportParamList['NewReport']): ReportForm {
+  const { t } = useTranslation();
   const index = useTimetable();
   const [input, setInput] = useState<ReportFormValues>({
     type: params.type ?? null,
@@ -74,8 +79,16 @@ export function useReportForm(params: ReportParamList['NewReport']): ReportForm 
     location: locationFields && { ...locationFields, resolvedStationId },
     lineOptions,
     directionOptions,
-    isDelayValid: delay.isValid,
-    isCommentValid: comment.isValid,
+    errors: {
+      type: type === null ? t('report.form.typeMissing') : null,
+      location: locationFields === null ? t('report.form.locationMissing') : null,
+      delay: delay.isValid
+        ? null
+        : t('report.form.delayInvalid', { min: MIN_DELAY_MINUTES, max: MAX_DELAY_MINUTES }),
+      comment: comment.isValid
+        ? null
+        : t('report.form.commentTooLong', { max: MAX_COMMENT_LENGTH }),
+    },
     content: isComplete
       ? {
           type,

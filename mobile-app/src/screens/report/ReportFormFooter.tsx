@@ -1,0 +1,85 @@
+import { findEqualReport } from '@gleisfunk/domain';
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { InlineNotice } from '../../components/InlineNotice';
+import { ReportRow } from '../../components/report/ReportRow';
+import { formatReportTitle } from '../../i18n/formatReport';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAppStore, useStores } from '../../store/hooks';
+import { playHaptic } from '../../theme';
+import type { ReportForm } from './useReportForm';
+import { useReportSubmission } from './useReportSubmission';
+
+interface ReportFormFooterProps {
+  form: ReportForm;
+  onFinished: () => void;
+}
+
+/** Sends the report. If an equal one is active, it offers to confirm that one instead. */
+export function ReportFormFooter({ form, onFinished }: ReportFormFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { outbox, toasts } = useStores();
+  const emoji = useAppStore('profile', (state) => state.profile.emoji);
+  const submission = useReportSubmission(onFinished);
+  const [hasTriedToSend, setHasTriedToSend] = useState(false);
+  const { values, location, content } = form;
+
+  const equalReport = useAppStore('reports', ({ reports }) =>
+    values.type === null || location === null || submission.isSubmitting
+      ? undefined
+      : findEqualReport({ ...values, type: values.type, ...location }, reports),
+  );
+  const canConfirm = useAppStore(
+    'activity',
+    (state) => equalReport !== undefined && state.getAction(equalReport.id) === null,
+  );
+  const fieldError = hasTriedToSend ? Object.values(form.errors).find(Boolean) : null;
+  const error = fieldError ?? (submission.errorKey && t(submission.errorKey));
+
+  function send(): void {
+    setHasTriedToSend(true);
+    if (content === null) {
+      playHaptic('error');
+    } else {
+      void submission.submit(content);
+    }
+  }
+
+  function confirmInstead(reportId: string): void {
+    void outbox.getState().submitVote(reportId, 'confirm');
+    toasts.getState().showToast({ messageKey: 'report.detail.confirmedByYou', tone: 'success' });
+    onFinished();
+  }
+
+  return (
+    <>
+      {error && <InlineNotice variant="error" message={error} />}
+      {!error && equalReport && (
+        <ReportRow
+          report={equalReport}
+          title={t('report.form.equalTitle', { title: formatReportTitle(equalReport, t) })}
+        />
+      )}
+      {!error && !equalReport && (
+        <AppText variant="caption" color="textSubtle" isCentered>
+          {t('report.form.privacy', { emoji })}
+        </AppText>
+      )}
+      {equalReport && canConfirm ? (
+        <ButtonRow>
+          <Button label={t('report.form.sendAnyway')} variant="secondary" onPress={send} />
+          <Button
+            label={t('report.form.equalConfirm')}
+            haptic="success"
+            onPress={() => confirmInstead(equalReport.id)}
+          />
+        </ButtonRow>
+      ) : (
+        <Button label={t('report.form.send')} isLoading={submission.isSubmitting} onPress={send} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import { seedReport } from '@gleisfunk/dev/seed/reports';
+import { MINUTE_MS } from '@gleisfunk/domain';
+import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { createPrivateProject } from '../support/projects';
+import { launchApp } from '../support/renderApp';
+import {
+  ALEXANDERPLATZ_ID,
+  createReportContent,
+  readDocuments,
+  waitForEmptyOutbox,
+  waitUntilOnline,
+} from '../support/reportData';
+import { waitUntil } from '../support/waitUntil';
+
+let project;
+let rider;
+
+beforeEach(async () => {
+  project = await createPrivateProject();
+  rider = await launchApp(project);
+  await waitUntilOnline(rider);
+  navigationRef.navigate('Station', { stationId: ALEXANDERPLATZ_ID });
+  await press('button', 'New report');
+});
+
+async function press(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function sendAndReadReport() {
+  await press('button', 'Send report');
+  return waitUntil(async () => (await readDocuments(project, 'reports'))[0]);
+}
+
+async function typeDelay(text) {
+  await press('radio', 'Delay');
+  await press('radio', 'Other');
+  fireEvent.changeText(await screen.findByLabelText('Minutes'), text);
+}
+
+function waitForStationScreen() {
+  return waitUntil(() => navigationRef.getCurrentRoute().name === 'Station');
+}
+
+it('check 9: publishes an offline report with its original time after a reconnect', async () => {
+  rider.network.disconnect();
+  await press('radio', 'Crowding');
+  await press('button', 'Send report');
+  await waitForStationScreen();
+  expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
+
+  rider.clock.advance(9.2 * MINUTE_MS);
+  rider.network.connect();
+
+  expect(await screen.findByRole('button', { name: /^Crowding, 9 min ago/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Waiting to send')).toBeNull();
+});
+
+it('stores every input and returns to the station', async () => {
+  await press('radio', 'Delay');
+  await press('radio', 'U-Bahn U8');
+  await press('radio', 'Hermannstr.');
+  await press('radio', '10');
+  fireEvent.changeText(screen.getByLabelText('Add a comment'), ' Door stuck ');
+
+  expect(await sendAndReadReport()).toMatchObject({
+    type: 'delay',
+    stationId: ALEXANDERPLATZ_ID,
+    lineId: 'subway:U8',
+    direction: 'de:11000:900079221',
+    delayMin: 10,
+    comment: 'Door stuck',
+  });
+  await waitForStationScreen();
+});
+
+it('reads a delay typed as " 05 " as 5 minutes', async () => {
+  await typeDelay(' 05 ');
+
+  expect(await sendAndReadReport()).toMatchObject({ delayMin: 5 });
+});
+
+it('names the allowed range for a delay typed as "2,5"', async () => {
+  await typeDelay('2,5');
+
+  expect(await screen.findByText('Enter a whole number from 1 to 180.')).toBeOnTheScreen();
+});
+
+it('asks for the type if none is chosen', async () => {
+  await press('button', 'Send report');
+
+  expect(await screen.findByText('Choose what’s happening.')).toBeOnTheScreen();
+});
+
+it('keeps the form and asks the rider to wait at the 7th report in an hour', async () => {
+  for (let reportCount = 0; reportCount < 6; reportCount++) {
+    await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent());
+  }
+  await waitForEmptyOutbox(rider);
+
+  await press('radio', 'Crowding');
+  await press('button', 'Send report');
+
+  expect(await screen.findByText('Please wait before reporting again')).toBeOnTheScreen();
+  expect(await readDocuments(project, 'reports')).toHaveLength(6);
+});
+
+it('offers to confirm an equal report instead of sending a second one', async () => {
+  const report = await seedReport(project.firestore, {
+    type: 'crowding',
+    stationId: ALEXANDERPLATZ_ID,
+  });
+  await press('radio', 'Crowding');
+
+  await press('button', 'Confirm it');
+
+  const vote = await waitUntil(async () => (await readDocuments(project, 'votes'))[0]);
+  expect(vote).toMatchObject({ reportId: report.id, kind: 'confirm' });
+});
+
+it('asks before it discards a comment', async () => {
+  fireEvent.changeText(await screen.findByLabelText('Add a comment'), 'Door stuck');
+  await screen.findByText('10/200');
+
+  await press('button', 'Close');
+
+  expect(await screen.findByText('Discard this report?')).toBeOnTheScreen();
+  expect(navigationRef.getCurrentRoute().name).toBe('NewReport');
+});
