@@ -3,6 +3,7 @@ export * from './backend';
 export * from './badge';
 export * from './follow';
 export * from './inspection';
+export * from './map';
 export * from './moderation';
 export * from './notice';
 export * from './profile';

@@ -1,1 +1,3 @@
-export {};
+export * from './createStationSearch';
+export * from './rankStations';
+export * from './searchLines';

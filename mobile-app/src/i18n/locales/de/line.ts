@@ -1,3 +1,14 @@
 import type { Messages } from '../en';
 
-export const line: Messages['line'] = {};
+export const line: Messages['line'] = {
+  noReportsMessage: 'Auf dieser Linie ist gerade nichts gemeldet.',
+  direction: 'Richtung',
+  stopCount: {
+    one: '%{count} Halt',
+    other: '%{count} Halte',
+  },
+  unknown: {
+    title: 'Linie nicht gefunden',
+    message: 'Sie steht nicht im aktuellen Fahrplan. Vielleicht fährt sie nicht mehr.',
+  },
+};

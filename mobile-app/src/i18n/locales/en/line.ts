@@ -1,1 +1,12 @@
-export const line = {};
+export const line = {
+  noReportsMessage: 'Nobody has reported anything on this line right now.',
+  direction: 'Direction',
+  stopCount: {
+    one: '%{count} stop',
+    other: '%{count} stops',
+  },
+  unknown: {
+    title: 'Line not found',
+    message: 'It isn’t in the current timetable. It may no longer run.',
+  },
+};

@@ -1,3 +1,34 @@
 import type { Messages } from '../en';
 
-export const map: Messages['map'] = {};
+export const map: Messages['map'] = {
+  locateMe: 'Mi ubicación',
+  report: 'Avisar',
+  markers: {
+    cluster: 'Alrededor de %{name}',
+    platform: '%{name}, andén de %{lines}',
+  },
+  signInRefused: {
+    title: 'No pudimos iniciar tu sesión',
+    message: 'Puedes leer avisos, pero ahora no puedes enviarlos ni confirmarlos.',
+  },
+  sheet: {
+    title: 'Ahora mismo',
+    live: 'En vivo',
+    expand: 'Ver más avisos',
+    collapse: 'Ver más mapa',
+    filter: 'Filtrar por tipo',
+    removeFilter: 'Quitar filtro',
+    allTypes: 'Todos',
+    emptyMessage: '¿Has visto algo? Avisa a los demás.',
+    emptyFilterMessage: 'Ahora no hay avisos de este tipo.',
+  },
+  pickLocation: {
+    title: '¿Dónde es?',
+    pickOnMap: 'Elegir un punto en el mapa',
+    pickOnMapDetail: 'Para algo entre estaciones',
+    instruction: 'Mueve el mapa',
+    rounding: 'Solo se envía un punto redondeado a unos 100 m.',
+    outsideNetwork: 'Este punto está fuera de la red.',
+    confirm: 'Usar este punto',
+  },
+};

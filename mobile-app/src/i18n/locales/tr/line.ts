@@ -1,3 +1,14 @@
 import type { Messages } from '../en';
 
-export const line: Messages['line'] = {};
+export const line: Messages['line'] = {
+  noReportsMessage: 'Şu an bu hat için bildirim yok.',
+  direction: 'Yön',
+  stopCount: {
+    one: '%{count} durak',
+    other: '%{count} durak',
+  },
+  unknown: {
+    title: 'Hat bulunamadı',
+    message: 'Güncel tarifede yok. Artık çalışmıyor olabilir.',
+  },
+};

@@ -1,3 +1,34 @@
 import type { Messages } from '../en';
 
-export const map: Messages['map'] = {};
+export const map: Messages['map'] = {
+  locateMe: 'Konumumu bul',
+  report: 'Bildir',
+  markers: {
+    cluster: '%{name} çevresi',
+    platform: '%{name}, %{lines} peronu',
+  },
+  signInRefused: {
+    title: 'Oturum açılamadı',
+    message: 'Bildirimleri okuyabilirsin ama şu an gönderemez ya da onaylayamazsın.',
+  },
+  sheet: {
+    title: 'Şu anda',
+    live: 'Canlı',
+    expand: 'Daha fazla bildirim göster',
+    collapse: 'Haritayı daha çok göster',
+    filter: 'Türe göre filtrele',
+    removeFilter: 'Filtreyi kaldır',
+    allTypes: 'Tümü',
+    emptyMessage: 'Bir şey mi gördün? Diğer yolculara haber ver.',
+    emptyFilterMessage: 'Şu an bu türde bildirim yok.',
+  },
+  pickLocation: {
+    title: 'Nerede?',
+    pickOnMap: 'Haritadan nokta seç',
+    pickOnMapDetail: 'İstasyonlar arasındaki durumlar için',
+    instruction: 'Haritayı kaydır',
+    rounding: 'Yalnızca yaklaşık 100 metreye yuvarlanmış nokta gönderilir.',
+    outsideNetwork: 'Bu nokta ağın dışında.',
+    confirm: 'Bu noktayı kullan',
+  },
+};

@@ -1,3 +1,26 @@
 import type { Messages } from '../en';
 
-export const station: Messages['station'] = {};
+export const station: Messages['station'] = {
+  reports: 'Yolcu bildirimleri · resmî değil',
+  noReportsMessage: 'Şu an burası için bildirim yok.',
+  moreReports: {
+    one: '%{count} bildirim daha göster',
+    other: '%{count} bildirim daha göster',
+  },
+  platforms: 'Peronlar ve duraklar',
+  platformCode: 'Peron %{code}',
+  morePlatforms: {
+    one: '%{count} peron daha göster',
+    other: '%{count} peron daha göster',
+  },
+  noDepartures: 'Hatlar burada yalnızca sona eriyor. Yakındaki bir istasyondan binebilirsin.',
+  boardingHint: 'Bu hatta yolculuk başlatır',
+  lines: 'Hatlar',
+  walkingTransfers: 'Yürüme mesafesinde',
+  newReport: 'Yeni bildirim',
+  startTrip: 'Yola çık',
+  unknown: {
+    title: 'İstasyon bulunamadı',
+    message: 'Güncel tarifede yok. Adı değişmiş ya da kapanmış olabilir.',
+  },
+};

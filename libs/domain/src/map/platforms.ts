@@ -1,0 +1,90 @@
+import {
+  getElement,
+  groupByKey,
+  type Line,
+  type Platform,
+  type StopSequence,
+  type TimetableIndex,
+} from '@gleisfunk/timetable';
+
+import type { Report } from '../report';
+
+export interface PlatformService {
+  line: Line;
+  direction: string;
+  /** False where the line only ends. */
+  canBoard: boolean;
+}
+
+export interface ServedPlatform {
+  platform: Platform;
+  services: PlatformService[];
+}
+
+/** Returns the indexes at which `sequence` stops at `stationId`. */
+function findStopIndexes({ stationIds }: StopSequence, stationId: string): number[] {
+  const stopIndexes: number[] = [];
+  for (let i = stationIds.indexOf(stationId); i >= 0; i = stationIds.indexOf(stationId, i + 1)) {
+    stopIndexes.push(i);
+  }
+  return stopIndexes;
+}
+
+/** Returns the platforms of a station in the display order of their lines. */
+export function getServedPlatforms(stationId: string, index: TimetableIndex): ServedPlatform[] {
+  const stops = index.getStationLines(stationId).flatMap((line) =>
+    index.getStopSequences(line.id).flatMap((sequence) =>
+      findStopIndexes(sequence, stationId).map((stopIndex) => ({
+        platformId: getElement(sequence.platformIds, stopIndex),
+        line,
+        direction: sequence.direction,
+        canBoard: sequence.isLoop || stopIndex < sequence.stationIds.length - 1,
+      })),
+    ),
+  );
+  return [...groupByKey(stops, (stop) => stop.platformId)].flatMap(([platformId, services]) => {
+    const platform = index.getPlatform(platformId);
+    // A sequence that visits the same platform twice is one service.
+    const isFirstVisit = (service: PlatformService): boolean =>
+      service ===
+      services.find(
+        ({ line, direction }) => line === service.line && direction === service.direction,
+      );
+    return platform ? [{ platform, services: services.filter(isFirstVisit) }] : [];
+  });
+}
+
+export function isReportOnService(
+  { lineId, direction }: Pick<Report, 'lineId' | 'direction'>,
+  service: Pick<PlatformService, 'line' | 'direction'>,
+): boolean {
+  return lineId === service.line.id && (direction === null || direction === service.direction);
+}
+
+/**
+ * Returns the `stationReports` that count for `platforms`: those on one of their services, and
+ * those on none of the services of `stationPlatforms`, such as a report without a line.
+ */
+export function selectPlatformReports<T extends Report>(
+  stationReports: readonly T[],
+  platforms: readonly ServedPlatform[],
+  stationPlatforms: readonly ServedPlatform[],
+): T[] {
+  const isServedBy = (report: T, candidates: readonly ServedPlatform[]): boolean =>
+    candidates.some(({ services }) =>
+      services.some((service) => isReportOnService(report, service)),
+    );
+  return stationReports.filter(
+    (report) => isServedBy(report, platforms) || !isServedBy(report, stationPlatforms),
+  );
+}
+
+/** Like `getServedPlatforms`, without the services that only end at the station. */
+export function getBoardingPlatforms(stationId: string, index: TimetableIndex): ServedPlatform[] {
+  return getServedPlatforms(stationId, index)
+    .map(({ platform, services }) => ({
+      platform,
+      services: services.filter(({ canBoard }) => canBoard),
+    }))
+    .filter(({ services }) => services.length > 0);
+}

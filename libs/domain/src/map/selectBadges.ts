@@ -1,0 +1,59 @@
+import { isInBounds, type Bounds } from '@gleisfunk/timetable';
+
+import { areBoxesColliding, getSymbolBox, type Box, type SelectedMarker } from './marker';
+import type { ReportGroup } from './reportGroups';
+import { projectPosition, type Viewport } from './viewport';
+
+const MAX_BADGE_COUNT = 60;
+const MIN_BADGE_GAP = 2;
+/** Added to the gap until few enough badges remain. */
+const BADGE_GAP_STEP = 20;
+
+interface Cluster {
+  leader: SelectedMarker;
+  box: Box;
+  members: SelectedMarker[];
+}
+
+function clusterBadges(badges: readonly SelectedMarker[], gap: number): Cluster[] {
+  const clusters: Cluster[] = [];
+  for (const badge of badges) {
+    const box = getSymbolBox(badge);
+    const cluster = clusters.find((other) => areBoxesColliding(box, other.box, gap));
+    if (cluster) {
+      cluster.members.push(badge);
+    } else {
+      clusters.push({ leader: badge, box, members: [badge] });
+    }
+  }
+  return clusters.length > MAX_BADGE_COUNT ? clusterBadges(badges, gap + BADGE_GAP_STEP) : clusters;
+}
+
+/**
+ * Returns badges that together count every report of `groups` within `bounds`. A badge that would
+ * overlap an earlier one joins it, which makes that one a cluster.
+ */
+export function selectBadges(
+  groups: readonly ReportGroup[],
+  bounds: Bounds,
+  viewport: Viewport,
+): SelectedMarker[] {
+  const badges: SelectedMarker[] = [];
+  for (const { id, station, position, reports } of groups) {
+    if (position && isInBounds(position, bounds)) {
+      const point = projectPosition(position, viewport);
+      badges.push({ id, symbol: 'badge', position, point, station, reports });
+    }
+  }
+
+  return clusterBadges(badges, MIN_BADGE_GAP).map(({ leader, members }) =>
+    members.length === 1
+      ? leader
+      : {
+          ...leader,
+          symbol: 'cluster',
+          reports: members.flatMap((member) => member.reports),
+          memberPositions: members.map((member) => member.position),
+        },
+  );
+}

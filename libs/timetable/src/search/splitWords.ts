@@ -1,0 +1,22 @@
+/**
+ * Returns the words of `text` in a folded spelling, for comparison only. It equates upper and
+ * lower case, ö with oe and o, ß with ss, the Turkish İ and ı with i, and a doubled letter with a
+ * single one.
+ */
+export function splitWords(text: string): string[] {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ı/g, 'i')
+    .replace(/ß/g, 's')
+    .replace(/([aou])e+/g, '$1')
+    .replace(/([a-z])\1+/g, '$1')
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter((word) => word !== '');
+}
+
+/** Returns the folded spelling of `text` without separators. */
+export function foldText(text: string): string {
+  return splitWords(splitWords(text).join('')).join('');
+}

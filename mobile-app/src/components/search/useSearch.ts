@@ -1,0 +1,60 @@
+import { searchLines, type Line, type Station } from '@gleisfunk/timetable';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAppStore, useTimetable } from '../../store/hooks';
+
+/** A search counts as completed once its text has not changed for this long. */
+const SETTLE_DELAY_MS = 1500;
+/** Lets the screen transition finish before the index blocks the JS thread. */
+const INDEXING_DELAY_MS = 400;
+
+export interface Search {
+  query: string;
+  hasQuery: boolean;
+  stations: Station[];
+  lines: Line[];
+  setQuery(query: string): void;
+  /** Call when the rider opens a result. */
+  complete(): void;
+}
+
+export function useSearch({ includesLines }: { includesLines: boolean }): Search {
+  const allLines = useTimetable().timetable.lines;
+  const searchStations = useAppStore('search', (state) => state.searchStations);
+  const trackCompletedSearch = useAppStore('search', (state) => state.trackCompletedSearch);
+  const [query, setQuery] = useState('');
+  const trackedQueryRef = useRef('');
+  const text = query.trim();
+
+  const stations = useMemo(() => (text === '' ? [] : searchStations(text)), [searchStations, text]);
+  const lines = useMemo(
+    () => (includesLines && text !== '' ? searchLines(allLines, text) : []),
+    [allLines, includesLines, text],
+  );
+  const resultCount = stations.length + lines.length;
+
+  const trackOnce = useCallback(() => {
+    if (text !== '' && text !== trackedQueryRef.current) {
+      trackCompletedSearch(resultCount);
+    }
+    trackedQueryRef.current = text;
+  }, [resultCount, text, trackCompletedSearch]);
+
+  useEffect(() => {
+    const timer = setTimeout(trackOnce, text === '' ? 0 : SETTLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text, trackOnce]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => searchStations(''), INDEXING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [searchStations]);
+
+  function complete(): void {
+    trackOnce();
+    Keyboard.dismiss();
+  }
+
+  return { query, hasQuery: text !== '', stations, lines, setQuery, complete };
+}

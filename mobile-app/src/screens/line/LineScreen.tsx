@@ -1,0 +1,88 @@
+import { isReportOnService } from '@gleisfunk/domain';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { formatDirectionName } from '../../i18n/formatTransit';
+import { useTranslation } from '../../i18n/useTranslation';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { useAppStore, useTimetable } from '../../store/hooks';
+import { NotInTimetableScreen } from '../station/NotInTimetableScreen';
+import { ReportSection } from '../station/ReportSection';
+import { LineHero } from './LineHero';
+import { LineStopRow } from './LineStopRow';
+
+export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactElement {
+  const { lineId } = route.params;
+  const { t } = useTranslation();
+  const index = useTimetable();
+  const [chosenDirection, setChosenDirection] = useState<string | null>(null);
+  const allReports = useAppStore('reports', (state) => state.reports);
+  const reports = useMemo(
+    () => allReports.filter((report) => report.lineId === lineId),
+    [allReports, lineId],
+  );
+
+  const line = index.getLine(lineId);
+  const sequences = index.getStopSequences(lineId);
+  const sequence = sequences.find(({ direction }) => direction === chosenDirection) ?? sequences[0];
+  if (!line || !sequence) {
+    return <NotInTimetableScreen subject="line" />;
+  }
+
+  const { direction } = sequence;
+  const stations = sequence.stationIds.flatMap((id) => index.getStation(id) ?? []);
+  const directionReports = reports.filter((report) =>
+    isReportOnService(report, { line, direction }),
+  );
+  const directionOptions = line.directions.flatMap((value) => {
+    const label = index.getDirectionLabel(lineId, value);
+    return label ? [{ value, label: formatDirectionName(label, t) }] : [];
+  });
+
+  return (
+    <Screen
+      key={lineId}
+      testID="line-screen"
+      hero={<LineHero line={line} />}
+      heroColor={line.color}
+      footer={
+        <Button
+          icon="add"
+          label={t('station.newReport')}
+          onPress={() => navigation.navigate('NewReport', { source: 'line', lineId })}
+        />
+      }
+    >
+      <ReportSection reports={reports} subject={{ lineId }} />
+      {directionOptions.length > 1 && (
+        <Section title={t('line.direction')}>
+          <ChoiceGroup
+            label={t('line.direction')}
+            options={directionOptions}
+            value={direction}
+            onChange={setChosenDirection}
+          />
+        </Section>
+      )}
+      <Section title={t('line.stopCount', { count: stations.length })}>
+        <Card isList>
+          {stations.map((station, stopIndex) => (
+            <LineStopRow
+              key={`${stopIndex} ${station.id}`}
+              line={line}
+              station={station}
+              reports={directionReports.filter((report) => report.resolvedStationId === station.id)}
+              isFirst={stopIndex === 0}
+              isLast={stopIndex === stations.length - 1}
+              onPress={() => navigation.push('Station', { stationId: station.id })}
+            />
+          ))}
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

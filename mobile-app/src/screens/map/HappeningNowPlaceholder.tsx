@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '../../components/ListRow';
+import { useFeedLoading } from '../../components/report/useFeedLoading';
+import { Skeleton } from '../../components/Skeleton';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAppStore } from '../../store/hooks';
+import { SCREEN_MARGIN } from '../../theme';
+
+const SKELETON_TITLE_WIDTHS = [150, 190, 120];
+
+/** Stands in for an empty list. It is low enough for the collapsed sheet. */
+export function HappeningNowPlaceholder({
+  isFiltered,
+}: {
+  isFiltered: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const isLoading = useFeedLoading();
+  const hasData = useAppStore('feed', (state) => state.lastUpdatedAt !== null);
+
+  if (isLoading) {
+    return (
+      <View accessible role="progressbar" aria-label={t('common.loading')}>
+        {SKELETON_TITLE_WIDTHS.map((width) => (
+          <View key={width} style={styles.skeletonRow}>
+            <View style={styles.skeletonText}>
+              <Skeleton width={width} />
+              <Skeleton width={96} height={22} />
+            </View>
+            <Skeleton width={48} height={30} radius={15} />
+          </View>
+        ))}
+      </View>
+    );
+  }
+  return hasData ? (
+    <ListRow
+      icon="radio-outline"
+      tone="accent"
+      title={t('common.noReports')}
+      subtitle={t(isFiltered ? 'map.sheet.emptyFilterMessage' : 'map.sheet.emptyMessage')}
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  skeletonRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 12,
+  },
+  skeletonText: { flex: 1, gap: 6 },
+});

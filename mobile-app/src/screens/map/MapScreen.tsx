@@ -1,0 +1,95 @@
+import type { ReportGroup, ReportType, SelectedMarker } from '@gleisfunk/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocationRequest } from '../../components/search/useLocationRequest';
+import type { MapSurfaceHandle } from '../../ports';
+import { useAppStore, useStores, useTimetable } from '../../store/hooks';
+import { createStyles, useTheme } from '../../theme';
+import { getClusterBounds, getNeighborhoodBounds, getOverviewBounds } from './cameraBounds';
+import { HappeningNowSheet } from './HappeningNowSheet';
+import { MapOverlay, OVERLAY_ROW_HEIGHT } from './MapOverlay';
+import { NetworkMap } from './NetworkMap';
+import { PointReportsSheet } from './PointReportsSheet';
+
+/** The header, two rows and the start of a third. */
+const MAX_COLLAPSED_SHEET_HEIGHT = 220;
+const MAX_COLLAPSED_SHEET_FRACTION = 0.26;
+
+export function MapScreen(): ReactElement {
+  const styles = useStyles();
+  const { radii } = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { center } = useTimetable().timetable.metadata;
+  const { setCameraCenter } = useStores().mapCamera.getState();
+  const mapRef = useRef<MapSurfaceHandle>(null);
+  const [typeFilter, setTypeFilter] = useState<ReportType | null>(null);
+  const [openGroupId, setOpenGroupId] = useState<string | null>(null);
+  const allReports = useAppStore('reports', (state) => state.reports);
+  const reports = useMemo(
+    () => allReports.filter(({ type }) => typeFilter === null || type === typeFilter),
+    [allReports, typeFilter],
+  );
+  const locationRequest = useLocationRequest((position) =>
+    mapRef.current?.fitBounds(getNeighborhoodBounds(position)),
+  );
+  const sheetHeight = Math.min(
+    MAX_COLLAPSED_SHEET_HEIGHT,
+    Math.round(useWindowDimensions().height * MAX_COLLAPSED_SHEET_FRACTION),
+  );
+
+  function openLocation({
+    id,
+    station,
+    reports: [report, ...otherReports],
+  }: ReportGroup | SelectedMarker): void {
+    if (station) {
+      navigation.navigate('Station', { stationId: station.id });
+    } else if (report && otherReports.length === 0) {
+      navigation.navigate('ReportDetail', { reportId: report.id });
+    } else {
+      setOpenGroupId(id);
+    }
+  }
+
+  function handleMarkerPress(marker: SelectedMarker): void {
+    if (marker.memberPositions) {
+      mapRef.current?.fitBounds(getClusterBounds(marker.memberPositions));
+    } else {
+      openLocation(marker);
+    }
+  }
+
+  return (
+    <View testID="map-screen" style={styles.screen}>
+      {/* The map ends behind the sheet's corners, so its center is the center of what is visible. */}
+      <View style={[styles.screen, { marginBottom: sheetHeight - radii.sheet }]}>
+        <NetworkMap
+          ref={mapRef}
+          initialBounds={getOverviewBounds(center)}
+          reports={reports}
+          bottomInset={radii.sheet + OVERLAY_ROW_HEIGHT}
+          onMarkerPress={handleMarkerPress}
+          onCenterChange={setCameraCenter}
+        />
+      </View>
+      <MapOverlay locationRequest={locationRequest} bottomInset={sheetHeight} />
+      <HappeningNowSheet
+        reports={reports}
+        typeFilter={typeFilter}
+        collapsedHeight={sheetHeight}
+        topInset={insets.top + OVERLAY_ROW_HEIGHT}
+        onChangeTypeFilter={setTypeFilter}
+        onSelectGroup={openLocation}
+      />
+      <PointReportsSheet groupId={openGroupId} onClose={() => setOpenGroupId(null)} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.mapLand },
+}));

@@ -1,0 +1,41 @@
+import { getReportGroupId } from '@gleisfunk/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { ReportRow } from '../../components/report/ReportRow';
+import { useRankedReports } from '../../components/report/useRankedReports';
+import { Sheet } from '../../components/Sheet';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAppStore } from '../../store/hooks';
+
+interface PointReportsSheetProps {
+  /** `null` hides the sheet. */
+  groupId: string | null;
+  onClose(): void;
+}
+
+/** Lists the reports of a map point, which has no Station screen. */
+export function PointReportsSheet({ groupId, onClose }: PointReportsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const allReports = useAppStore('reports', (state) => state.reports);
+  const reports = useRankedReports(
+    useMemo(
+      () => allReports.filter((report) => getReportGroupId(report) === groupId),
+      [allReports, groupId],
+    ),
+  );
+
+  // A row opens the report's screen, which the sheet would cover.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
+  return (
+    <Sheet isVisible={groupId !== null} title={t('report.location.point')} onClose={onClose}>
+      {reports.map((report) => (
+        <ReportRow key={report.id} report={report} context="station" />
+      ))}
+      {reports.length === 0 && <AppText color="textMuted">{t('common.noReports')}</AppText>}
+    </Sheet>
+  );
+}

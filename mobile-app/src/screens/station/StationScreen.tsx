@@ -1,0 +1,111 @@
+import { getBoardingPlatforms } from '@gleisfunk/domain';
+import { useMemo, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { LineBadgeList } from '../../components/LineBadgeList';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { StationRow } from '../../components/search/StationRow';
+import { Section } from '../../components/Section';
+import { useTranslation } from '../../i18n/useTranslation';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { useAppStore, useTimetable } from '../../store/hooks';
+import { NoticeBanners } from '../notices/NoticeBanners';
+import { FollowButton } from '../saved/FollowButton';
+import { NotInTimetableScreen } from './NotInTimetableScreen';
+import { PlatformSection } from './PlatformSection';
+import { ReportSection } from './ReportSection';
+import { StationLines } from './StationLines';
+
+const MAX_HEADER_LINE_COUNT = 8;
+
+export function StationScreen({ navigation, route }: ScreenProps<'Station'>): ReactElement {
+  const { stationId } = route.params;
+  const { t } = useTranslation();
+  const index = useTimetable();
+  const allReports = useAppStore('reports', (state) => state.reports);
+  const reports = useMemo(
+    () => allReports.filter((report) => report.resolvedStationId === stationId),
+    [allReports, stationId],
+  );
+  const platforms = useMemo(() => getBoardingPlatforms(stationId, index), [index, stationId]);
+  const stationIds = useMemo(() => [stationId], [stationId]);
+
+  const station = index.getStation(stationId);
+  if (!station) {
+    return <NotInTimetableScreen subject="station" />;
+  }
+  const lines = index.getStationLines(stationId);
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('station.newReport')}
+        onPress={() =>
+          navigation.navigate('NewReport', { source: 'station', location: { stationId } })
+        }
+      />
+      <Button
+        icon="navigate"
+        label={t('station.startTrip')}
+        isDisabled={platforms.length === 0}
+        onPress={() => navigation.navigate('StartTrip', { stationId })}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      key={stationId}
+      testID="station-screen"
+      largeTitle={station.name}
+      trailing={<FollowButton targetType="station" targetId={stationId} />}
+      footer={footer}
+    >
+      <LineBadgeList lines={lines} maxCount={MAX_HEADER_LINE_COUNT} />
+      <NoticeBanners stationIds={stationIds} />
+      <ReportSection reports={reports} subject={{ stationId }} />
+      <Card isList>
+        <ListRow
+          icon="stats-chart"
+          title={t('history.title')}
+          onPress={() => navigation.navigate('InspectionHistory', { stationId })}
+        />
+      </Card>
+      <PlatformSection
+        platforms={platforms}
+        reports={reports}
+        onSelectService={({ line, direction }) =>
+          navigation.navigate('StartTrip', { stationId, lineId: line.id, direction })
+        }
+      />
+      <StationLines
+        lines={lines}
+        onSelectLine={({ id }) => navigation.push('Line', { lineId: id })}
+      />
+      {station.walkingTransfers.length > 0 && (
+        <Section title={t('station.walkingTransfers')}>
+          <Card isList>
+            {station.walkingTransfers.map(({ stationId: transferId, distanceMeters }) => {
+              const transferStation = index.getStation(transferId);
+              return (
+                transferStation && (
+                  <StationRow
+                    key={transferId}
+                    station={transferStation}
+                    distanceMeters={distanceMeters}
+                    onPress={() => navigation.push('Station', { stationId: transferId })}
+                  />
+                )
+              );
+            })}
+          </Card>
+        </Section>
+      )}
+    </Screen>
+  );
+}
