@@ -81,6 +81,8 @@ const UNIT_SPECS = [
 module.exports = {
   globalSetup: '<rootDir>/tests/support/jest/setEnvironmentVariables.js',
   testTimeout: EMULATOR_TEST_TIMEOUT_MS,
+  // The Auth SDK leaves a 30-second timer running after each failed request.
+  forceExit: true,
   projects: [
     createNodeProject('unit', UNIT_SPECS),
     createNodeProject('emulator', EMULATOR_SPECS),

@@ -12,6 +12,7 @@ const ENVIRONMENT = {
   // These keep the Expo CLI, the Firebase CLI and the Admin SDK from contacting outside hosts.
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
   // The root tsconfig.json covers dev/, so Expo must not generate one there.

@@ -19,7 +19,8 @@ const PREVIEW_PORT = 8082;
 const SIMULATION_INTERVAL_MS = 20_000;
 
 /** The emulators log four lines for each call of a function; only its own output is of interest. */
-const FUNCTION_OUTPUT_PATTERN = /^(?!.*Callable request verification passed)(>|⚠|⬢|Error)/;
+const FUNCTION_OUTPUT_PATTERN =
+  /^(?!.*(Callable request verification passed|drop support for Java))(>|⚠|⬢|Error)/;
 
 function startMetro(name: string, directory: string, host: string, args: string[]): Promise<void> {
   return startService({
