@@ -13,7 +13,7 @@ import { composePushPayload } from './composePushPayload';
 import { cancelDispatch, claimFollowerPage, readDispatchCursor } from './dispatchCursor';
 import { readFollowerPage } from './followerPages';
 import type { PushPayload, PushSender } from './PushSender';
-import { readRecipients, type Recipient } from './readRecipients';
+import { hasAnyPushToken, readRecipients, type Recipient } from './readRecipients';
 
 /**
  * Sends a new report to the devices of its followers, at most once each: a page is claimed before
@@ -25,6 +25,10 @@ export async function dispatchFollowAlerts(
   reportId: string,
 ): Promise<void> {
   const { firestore, now } = context;
+  // Without a push vendor no device registers a token, so reading the followers would only cost.
+  if (!(await hasAnyPushToken(firestore))) {
+    return;
+  }
   const storedReport = parseReportRecord(await getReportReference(firestore, reportId).get());
   if (storedReport === null || !isReportActive(storedReport, now)) {
     return cancelDispatch(context, reportId);

@@ -2,7 +2,8 @@ import { COLLECTIONS, type FollowTarget } from '@gleisfunk/domain';
 import { Filter, type Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
-const FOLLOWER_PAGE_SIZE = 500;
+/** Also bounds the concurrent token queries, and the followers that a crash can skip. */
+const FOLLOWER_PAGE_SIZE = 100;
 
 /** Both ends of a page are uids. `start` is exclusive; `end` is `null` on the last page. */
 export interface FollowerPage {

@@ -16,6 +16,10 @@ export interface Recipient {
   locale: Locale;
 }
 
+export async function hasAnyPushToken(firestore: Firestore): Promise<boolean> {
+  return !(await firestore.collectionGroup(COLLECTIONS.pushTokens).limit(1).get()).empty;
+}
+
 /** Returns the devices of the `userIds` who accept a push of `type` in the city's `hour`. */
 export async function readRecipients(
   firestore: Firestore,
