@@ -7,8 +7,9 @@ import {
   type DailyUsageCounts,
   type UsageCounts,
 } from '@gleisfunk/domain';
-import snapshot from '@gleisfunk/timetable/data/berlin.json';
 import type { Firestore } from 'firebase-admin/firestore';
+
+import { CITY_TIME_ZONE } from './timetable';
 
 const DAY_COUNT = 60;
 const DAILY_GROWTH = 1.008;
@@ -71,7 +72,7 @@ function createCounts(deviceCount: number, dayIndex: number): UsageCounts {
 }
 
 export function getCityToday(): string {
-  return getCityTime(Date.now(), snapshot.metadata.timeZone).date;
+  return getCityTime(Date.now(), CITY_TIME_ZONE).date;
 }
 
 export async function writeUsageTotals(

@@ -37,6 +37,7 @@ const SCREENS_BY_ROUTE_NAME: Partial<Record<string, UsageScreen>> = {
   License: 'about',
   Admin: 'admin',
   NoticeEditor: 'admin',
+  NoticeStationSearch: 'admin',
   UsageDashboard: 'admin',
 } satisfies Record<RouteName, UsageScreen>;
 

@@ -31,9 +31,9 @@ export const dashboard: Messages['dashboard'] = {
   countOfTotal: '%{part} von %{total}',
   noRatio: 'zu wenige Daten',
   sections: {
-    funnels: 'Trichter',
+    funnels: 'Abläufe',
     engagement: 'Hinweise, Suche und Berechtigungen',
-    audience: 'Publikum',
+    audience: 'Fahrgäste',
   },
   tripFunnel: {
     title: 'Ablauf einer Fahrt',

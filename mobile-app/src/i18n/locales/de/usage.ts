@@ -47,7 +47,7 @@ export const usage: Messages['usage'] = {
     kind: 'Art',
     entry: 'Was',
     delivery: 'Wann',
-    exit: 'Ausstieg, nie die Station selbst',
+    exit: 'Ziel, nie welches',
     permission: 'Berechtigung',
     target: 'Was, nie welche',
     action: 'Aktion',

@@ -19,8 +19,8 @@ export const usageEvents: UsageEventLabels = {
       onboarding: 'Willkommen',
       map: 'Karte',
       search: 'Suche',
-      station: 'Station',
-      line: 'Linie',
+      station: 'Stationsseite',
+      line: 'Linienseite',
       inspectionHistory: 'Kontrollverlauf',
       pickReportLocation: 'Ort einer Meldung',
       newReport: 'Neue Meldung',
@@ -50,8 +50,8 @@ export const usageEvents: UsageEventLabels = {
     title: 'Meldung begonnen',
     source: {
       map: 'Karte',
-      station: 'Station',
-      line: 'Linie',
+      station: 'Stationsseite',
+      line: 'Linienseite',
       trip: 'Fahrt',
     },
   },
@@ -84,8 +84,8 @@ export const usageEvents: UsageEventLabels = {
   },
   tripStarted: {
     title: 'Fahrt gestartet',
-    source: { station: 'Station', recent: 'Letzte Fahrt' },
-    exit: { chosen: 'Ausstieg gewählt', open: 'Offen gelassen' },
+    source: { station: 'Stationsseite', recent: 'Letzte Fahrt' },
+    exit: { chosen: 'Mit Ziel', open: 'Ohne Ziel' },
   },
   tripBoarded: {
     title: 'Eingestiegen',
@@ -123,7 +123,7 @@ export const usageEvents: UsageEventLabels = {
   },
   followChanged: {
     title: 'Gemerktes geändert',
-    target: { station: 'Station', line: 'Linie' },
+    target: { station: 'Eine Station', line: 'Eine Linie' },
     action: { followed: 'Gemerkt', unfollowed: 'Entfernt' },
   },
   accountChanged: {

@@ -45,7 +45,7 @@ export const usage = {
     kind: 'Kind',
     entry: 'What',
     delivery: 'When',
-    exit: 'Where to get off, never the stop itself',
+    exit: 'Destination, never which one',
     permission: 'Permission',
     target: 'What, never which one',
     action: 'Action',

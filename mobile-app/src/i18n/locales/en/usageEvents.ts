@@ -19,8 +19,8 @@ export const usageEvents: UsageEventLabels = {
       onboarding: 'Welcome',
       map: 'Map',
       search: 'Search',
-      station: 'Station',
-      line: 'Line',
+      station: 'Station page',
+      line: 'Line page',
       inspectionHistory: 'Inspection history',
       pickReportLocation: 'Place of a report',
       newReport: 'New report',
@@ -50,8 +50,8 @@ export const usageEvents: UsageEventLabels = {
     title: 'Report started',
     source: {
       map: 'Map',
-      station: 'Station',
-      line: 'Line',
+      station: 'Station page',
+      line: 'Line page',
       trip: 'Trip',
     },
   },
@@ -84,8 +84,8 @@ export const usageEvents: UsageEventLabels = {
   },
   tripStarted: {
     title: 'Trip started',
-    source: { station: 'Station', recent: 'Recent trip' },
-    exit: { chosen: 'Stop chosen', open: 'Left open' },
+    source: { station: 'Station page', recent: 'Recent trip' },
+    exit: { chosen: 'With a destination', open: 'Without a destination' },
   },
   tripBoarded: {
     title: 'Boarded',
@@ -123,7 +123,7 @@ export const usageEvents: UsageEventLabels = {
   },
   followChanged: {
     title: 'Following changed',
-    target: { station: 'Station', line: 'Line' },
+    target: { station: 'A station', line: 'A line' },
     action: { followed: 'Followed', unfollowed: 'Unfollowed' },
   },
   accountChanged: {

@@ -46,7 +46,7 @@ export const usage: Messages['usage'] = {
     kind: 'Tipo',
     entry: 'Qué',
     delivery: 'Cuándo',
-    exit: 'Destino, nunca la parada en sí',
+    exit: 'Destino, nunca cuál',
     permission: 'Permiso',
     target: 'Qué, nunca cuál',
     action: 'Acción',

@@ -19,8 +19,8 @@ export const usageEvents: UsageEventLabels = {
       onboarding: 'Bienvenida',
       map: 'Mapa',
       search: 'Búsqueda',
-      station: 'Estación',
-      line: 'Línea',
+      station: 'Página de estación',
+      line: 'Página de línea',
       inspectionHistory: 'Historial de controles',
       pickReportLocation: 'Lugar de un aviso',
       newReport: 'Nuevo aviso',
@@ -50,8 +50,8 @@ export const usageEvents: UsageEventLabels = {
     title: 'Aviso iniciado',
     source: {
       map: 'Mapa',
-      station: 'Estación',
-      line: 'Línea',
+      station: 'Página de estación',
+      line: 'Página de línea',
       trip: 'Viaje',
     },
   },
@@ -84,8 +84,8 @@ export const usageEvents: UsageEventLabels = {
   },
   tripStarted: {
     title: 'Viaje iniciado',
-    source: { station: 'Estación', recent: 'Viaje reciente' },
-    exit: { chosen: 'Destino elegido', open: 'Sin elegir' },
+    source: { station: 'Página de estación', recent: 'Viaje reciente' },
+    exit: { chosen: 'Con destino', open: 'Sin destino' },
   },
   tripBoarded: {
     title: 'Subida a bordo',
@@ -123,7 +123,7 @@ export const usageEvents: UsageEventLabels = {
   },
   followChanged: {
     title: 'Seguimiento cambiado',
-    target: { station: 'Estación', line: 'Línea' },
+    target: { station: 'Una estación', line: 'Una línea' },
     action: { followed: 'Seguir', unfollowed: 'Dejar de seguir' },
   },
   accountChanged: {

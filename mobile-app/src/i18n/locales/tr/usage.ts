@@ -46,7 +46,7 @@ export const usage: Messages['usage'] = {
     kind: 'Tür',
     entry: 'Ne',
     delivery: 'Ne zaman',
-    exit: 'İniş, asla durağın kendisi değil',
+    exit: 'Varış, asla hangisi değil',
     permission: 'İzin',
     target: 'Ne, asla hangisi değil',
     action: 'İşlem',

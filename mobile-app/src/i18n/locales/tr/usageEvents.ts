@@ -19,8 +19,8 @@ export const usageEvents: UsageEventLabels = {
       onboarding: 'Karşılama',
       map: 'Harita',
       search: 'Arama',
-      station: 'İstasyon',
-      line: 'Hat',
+      station: 'İstasyon sayfası',
+      line: 'Hat sayfası',
       inspectionHistory: 'Kontrol geçmişi',
       pickReportLocation: 'Bildirim yeri',
       newReport: 'Yeni bildirim',
@@ -50,8 +50,8 @@ export const usageEvents: UsageEventLabels = {
     title: 'Bildirime başlandı',
     source: {
       map: 'Harita',
-      station: 'İstasyon',
-      line: 'Hat',
+      station: 'İstasyon sayfası',
+      line: 'Hat sayfası',
       trip: 'Yolculuk',
     },
   },
@@ -84,8 +84,8 @@ export const usageEvents: UsageEventLabels = {
   },
   tripStarted: {
     title: 'Yolculuk başladı',
-    source: { station: 'İstasyon', recent: 'Son yolculuk' },
-    exit: { chosen: 'Durak seçildi', open: 'Seçilmedi' },
+    source: { station: 'İstasyon sayfası', recent: 'Son yolculuk' },
+    exit: { chosen: 'Varış seçili', open: 'Varış seçili değil' },
   },
   tripBoarded: {
     title: 'Araca binildi',
@@ -123,7 +123,7 @@ export const usageEvents: UsageEventLabels = {
   },
   followChanged: {
     title: 'Takip değişti',
-    target: { station: 'İstasyon', line: 'Hat' },
+    target: { station: 'Bir istasyon', line: 'Bir hat' },
     action: { followed: 'Takip edildi', unfollowed: 'Takip bırakıldı' },
   },
   accountChanged: {

@@ -19,7 +19,7 @@ interface DailyChartProps {
   onSelect(index: number | null): void;
 }
 
-/** A masked day is drawn at zero. A screen reader speaks every day with its count. */
+/** A masked day lies on the baseline. A screen reader speaks every day with its count. */
 export function DailyChart({
   label,
   days,
@@ -33,6 +33,7 @@ export function DailyChart({
   const [width, setWidth] = useState(0);
   const counts = days.map(({ count }) => count ?? 0);
   const axisMaximum = getAxisMaximum(Math.max(...counts));
+  const hasMaskedDay = days.some(({ count }) => count === null);
   const dayLabels = days.map(({ day }, index) =>
     index === days.length - 1 ? t('dashboard.today') : formatDay(day),
   );
@@ -77,8 +78,8 @@ export function DailyChart({
         </View>
       </View>
       <View style={[styles.countAxis, { height }]}>
-        {[axisMaximum, axisMaximum / 2, 0].map((count) => (
-          <AxisLabel key={count} text={formatCount(count)} />
+        {[axisMaximum, axisMaximum / 2, hasMaskedDay ? null : 0].map((count) => (
+          <AxisLabel key={count ?? 0} text={formatCount(count)} />
         ))}
       </View>
     </View>
