@@ -7,12 +7,16 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  /** Defaults to true for a number. Not for sentences: it also widens Inter's hyphen. */
+  hasTabularFigures?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  children,
+  hasTabularFigures = typeof children === 'number',
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -23,17 +27,19 @@ export function AppText({
       android_hyphenationFrequency="normal"
       {...textProps}
       style={[
-        styles.text,
         TEXT_STYLES[variant],
         { color: colors[color] },
+        hasTabularFigures && styles.tabular,
         isCentered && styles.centered,
         style,
       ]}
-    />
+    >
+      {children}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../i18n/useTranslation';
-import { useTheme, withOpacity, type ColorName } from '../theme';
+import { MIN_TARGET_SIZE, useTheme, withOpacity, type ColorName } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -73,7 +73,6 @@ export function BarChart({
       </View>
       <AppPressable
         aria-expanded={isTableVisible}
-        hitSlop={8}
         onPress={() => setIsTableVisible(!isTableVisible)}
         style={styles.tableToggle}
       >
@@ -102,9 +101,8 @@ const styles = StyleSheet.create({
   bar: { borderRadius: 5 },
   axisLabel: { width: AXIS_LABEL_WIDTH, maxWidth: AXIS_LABEL_WIDTH },
   tableToggle: {
-    minHeight: 32,
-    marginTop: 4,
-    marginBottom: -6,
+    minHeight: MIN_TARGET_SIZE,
+    marginBottom: -12,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, useTheme, type ColorName, type HapticIntent, type IconName } from '../theme';
+import {
+  MIN_TARGET_SIZE,
+  createStyles,
+  useTheme,
+  type ColorName,
+  type HapticIntent,
+  type IconName,
+} from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -58,7 +65,6 @@ export function Button({
       {...pressableProps}
       disabled={isDisabled || isLoading}
       haptic={haptic}
-      hitSlop={isCompact ? 2 : 0}
       style={[
         styles.button,
         fill === null
@@ -95,8 +101,8 @@ const useStyles = createStyles(({ radii, shadows }) => ({
     justifyContent: 'center',
     gap: 6,
   },
-  unfilled: { minHeight: 48 },
-  compact: { minHeight: 44, paddingHorizontal: 16 },
+  unfilled: { minHeight: MIN_TARGET_SIZE },
+  compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 16 },
   floating: { boxShadow: shadows.floating },
   label: { flexShrink: 1 },
 }));

@@ -38,7 +38,6 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       {...pressableProps}
       disabled={isDisabled}
-      hitSlop={2}
       style={[
         styles.chip,
         isSelected ? styles.selected : { backgroundColor: layerColor },
@@ -56,12 +55,12 @@ export function Chip({
 
 const useStyles = createStyles(({ colors }) => ({
   chip: {
-    minHeight: 44,
+    minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: 6,
-    borderRadius: 22,
+    borderRadius: MIN_TARGET_SIZE / 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

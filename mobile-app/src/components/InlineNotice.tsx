@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, useTheme, type IconName, type Tone } from '../theme';
+import { MIN_TARGET_SIZE, createStyles, useTheme, type IconName, type Tone } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -51,7 +51,7 @@ export function InlineNotice({
           {message}
         </AppText>
         {action && (
-          <AppPressable hitSlop={12} onPress={action.onPress} style={styles.action}>
+          <AppPressable onPress={action.onPress} style={styles.action}>
             <AppText variant="bodyStrong" color={isOffline ? 'accent' : color}>
               {action.label}
             </AppText>
@@ -71,5 +71,10 @@ const useStyles = createStyles(({ radii }) => ({
     borderRadius: radii.card,
   },
   text: { flex: 1, gap: 2, justifyContent: 'center' },
-  action: { alignSelf: 'flex-start', paddingTop: 4 },
+  action: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    marginTop: -8,
+    marginBottom: -14,
+  },
 }));

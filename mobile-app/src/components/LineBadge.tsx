@@ -1,5 +1,5 @@
 import type { Line, Mode } from '@gleisfunk/timetable';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { formatLineName } from '../i18n/formatTransit';
@@ -37,7 +37,7 @@ export function LineBadge({
   style,
 }: LineBadgeProps): ReactElement {
   const { t } = useTranslation();
-  const { fill, text } = getLineColors(line.color);
+  const { fill, text } = useMemo(() => getLineColors(line.color), [line.color]);
   const { height, minWidth, paddingHorizontal, fontSize } = SIZES[size];
   const [topLeft, topRight, bottomRight, bottomLeft] = CORNER_RATIOS[line.mode];
 

@@ -10,9 +10,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, createStyles } from '../theme';
 import { AppText } from './AppText';
+import { useBottomBarRegistration } from './bottomBarHeights';
 import { Hero, HeroStatusBarFill } from './Hero';
 import { ScreenHeader } from './ScreenHeader';
 import { useBottomInset, useIsTabScreen } from './useBottomInset';
+
+/** Leaves room for the error text below a focused field. */
+const KEYBOARD_CLEARANCE = 32;
 
 interface ScreenProps {
   /** Shown in the header bar. */
@@ -59,6 +63,8 @@ export function Screen({
   const bottomInset = useBottomInset();
   const isTabScreen = useIsTabScreen();
   const [footerHeight, setFooterHeight] = useState(0);
+  const visibleFooterHeight = footer ? footerHeight : 0;
+  useBottomBarRegistration(visibleFooterHeight);
 
   const hasHeader = !hero && (hasBackButton ?? !isTabScreen);
 
@@ -67,7 +73,7 @@ export function Screen({
       {hero ? <Hero color={heroColor}>{hero}</Hero> : null}
       {largeTitle !== undefined && (
         <View style={[styles.heading, !hasHeader && styles.headingWithoutHeader]}>
-          <View style={styles.fill}>
+          <View style={styles.headingText}>
             <AppText role="heading" variant="largeTitle">
               {largeTitle}
             </AppText>
@@ -91,7 +97,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={(footer ? footerHeight : 0) + 40}
+          bottomOffset={visibleFooterHeight + KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.scrollContent, !footer && { paddingBottom: bottomInset }]}
@@ -109,7 +115,7 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: bottomInset + 12 }]}
           >
             {footer}
@@ -131,6 +137,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 6,
   },
+  headingText: { flex: 1, gap: 2 },
   headingWithoutHeader: { paddingTop: 16 },
   content: {
     flexGrow: 1,

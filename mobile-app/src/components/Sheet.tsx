@@ -111,6 +111,8 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    // On a dark scrim, only this edge separates a dark panel from the screen below.
+    boxShadow: `0 -1px 0 ${colors.surfaceMuted}`,
   },
   header: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   handle: {
@@ -118,7 +120,8 @@ const useStyles = createStyles(({ colors, radii }) => ({
     width: 36,
     height: 5,
     borderRadius: radii.full,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.textSubtle,
+    opacity: 0.3,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flex: 1 },

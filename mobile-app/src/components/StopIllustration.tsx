@@ -25,11 +25,11 @@ export function StopIllustration({ icon, tone, scale = 1 }: StopIllustrationProp
     <View aria-hidden style={styles.illustration}>
       <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeWidth={6}>
-          <Path d="M14 112h28l24-24h108l24-24h28" stroke={colors.surfaceMuted} />
+          <Path d="M14 112h28l24-24h108l24-24h28" stroke={colors.textSubtle} strokeOpacity={0.22} />
           <Path d="M96 38a56 56 0 0 1 48 0" stroke={colors.highlight} />
           <Path d="M84 22a76 76 0 0 1 72 0" stroke={colors.highlight} strokeOpacity={0.45} />
         </G>
-        <G fill={colors.surface} stroke={colors.textSubtle} strokeOpacity={0.5} strokeWidth={3}>
+        <G fill={colors.surface} stroke={colors.textSubtle} strokeWidth={3}>
           <Circle cx={14} cy={112} r={7} />
           <Circle cx={226} cy={64} r={7} />
         </G>

@@ -42,12 +42,27 @@ export function TextField({
   const message = error ?? hint;
   useAnnouncement(error);
 
+  const counter = maxCount !== undefined && (
+    <AppText
+      variant="caption"
+      color={characterCount > maxCount ? 'statusError' : 'textSubtle'}
+      hasTabularFigures
+      maxFontSizeMultiplier={1.3}
+      style={isLabelHidden && inputProps.multiline && styles.multilineCounter}
+    >
+      {characterCount}/{maxCount}
+    </AppText>
+  );
+
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
-        <AppText aria-hidden variant="label" color="textMuted" style={styles.inset}>
-          {label}
-        </AppText>
+        <View style={[styles.labelRow, styles.inset]}>
+          <AppText aria-hidden variant="label" color="textMuted" style={styles.label}>
+            {label}
+          </AppText>
+          {counter}
+        </View>
       )}
       <View
         style={[
@@ -74,16 +89,7 @@ export function TextField({
           }}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
         />
-        {maxCount !== undefined && (
-          <AppText
-            variant="caption"
-            color={characterCount > maxCount ? 'statusError' : 'textSubtle'}
-            maxFontSizeMultiplier={1.3}
-            style={inputProps.multiline && styles.multilineCounter}
-          >
-            {characterCount}/{maxCount}
-          </AppText>
-        )}
+        {isLabelHidden && counter}
         {trailing}
       </View>
       {message ? (
@@ -103,6 +109,8 @@ export function TextField({
 const useStyles = createStyles(({ colors, radii }) => ({
   field: { gap: 6 },
   inset: { paddingHorizontal: 4 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { flex: 1 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

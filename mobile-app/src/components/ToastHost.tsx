@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,13 +14,12 @@ import {
   type IconName,
 } from '../theme';
 import { AppText } from './AppText';
+import { useTotalBottomBarHeight } from './bottomBarHeights';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 5000;
-/** Keeps toasts above the tab bar with the trip bar, and above a screen's footer. */
-const BOTTOM_OFFSET = 132;
 
 const TONE_ICONS: Record<Toast['tone'], IconName> = {
   success: 'checkmark-circle',
@@ -32,13 +31,17 @@ export function ToastHost(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toasts = useAppStore('toasts', (state) => state.toasts);
+  const bottomBarHeight = useTotalBottomBarHeight();
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.host, { bottom: Math.max(bottomBarHeight, insets.bottom) + 8 }]}
+    >
       {toasts.map((toast) => (
         <ToastView key={toast.id} toast={toast} />
       ))}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
 import { AppPressable } from '../components/AppPressable';
 import { AppText } from '../components/AppText';
+import { useBottomBarRegistration } from '../components/bottomBarHeights';
 import { Icon } from '../components/Icon';
 import { useTranslation } from '../i18n/useTranslation';
 import { useSavedAlertCount } from '../screens/saved/useSavedAlertCount';
@@ -28,6 +29,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const savedAlertCount = useSavedAlertCount();
   const selectedName = state.routeNames[state.index];
+  const [height, setHeight] = useState(0);
+  useBottomBarRegistration(height);
 
   function selectTab(routeKey: string, name: string): void {
     const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
@@ -38,7 +41,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     // The area behind the trip bar continues the map's sheet or the screen's background.
-    <View style={selectedName === 'Map' ? styles.belowSheet : styles.belowScreen}>
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={selectedName === 'Map' ? styles.belowSheet : styles.belowScreen}
+    >
       {selectedName !== 'Trip' && <TripBar />}
       <View role="tablist" style={[styles.tabs, { paddingBottom: Math.max(insets.bottom, 8) }]}>
         {state.routes.map(({ key, name }) => (

@@ -1,6 +1,7 @@
 import type { Station } from '@gleisfunk/timetable';
 import type { ReactElement } from 'react';
 
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { StationSearch } from '../../components/search/StationSearch';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -18,8 +19,15 @@ export function NoticeStationSearchScreen({
   }
 
   return (
-    <Screen title={t('admin.editor.addStation')} isScrollable={false}>
-      <StationSearch onSelectStation={addStation} />
+    <Screen title={t('admin.editor.addStation')}>
+      <StationSearch onSelectStation={addStation}>
+        <EmptyState
+          icon="search"
+          title={t('notices.affectedStations')}
+          message={t('admin.editor.stationsHint')}
+          isCompact
+        />
+      </StationSearch>
     </Screen>
   );
 }

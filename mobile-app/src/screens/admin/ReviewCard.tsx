@@ -1,4 +1,4 @@
-import { getReportOrigin, type LocatedReport } from '@gleisfunk/domain';
+import type { LocatedReport } from '@gleisfunk/domain';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -57,7 +57,7 @@ export function ReviewCard({ report }: { report: LocatedReport }): ReactElement 
             </AppText>
           </View>
           <AppText variant="callout" color="textMuted">
-            {formatReportLocation(report, timetable, t)}
+            {formatReportLocation(report, timetable, t)} · {formatOrigin(report, t)}
           </AppText>
           <ReportLine report={report} />
         </View>
@@ -70,10 +70,6 @@ export function ReviewCard({ report }: { report: LocatedReport }): ReactElement 
           label={t('report.confirmed', { count: report.confirmCount })}
         />
         <Tag icon="close-circle" label={t('admin.queue.denials', { count: report.denyCount })} />
-        <Tag
-          icon={getReportOrigin(report) === 'station' ? 'train' : 'location'}
-          label={formatOrigin(report, t)}
-        />
       </View>
       {isExpired && (
         <AppText variant="caption" color="textMuted">

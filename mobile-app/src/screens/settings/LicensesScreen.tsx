@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
@@ -8,10 +7,11 @@ import { Screen } from '../../components/Screen';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { SCREEN_MARGIN } from '../../theme';
+import { SCREEN_MARGIN, createStyles } from '../../theme';
 import licenses from './licenses.json';
 
 export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
 
@@ -20,16 +20,24 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactEl
       <FlashList
         data={licenses.packages}
         keyExtractor={({ name }) => name}
-        contentContainerStyle={{ paddingBottom: bottomInset + SCREEN_MARGIN }}
+        contentContainerStyle={{
+          paddingHorizontal: SCREEN_MARGIN,
+          paddingBottom: bottomInset + SCREEN_MARGIN,
+        }}
         ListHeaderComponent={
           <AppText color="textMuted" style={styles.introduction}>
             {t('about.licenses.introduction', { packageCount: licenses.packages.length })}
           </AppText>
         }
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <ListRow
             title={item.name}
             subtitle={item.license}
+            style={[
+              styles.row,
+              index === 0 && styles.firstRow,
+              index === licenses.packages.length - 1 && styles.lastRow,
+            ]}
             onPress={() => navigation.navigate('License', { packageName: item.name })}
           />
         )}
@@ -38,6 +46,13 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
-});
+const useStyles = createStyles(({ colors, radii }) => ({
+  introduction: { paddingHorizontal: 4, paddingTop: 4, paddingBottom: 16 },
+  row: { backgroundColor: colors.surface },
+  firstRow: { paddingTop: 14, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastRow: {
+    paddingBottom: 14,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));

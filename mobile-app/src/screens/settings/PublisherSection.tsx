@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useTranslation } from '../../i18n/useTranslation';
 import { ExternalLinkRow } from './ExternalLinkRow';
@@ -8,19 +9,22 @@ import { getContactUrl, readAppInfo } from './readAppInfo';
 
 export function PublisherSection(): ReactElement | null {
   const { t } = useTranslation();
-  const { publisher } = readAppInfo();
+  const { name, contact } = readAppInfo().publisher;
 
-  if (publisher === undefined) {
+  if (!name && !contact) {
     return null;
   }
   return (
     <Section title={t('about.publisher')}>
       <Card isList>
-        <ExternalLinkRow
-          title={publisher.name}
-          subtitle={publisher.contact}
-          url={getContactUrl(publisher.contact)}
-        />
+        {name ? <ListRow title={name} /> : null}
+        {contact ? (
+          <ExternalLinkRow
+            title={contact}
+            subtitle={t('about.contact')}
+            url={getContactUrl(contact)}
+          />
+        ) : null}
       </Card>
     </Section>
   );

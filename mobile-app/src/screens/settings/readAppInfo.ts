@@ -1,22 +1,20 @@
 import Constants from 'expo-constants';
 import * as z from 'zod/mini';
 
-const appConfigSchema = z.object({
-  version: z.optional(z.string()),
-  extra: z.optional(
-    z.object({ publisher: z.optional(z.object({ name: z.string(), contact: z.string() })) }),
-  ),
-});
+const publisherSchema = z.partial(z.object({ name: z.string(), contact: z.string() }));
 
 interface AppInfo {
   version?: string;
-  /** Absent unless the build configures it. */
-  publisher?: { name: string; contact: string };
+  /** A field is absent unless the build configures it. */
+  publisher: z.infer<typeof publisherSchema>;
 }
 
 export function readAppInfo(): AppInfo {
-  const { version, extra } = appConfigSchema.parse(Constants.expoConfig ?? {});
-  return { version, publisher: extra?.publisher };
+  const config = Constants.expoConfig;
+  return {
+    version: config?.version,
+    publisher: publisherSchema.parse(config?.extra?.publisher ?? {}),
+  };
 }
 
 /** Returns `null` unless `contact` is an e-mail address or a web address. */

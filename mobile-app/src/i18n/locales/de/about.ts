@@ -4,6 +4,7 @@ export const about: Messages['about'] = {
   title: 'Über Gleisfunk',
   version: 'Version %{version}',
   publisher: 'Herausgeber',
+  contact: 'Kontakt',
   linkHint: 'Öffnet eine andere App',
   linkFailure: 'Keine App auf diesem Handy kann den Link öffnen.',
   disclaimers: {
@@ -44,7 +45,7 @@ export const about: Messages['about'] = {
     topics: {
       location: {
         title: 'Deine Position',
-        body: 'GPS wird nur genutzt, wenn du es anforderst oder eine Fahrt gestartet hast. Eine Meldung enthält nur eine Station oder einen auf etwa 100 m gerundeten Kartenpunkt.',
+        body: 'GPS wird nur genutzt, wenn du es anforderst oder eine Fahrt gestartet hast. Eine Meldung enthält nur eine Station oder einen auf etwa 100 m gerundeten Kartenpunkt.',
         retention: 'Wird nie gespeichert oder gesendet',
       },
       localData: {

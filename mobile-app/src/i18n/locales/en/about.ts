@@ -2,6 +2,7 @@ export const about = {
   title: 'About Gleisfunk',
   version: 'Version %{version}',
   publisher: 'Publisher',
+  contact: 'Contact',
   linkHint: 'Opens another app',
   linkFailure: 'No app on this phone can open that link.',
   disclaimers: {
@@ -42,7 +43,7 @@ export const about = {
     topics: {
       location: {
         title: 'Your position',
-        body: 'GPS is used only when you ask for it or during a trip you started. A report carries just a station or a map point rounded to about 100 m.',
+        body: 'GPS is used only when you ask for it or during a trip you started. A report carries just a station or a map point rounded to about 100 m.',
         retention: 'Never stored or sent',
       },
       localData: {

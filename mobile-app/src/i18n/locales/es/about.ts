@@ -4,6 +4,7 @@ export const about: Messages['about'] = {
   title: 'Acerca de Gleisfunk',
   version: 'Versión %{version}',
   publisher: 'Responsable',
+  contact: 'Contacto',
   linkHint: 'Abre otra app',
   linkFailure: 'Ninguna app de este móvil puede abrir el enlace.',
   disclaimers: {
@@ -44,7 +45,7 @@ export const about: Messages['about'] = {
     topics: {
       location: {
         title: 'Tu posición',
-        body: 'El GPS solo se usa cuando lo pides o durante un viaje que hayas iniciado. Un aviso solo lleva una estación o un punto redondeado a unos 100 m.',
+        body: 'El GPS solo se usa cuando lo pides o durante un viaje que hayas iniciado. Un aviso solo lleva una estación o un punto redondeado a unos 100 m.',
         retention: 'Nunca se guarda ni se envía',
       },
       localData: {

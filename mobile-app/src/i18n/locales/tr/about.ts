@@ -4,6 +4,7 @@ export const about: Messages['about'] = {
   title: 'Gleisfunk hakkında',
   version: 'Sürüm %{version}',
   publisher: 'Yayıncı',
+  contact: 'İletişim',
   linkHint: 'Başka bir uygulama açar',
   linkFailure: 'Bu telefonda bağlantıyı açabilecek bir uygulama yok.',
   disclaimers: {
@@ -44,7 +45,7 @@ export const about: Messages['about'] = {
     topics: {
       location: {
         title: 'Konumun',
-        body: 'GPS yalnızca sen istediğinde ya da başlattığın bir yolculuk sırasında kullanılır. Bildirimde sadece bir istasyon ya da yaklaşık 100 m’ye yuvarlanmış bir nokta yer alır.',
+        body: 'GPS yalnızca sen istediğinde ya da başlattığın bir yolculuk sırasında kullanılır. Bildirimde sadece bir istasyon ya da yaklaşık 100 m’ye yuvarlanmış bir nokta yer alır.',
         retention: 'Asla saklanmaz ve gönderilmez',
       },
       localData: {
