@@ -23,6 +23,8 @@ import { getEmulatorAddresses, PROJECT_ID } from './emulators/config';
 import { createEmulatorClients } from './emulators/createEmulatorClients';
 import { createFakeAnalytics } from './fakeAnalytics';
 import { connectToFakeSender, createFakePushGateway } from './fakePush';
+import { postAsOtherRider } from './simulation/postAsOtherRider';
+import { TripSimulator } from './tripSimulator/TripSimulator';
 
 /** Far shorter than in production, so that counts reach the dashboard while you watch. */
 const USAGE_SEND_INTERVAL_MS = 10_000;
@@ -65,4 +67,13 @@ const stores = createStores({
   bundledTimetableSnapshot,
 });
 
-registerRootComponent(() => <App stores={stores} MapSurface={NativeMapSurface} />);
+registerRootComponent(() => (
+  <>
+    <App stores={stores} MapSurface={NativeMapSurface} />
+    <TripSimulator
+      stores={stores}
+      deviceClock={systemClock}
+      postReport={(content) => postAsOtherRider(emulators, content)}
+    />
+  </>
+));

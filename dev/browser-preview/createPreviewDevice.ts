@@ -2,7 +2,7 @@ import type { FirebaseClients, KeyValueStorage } from '@gleisfunk/mobile-app/src
 import { createUsageAnalytics } from '@gleisfunk/mobile-app/src/services/usage/createUsageAnalytics';
 import { browserLocalPersistence } from 'firebase/auth';
 
-import { getEmulatorAddresses } from '../emulators/config';
+import type { EmulatorProject } from '../emulators/config';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
 import { createFakeAnalytics, type FakeAnalytics } from '../fakeAnalytics';
 import { connectToFakeSender, createFakePushGateway, type FakePushGateway } from '../fakePush';
@@ -32,7 +32,7 @@ export interface PreviewDevice {
 }
 
 /** Creates the stand-ins for a phone. `riderName` selects the stored sign-in and data. */
-export function createPreviewDevice(projectId: string, riderName: string): PreviewDevice {
+export function createPreviewDevice(emulators: EmulatorProject, riderName: string): PreviewDevice {
   const clock = createFakeClock();
   const location = createFakeLocationProvider(clock);
   location.setPosition(INITIAL_POSITION);
@@ -44,15 +44,14 @@ export function createPreviewDevice(projectId: string, riderName: string): Previ
   const lifecycle = createFakeAppLifecycle();
   document.addEventListener('visibilitychange', () => lifecycle.setForeground(!document.hidden));
 
-  const addresses = getEmulatorAddresses(window.location.hostname);
   const persistence = browserLocalPersistence;
-  const firebase = createEmulatorClients({ appName: riderName, projectId, addresses, persistence });
+  const firebase = createEmulatorClients({ ...emulators, appName: riderName, persistence });
   const storage = createBrowserStorage(riderName);
   const analytics = createFakeAnalytics(
     createUsageAnalytics({ firebase, storage, appLifecycle: lifecycle }),
   );
   const push = createFakePushGateway();
-  connectToFakeSender(push, projectId, addresses.firestore);
+  connectToFakeSender(push, emulators.projectId, emulators.addresses.firestore);
 
   const notifier = createPageNotifier();
   return { analytics, clock, firebase, lifecycle, location, network, notifier, push, storage };

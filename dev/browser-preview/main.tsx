@@ -7,20 +7,25 @@ import { createStores, type Stores } from '@gleisfunk/mobile-app/src/store/creat
 import bundledTimetableSnapshot from '@gleisfunk/timetable/data/berlin.json';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import { Appearance } from 'react-native';
 
-import { PROJECT_ID } from '../emulators/config';
+import { getEmulatorAddresses, PROJECT_ID } from '../emulators/config';
+import { postAsOtherRider } from '../simulation/postAsOtherRider';
+import { TripSimulator } from '../tripSimulator/TripSimulator';
 import { createPreviewDevice } from './createPreviewDevice';
+import { installMissingApis } from './installMissingApis';
 import { SvgMapSurface } from './map/SvgMapSurface';
 import { NotificationBar } from './NotificationBar';
 
-// react-native-web lacks this method, and a browser has no native views that it would restyle.
-Appearance.setColorScheme = () => undefined;
+installMissingApis();
 
 const query = new URLSearchParams(window.location.search);
 const riderName = query.get('rider') ?? 'first';
 const areControlsVisible = query.get('hideControls') !== 'true';
-const device = createPreviewDevice(query.get('project') ?? PROJECT_ID, riderName);
+const emulators = {
+  projectId: query.get('project') ?? PROJECT_ID,
+  addresses: getEmulatorAddresses(window.location.hostname),
+};
+const device = createPreviewDevice(emulators, riderName);
 
 async function createPreviewStores(): Promise<Stores> {
   const stores = await createStores({
@@ -50,6 +55,13 @@ function Preview(): ReactElement {
     <>
       {areControlsVisible && <NotificationBar notifier={device.notifier} />}
       <App stores={pendingStores} MapSurface={SvgMapSurface} />
+      {areControlsVisible && (
+        <TripSimulator
+          stores={pendingStores}
+          deviceClock={device.clock}
+          postReport={(content) => postAsOtherRider(emulators, content)}
+        />
+      )}
     </>
   );
 }

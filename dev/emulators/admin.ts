@@ -6,6 +6,10 @@ import { randomUUID } from 'node:crypto';
 
 import { formatOrigin, getEmulatorAddresses, PROJECT_ID } from './config';
 
+/** The Firestore emulator's answer when it notifies a listener that has just disconnected. */
+const CANCELLED_STATUS = 499;
+const MAX_ATTEMPT_COUNT = 10;
+
 const addresses = getEmulatorAddresses();
 
 /** Admin SDK clients, which bypass the security rules. */
@@ -38,11 +42,17 @@ export function createAdminClients(projectId: string): AdminClients {
   };
 }
 
+/** Repeats the request after `CANCELLED_STATUS`, so it must be idempotent. */
 async function sendRequest(method: string, url: string, body?: unknown): Promise<void> {
-  const response = await fetch(url, { method, body: JSON.stringify(body) });
-  const responseText = await response.text();
-  if (!response.ok) {
-    throw new Error(`${method} ${url} failed with status ${response.status}: ${responseText}`);
+  for (let attempt = 1; ; attempt += 1) {
+    const response = await fetch(url, { method, body: JSON.stringify(body) });
+    const responseText = await response.text();
+    if (response.ok) {
+      return;
+    }
+    if (response.status !== CANCELLED_STATUS || attempt === MAX_ATTEMPT_COUNT) {
+      throw new Error(`${method} ${url} failed with status ${response.status}: ${responseText}`);
+    }
   }
 }
 

@@ -14,6 +14,12 @@ export interface Address {
 
 export type EmulatorAddresses = Record<EmulatorName, Address>;
 
+export interface EmulatorProject {
+  /** Selects the Firestore data. Accounts and functions always belong to `PROJECT_ID`. */
+  projectId: string;
+  addresses: EmulatorAddresses;
+}
+
 export function getEmulatorAddresses(host: string = LOOPBACK_HOST): EmulatorAddresses {
   const { auth, firestore, functions } = firebaseConfig.emulators;
   return {

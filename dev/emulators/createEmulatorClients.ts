@@ -5,14 +5,11 @@ import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-import { formatOrigin, PROJECT_ID, type EmulatorAddresses } from './config';
+import { formatOrigin, PROJECT_ID, type EmulatorProject } from './config';
 
-export interface EmulatorClientOptions {
+export interface EmulatorClientOptions extends EmulatorProject {
   /** Distinguishes the riders of one process or browser. */
   appName: string;
-  /** Selects the Firestore data. Accounts and functions always belong to `PROJECT_ID`. */
-  projectId: string;
-  addresses: EmulatorAddresses;
   persistence: Persistence;
 }
 

@@ -11,19 +11,17 @@ import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInAnonymously } from 'firebase/auth';
 import { v4 as createUuid } from 'uuid';
 
-import {
-  createEmulatorClients,
-  type EmulatorClientOptions,
-} from '../emulators/createEmulatorClients';
+import type { EmulatorProject } from '../emulators/config';
+import { createEmulatorClients } from '../emulators/createEmulatorClients';
 
 /** Publishes `content` through the security rules as a new anonymous rider. */
 export async function postAsOtherRider(
-  target: Pick<EmulatorClientOptions, 'projectId' | 'addresses'>,
+  emulators: EmulatorProject,
   content: ReportContent,
 ): Promise<void> {
   const id = createUuid();
   const { auth, firestore, functions } = createEmulatorClients({
-    ...target,
+    ...emulators,
     appName: id,
     persistence: inMemoryPersistence,
   });

@@ -36,7 +36,6 @@ function openProject(projectId: string): TestProject {
 export async function createPrivateProject(): Promise<TestProject> {
   const projectId = `demo-test-${randomUUID()}`;
   await loadFirestoreRules(projectId, await readFile(RULES_PATH, 'utf8'));
-  addCleanup(() => clearFirestore(projectId));
   return openProject(projectId);
 }
 
