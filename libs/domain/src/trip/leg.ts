@@ -152,6 +152,11 @@ export function getRunTimeSeconds(leg: TripLeg, fromIndex: number, toIndex: numb
   return getStop(leg, toIndex).offsetSeconds - getStop(leg, fromIndex).offsetSeconds;
 }
 
+/** Rounds to whole minutes, and returns at least 1. */
+export function roundToMinutes(durationSeconds: number): number {
+  return Math.max(1, Math.round(durationSeconds / 60));
+}
+
 /** Returns `undefined` if a timetable refresh has removed the stop. */
 export function findStopCoordinates(
   stop: TripStop,

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../time';
-import { getRunTimeSeconds } from './leg';
+import { getRunTimeSeconds, roundToMinutes } from './leg';
 import type { Trip } from './trip';
 
 /** How long a fix or a tap is shown as the position before the estimate takes over. */
@@ -43,7 +43,7 @@ export function getMinutesToStop(trip: Trip, progress: TripProgress, stopIndex: 
     return 0;
   }
   const runTimeSeconds = getRunTimeSeconds(trip.leg, progress.stopIndex, stopIndex);
-  return Math.max(1, Math.round((runTimeSeconds - progress.elapsedSeconds) / 60));
+  return roundToMinutes(runTimeSeconds - progress.elapsedSeconds);
 }
 
 /**

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
-import { MINUTE_MS } from '../time';
-import { getStop, tripLineSchema } from './leg';
+import { SECOND_MS } from '../time';
+import { getStop, roundToMinutes, tripLineSchema } from './leg';
 import { getTripProgress } from './progress';
 import { MAX_TRIP_DURATION_MS, type Trip } from './trip';
 
@@ -27,7 +27,7 @@ export function summarizeTrip(trip: Trip, reason: TripSummary['reason'], now: nu
     originName,
     destinationName: getStop(leg, stopIndex).name,
     lines: legs.map(({ line }) => line),
-    durationMinutes: Math.max(1, Math.round(durationMs / MINUTE_MS)),
+    durationMinutes: roundToMinutes(durationMs / SECOND_MS),
     stopCount: legs.reduce((sum, { stopCount }) => sum + stopCount, 0),
     alertedReportCount,
   };

@@ -1,22 +1,15 @@
-import {
-  canUseReplacementBus,
-  getStop,
-  getTripProgress,
-  type Trip,
-  type TripLeg,
-} from '@gleisfunk/domain';
+import { canUseReplacementBus, getStop, getTripProgress, type Trip } from '@gleisfunk/domain';
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { formatDirection } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import { openTripTab } from '../../navigation/openTripTab';
 import { useAppStore, useStores } from '../../store/hooks';
 import { playHaptic } from '../../theme';
-import { LegBadge } from './LegBadge';
+import { LegRow } from './LegRow';
 import { CurrentStationCard, getStopAsStation } from './planning/CurrentStationCard';
 import { LineChoices } from './planning/LineChoices';
 
@@ -66,9 +59,8 @@ function ChangeLineForm({ trip }: { trip: Trip }): ReactElement {
       />
       {nextLeg !== null && (
         <Card isList>
-          <ListRow
-            leading={<LegBadge leg={nextLeg} size="large" />}
-            title={formatDirection(nextLeg.directionLabel, t)}
+          <LegRow
+            leg={nextLeg}
             subtitle={t('trip.change.planned', { station: getStop(leg, leg.exitIndex).name })}
             onPress={() => applyChange(actions.takePlannedChange)}
           />
@@ -88,7 +80,7 @@ function ChangeLineForm({ trip }: { trip: Trip }): ReactElement {
       <LineChoices
         station={station}
         excludedLeg={isOnRoute && !leg.isReplacementBus ? leg : null}
-        onSelectLeg={(newLeg: TripLeg) => applyChange(() => actions.changeLine(newLeg))}
+        onSelectLeg={(newLeg) => applyChange(() => actions.changeLine(newLeg))}
       />
     </>
   );

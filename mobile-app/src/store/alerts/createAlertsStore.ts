@@ -1,6 +1,5 @@
-import { DAY_MS, SECOND_MS, type ReportType } from '@gleisfunk/domain';
+import { SECOND_MS, type ReportType } from '@gleisfunk/domain';
 import { getElement } from '@gleisfunk/timetable';
-import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getTranslator } from '../../i18n/translator';
@@ -9,24 +8,19 @@ import { createPersistedValue } from '../../services/createPersistedValue';
 import { runInBackground } from '../../services/logError';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
-import { alertSourceSchema, recentAlertSchema, type AlertSource, type ReportAlert } from './alert';
+import type { AlertSource, ReportAlert } from './alert';
+import {
+  EMPTY_HISTORY,
+  addAlerts,
+  alertHistorySchema,
+  filterHistory,
+  removeOldEntries,
+  type AlertHistory,
+} from './alertHistory';
 import { createAlertNotification } from './createAlertNotification';
 
 /** Alerts within this time after the first of a burst update its notification without a sound. */
 const BURST_WINDOW_MS = 10 * SECOND_MS;
-const RETENTION_MS = DAY_MS;
-const MAX_RECENT_ALERT_COUNT = 50;
-
-const alertHistorySchema = z.object({
-  /** Newest first, one per report, for a day. */
-  recentAlerts: z.array(recentAlertSchema),
-  /** The once-per-report record. Clearing `recentAlerts` keeps it. */
-  recordsByReportId: z.record(
-    z.string(),
-    z.object({ source: alertSourceSchema, raisedAt: z.number() }),
-  ),
-});
-type AlertHistory = z.infer<typeof alertHistorySchema>;
 
 export interface AlertBanner extends LocalNotification {
   /** `null` for a reminder. */
@@ -54,6 +48,8 @@ interface AlertsState extends AlertHistory {
   openTarget(target: NotificationTarget, source: AlertSource | null): void;
   clearPendingTarget(): void;
   clearRecentAlerts(): void;
+  /** Removes every trace of the alerts of `source`, including the once-per-report record. */
+  removeAlerts(source: AlertSource): void;
 }
 
 export type AlertsStore = StoreApi<AlertsState>;
@@ -61,17 +57,6 @@ export type AlertsStore = StoreApi<AlertsState>;
 interface Burst {
   startedAt: number;
   alerts: ReportAlert[];
-}
-
-const EMPTY_HISTORY: AlertHistory = { recentAlerts: [], recordsByReportId: {} };
-
-function removeOldEntries(history: AlertHistory, now: number): AlertHistory {
-  const isRetained = ({ raisedAt }: { raisedAt: number }) => now - raisedAt < RETENTION_MS;
-  const records = Object.entries(history.recordsByReportId);
-  return {
-    recentAlerts: history.recentAlerts.filter(isRetained).slice(0, MAX_RECENT_ALERT_COUNT),
-    recordsByReportId: Object.fromEntries(records.filter(([, record]) => isRetained(record))),
-  };
 }
 
 export async function createAlertsStore(
@@ -98,7 +83,7 @@ export async function createAlertsStore(
     raiseAlerts(source, alerts) {
       const newAlerts = alerts.filter(({ reportId }) => get().canRaiseAlert(source, reportId));
       if (newAlerts.length > 0) {
-        recordAlerts(source, newAlerts);
+        saveHistory(addAlerts(get(), newAlerts, { source, raisedAt: getNow() }));
         deliverAlerts(source, newAlerts);
       }
     },
@@ -117,25 +102,19 @@ export async function createAlertsStore(
     },
     clearPendingTarget: () => set({ pendingTarget: null }),
     clearRecentAlerts: () => saveHistory({ ...get(), recentAlerts: [] }),
+    removeAlerts(source) {
+      bursts.delete(source);
+      if (get().banner?.report?.source === source) {
+        set({ banner: null });
+      }
+      saveHistory(filterHistory(get(), (entry) => entry.source !== source));
+    },
   }));
 
   function saveHistory(history: AlertHistory): void {
     const retainedHistory = removeOldEntries(history, getNow());
     store.setState(retainedHistory);
     persistedHistory.saveInBackground(retainedHistory);
-  }
-
-  function recordAlerts(source: AlertSource, alerts: ReportAlert[]): void {
-    const record = { source, raisedAt: getNow() };
-    const records = Object.fromEntries(alerts.map(({ reportId }) => [reportId, record]));
-    const { recentAlerts, recordsByReportId } = store.getState();
-    saveHistory({
-      recentAlerts: [
-        ...alerts.map((alert) => ({ ...alert, ...record })),
-        ...recentAlerts.filter(({ reportId }) => !(reportId in records)),
-      ],
-      recordsByReportId: { ...recordsByReportId, ...records },
-    });
   }
 
   function deliverAlerts(source: AlertSource, alerts: ReportAlert[]): void {

@@ -18,7 +18,7 @@ export const alerts: Messages['alerts'] = {
   },
   groupTitle: {
     trip: '%{count} neue Meldungen zu deiner Fahrt',
-    follow: '%{count} neue Meldungen zu deinen Favoriten',
+    follow: '%{count} neue Meldungen zu Gemerktem',
   },
   more: 'und %{count} weitere',
   reminder: {

@@ -53,7 +53,7 @@ export const trip: Messages['trip'] = {
   },
   plan: {
     platform: 'Steig %{code}',
-    impaired: 'Probleme gemeldet',
+    impaired: 'Probleme auf der Linie',
     editLine: 'Andere Linie wählen',
     exit: 'Ausstieg',
     exitHint: 'Wähle einen Halt für die Erinnerung',
@@ -83,9 +83,9 @@ export const trip: Messages['trip'] = {
     change: 'Umsteigen: %{station}',
   },
   prompt: {
-    waiting: 'Du wartest: %{station}',
-    waitingHint: 'Tippe bei der Abfahrt, dann geht es auch ohne GPS weiter.',
-    board: 'Ich bin eingestiegen',
+    waiting: 'Einstieg: %{station}',
+    waitingHint: 'Tippe bei der Abfahrt',
+    board: 'Bin drin',
     change: 'Umsteigen in %{line}',
     arrivalHint: 'Noch nicht da? Tippe auf deinen aktuellen Halt.',
   },

@@ -51,7 +51,7 @@ export const trip = {
   },
   plan: {
     platform: 'Platform %{code}',
-    impaired: 'Problems reported',
+    impaired: 'Problems on this line',
     editLine: 'Pick another line',
     exit: 'Where to get off',
     exitHint: 'Pick a stop to get a reminder',
@@ -82,7 +82,7 @@ export const trip = {
   },
   prompt: {
     waiting: 'Waiting at %{station}',
-    waitingHint: 'Tap when you leave, so your stops keep moving without GPS.',
+    waitingHint: 'Tap when you leave',
     board: 'I’m on board',
     change: 'Change to %{line}',
     arrivalHint: 'Not there yet? Tap the stop you’re at.',

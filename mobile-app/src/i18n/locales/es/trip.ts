@@ -54,7 +54,7 @@ export const trip: Messages['trip'] = {
   },
   plan: {
     platform: 'Andén %{code}',
-    impaired: 'Hay incidencias',
+    impaired: 'Problemas en la línea',
     editLine: 'Elegir otra línea',
     exit: 'Dónde bajas',
     exitHint: 'Elige una parada y te lo recordamos',
@@ -85,7 +85,7 @@ export const trip: Messages['trip'] = {
   },
   prompt: {
     waiting: 'Esperando en %{station}',
-    waitingHint: 'Toca al salir y tus paradas avanzarán también sin GPS.',
+    waitingHint: 'Toca al salir',
     board: 'Ya he subido',
     change: 'Cambiar a %{line}',
     arrivalHint: '¿Aún no? Toca la parada en la que estás.',

@@ -54,7 +54,7 @@ export const trip: Messages['trip'] = {
   },
   plan: {
     platform: 'Peron %{code}',
-    impaired: 'Sorun bildirildi',
+    impaired: 'Hatta sorun var',
     editLine: 'Başka hat seç',
     exit: 'İneceğin durak',
     exitHint: 'Hatırlatma için bir durak seç',
@@ -84,8 +84,8 @@ export const trip: Messages['trip'] = {
     change: 'Aktarma: %{station}',
   },
   prompt: {
-    waiting: 'Bekliyorsun: %{station}',
-    waitingHint: 'Kalkışta dokun, durakların GPS olmadan da ilerlesin.',
+    waiting: 'Biniş: %{station}',
+    waitingHint: 'Kalkışta dokun',
     board: 'Bindim',
     change: '%{line} hattına geç',
     arrivalHint: 'Henüz varmadın mı? Bulunduğun durağa dokun.',

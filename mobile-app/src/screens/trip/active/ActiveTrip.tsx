@@ -28,18 +28,27 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
     [leg],
   );
 
+  // Under way, the timeline matters more than a choice that the rider has already seen.
+  const isWaiting = trip.position.ride === null;
+  const permissionNotices = (
+    <>
+      <LocationPermissionNotice />
+      <NotificationPermissionNotice />
+    </>
+  );
+
   return (
     <View testID="active-trip" style={styles.container}>
       <Screen hero={<TripHero trip={trip} progress={progress} />} heroColor={leg.line.color}>
         <FeedStatusNotice />
         <ProgressPrompt trip={trip} progress={progress} />
         <StillTrueCard trip={trip} reports={reports} stationId={currentStationId} />
-        <LocationPermissionNotice />
-        <NotificationPermissionNotice />
+        {isWaiting && permissionNotices}
         <NoticeBanners stationIds={routeStationIds} />
         <PendingReports />
         <Timeline trip={trip} progress={progress} reports={reports} />
         <OtherTripReports trip={trip} reports={reports} />
+        {!isWaiting && permissionNotices}
         <TripActions trip={trip} progress={progress} />
         <TicketReminder />
       </Screen>

@@ -1,17 +1,15 @@
-import { getStop, type LocatedReport, type Trip } from '@gleisfunk/domain';
+import type { LocatedReport, Trip } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import { useFeedLoading } from '../../../components/report/useFeedLoading';
 import { Section } from '../../../components/Section';
 import { Skeleton } from '../../../components/Skeleton';
-import { formatDirection } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore } from '../../../store/hooks';
-import { LegBadge } from '../LegBadge';
+import { LegRow } from '../LegRow';
 import { MatchRow } from '../timeline/MatchRow';
 
 interface OtherTripReportsProps {
@@ -37,13 +35,7 @@ export function OtherTripReports({ trip, reports }: OtherTripReportsProps): Reac
       {nextLeg !== null && (
         <Section title={t('trip.sections.nextLeg')}>
           <Card isList>
-            <ListRow
-              leading={<LegBadge leg={nextLeg} size="large" />}
-              title={formatDirection(nextLeg.directionLabel, t)}
-              subtitle={t('trip.fromStation', {
-                station: getStop(nextLeg, nextLeg.boardingIndex).name,
-              })}
-            />
+            <LegRow leg={nextLeg} />
             {nextLegReports.length > 0 && (
               <View style={styles.nextLegReports}>
                 {nextLegReports.map((report) => (

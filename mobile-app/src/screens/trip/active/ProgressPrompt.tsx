@@ -64,22 +64,25 @@ interface PromptCardProps {
 
 function PromptCard({ leading, title, message, action }: PromptCardProps): ReactElement {
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
         {leading}
         <View style={styles.text}>
-          <AppText variant="headline">{title}</AppText>
+          <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color="textMuted">
             {message}
           </AppText>
         </View>
       </View>
-      <Button {...action} isCompact haptic="success" />
+      <Button {...action} isCompact haptic="success" style={styles.button} />
     </Card>
   );
 }
 
+// The button wraps below the text, at full width, when both do not fit in one row.
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 12 },
+  header: { flexGrow: 100, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1, gap: 2 },
+  button: { flexGrow: 1 },
 });

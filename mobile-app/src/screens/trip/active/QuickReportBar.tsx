@@ -29,29 +29,26 @@ export const QuickReportBar = memo(function QuickReportBar({
   }
 
   return (
-    <View style={styles.background}>
-      <View style={styles.bar}>
-        {REPORT_TYPES.map((type) => (
-          <AppPressable
-            key={type}
-            aria-label={t('trip.quickReport', { type: t(`transit.reportTypes.${type}`) })}
-            haptic="action"
-            onPress={() => openReportForm(type)}
-            style={styles.tile}
-          >
-            <ReportTypeTile type={type} size={44} />
-            <AppText variant="micro" maxFontSizeMultiplier={1.3} isCentered>
-              {t(`transit.reportTypes.${type}`)}
-            </AppText>
-          </AppPressable>
-        ))}
-      </View>
+    <View style={styles.bar}>
+      {REPORT_TYPES.map((type) => (
+        <AppPressable
+          key={type}
+          aria-label={t('trip.quickReport', { type: t(`transit.reportTypes.${type}`) })}
+          haptic="action"
+          onPress={() => openReportForm(type)}
+          style={styles.tile}
+        >
+          <ReportTypeTile type={type} size={44} />
+          <AppText variant="micro" maxFontSizeMultiplier={1.3} isCentered>
+            {t(`transit.reportTypes.${type}`)}
+          </AppText>
+        </AppPressable>
+      ))}
     </View>
   );
 });
 
-const useStyles = createStyles(({ colors, radii }) => ({
-  background: { backgroundColor: colors.background },
+const useStyles = createStyles(({ colors, radii, shadows }) => ({
   bar: {
     flexDirection: 'row',
     paddingHorizontal: 8,
@@ -60,6 +57,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+    boxShadow: shadows.sheet,
   },
   tile: { flex: 1, alignItems: 'center', gap: 4 },
 }));

@@ -1,6 +1,5 @@
 import { findLeg, getStop, type TripRoute } from '@gleisfunk/domain';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
@@ -12,7 +11,7 @@ import { Section } from '../../../components/Section';
 import { formatDirection, formatLineName } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore, useTimetable } from '../../../store/hooks';
-import { LegBadge } from '../LegBadge';
+import { BadgeColumn } from '../BadgeColumn';
 
 export function RecentTrips(): ReactElement | null {
   const { t } = useTranslation();
@@ -82,11 +81,7 @@ function RecentTripRow({ route }: { route: TripRoute }): ReactElement {
   return (
     <ListRow
       aria-label={`${t('trip.start.title')}: ${formatLineName(leg.line, t)}, ${title}, ${subtitle}`}
-      leading={
-        <View style={styles.badge}>
-          <LegBadge leg={leg} size="large" />
-        </View>
-      }
+      leading={<BadgeColumn line={leg.line} />}
       title={title}
       subtitle={subtitle}
       trailing={<Icon name="play-circle" size={32} color="accent" />}
@@ -94,5 +89,3 @@ function RecentTripRow({ route }: { route: TripRoute }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ badge: { minWidth: 52, alignItems: 'flex-start' } });

@@ -1,15 +1,15 @@
 import { createLeg, getImpairedLineIds, type TripLeg } from '@gleisfunk/domain';
 import type { BoardingOption } from '@gleisfunk/timetable';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
-import { LineBadge } from '../../../components/LineBadge';
 import { ListRow } from '../../../components/ListRow';
 import { Tag } from '../../../components/Tag';
 import { formatDirection, formatLineName } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore, useTimetable } from '../../../store/hooks';
+import { BadgeColumn } from '../BadgeColumn';
 
 interface BoardingOptionListProps {
   options: readonly BoardingOption[];
@@ -62,11 +62,7 @@ function BoardingOptionRow({
   return (
     <ListRow
       aria-label={[`${formatLineName(line, t)} ${direction}`, ...details, ...warnings].join(', ')}
-      leading={
-        <View style={styles.badge}>
-          <LineBadge line={line} size="large" />
-        </View>
-      }
+      leading={<BadgeColumn line={line} />}
       title={direction}
       subtitle={details.join(' · ')}
       onPress={() => onSelectLeg(createLeg(option, timetable))}
@@ -79,6 +75,5 @@ function BoardingOptionRow({
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 52, alignItems: 'flex-start' },
   tag: { alignSelf: 'flex-start', marginTop: 2 },
 });

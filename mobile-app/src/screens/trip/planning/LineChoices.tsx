@@ -1,11 +1,11 @@
 import { getChangeOptions, getUnavailableLines, type TripLeg } from '@gleisfunk/domain';
 import { searchLines } from '@gleisfunk/timetable';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { LineBadge } from '../../../components/LineBadge';
+import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { formatLineRoute } from '../../../components/search/formatLineRoute';
 import { Section } from '../../../components/Section';
@@ -13,6 +13,7 @@ import { TextField } from '../../../components/TextField';
 import { formatLineName } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTimetable } from '../../../store/hooks';
+import { BadgeColumn } from '../BadgeColumn';
 import { ChangeOptionSections } from './ChangeOptionSections';
 import type { CurrentStation } from './CurrentStationCard';
 
@@ -66,19 +67,21 @@ export function LineChoices({ station, excludedLeg, onSelectLeg }: LineChoicesPr
             {unavailableLines.map(({ line, reason }) => {
               const reasonText = t(`trip.change.${reason}`, { station: name });
               return (
-                <ListRow
+                // A disabled `ListRow` would dim the reason, which must stay legible.
+                <View
                   key={line.id}
-                  aria-label={`${formatLineName(line, t)}, ${reasonText}`}
-                  leading={
-                    <View style={styles.badge}>
-                      <LineBadge line={line} size="large" />
-                    </View>
-                  }
-                  title={formatLineRoute(line, timetable, t)}
-                  subtitle={reasonText}
+                  accessible
                   role="button"
-                  isDisabled
-                />
+                  aria-disabled
+                  aria-label={`${formatLineName(line, t)}, ${reasonText}`}
+                >
+                  <ListRow
+                    leading={<BadgeColumn line={line} isDimmed />}
+                    title={formatLineRoute(line, timetable, t)}
+                    subtitle={reasonText}
+                    trailing={<Icon name="ban" size={18} color="textSubtle" />}
+                  />
+                </View>
               );
             })}
           </Card>
@@ -95,5 +98,3 @@ export function LineChoices({ station, excludedLeg, onSelectLeg }: LineChoicesPr
     </>
   );
 }
-
-const styles = StyleSheet.create({ badge: { minWidth: 52, alignItems: 'flex-start' } });

@@ -2,6 +2,7 @@ import {
   getChangeOptions,
   getRunTimeSeconds,
   getStop,
+  roundToMinutes,
   setLegExit,
   type TripLeg,
   type TripRoute,
@@ -14,10 +15,9 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
-import { formatDirection } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTimetable } from '../../../store/hooks';
-import { LegBadge } from '../LegBadge';
+import { LegRow } from '../LegRow';
 import { ChangeOptionSections } from './ChangeOptionSections';
 import { StopList } from './StopList';
 
@@ -34,15 +34,13 @@ export function RoutePlanner({ route, onChangeRoute }: RoutePlannerProps): React
   const selectExit = (exitIndex: number | null) =>
     onChangeRoute({ leg: setLegExit(leg, exitIndex), nextLeg: null });
   const stopCount = leg.exitIndex - leg.boardingIndex;
-  const minutes = Math.ceil(getRunTimeSeconds(leg, leg.boardingIndex, leg.exitIndex) / 60);
+  const minutes = roundToMinutes(getRunTimeSeconds(leg, leg.boardingIndex, leg.exitIndex));
 
   return (
     <>
       <Card isList>
-        <ListRow
-          leading={<LegBadge leg={leg} size="large" />}
-          title={formatDirection(leg.directionLabel, t)}
-          subtitle={t('trip.fromStation', { station: getStop(leg, leg.boardingIndex).name })}
+        <LegRow
+          leg={leg}
           trailing={
             <IconButton
               icon="pencil"
@@ -109,25 +107,22 @@ function NextLegPicker({ route, onSelectLeg }: NextLegPickerProps): ReactElement
     onSelectLeg(selectedLeg);
   }
 
-  const rowProps =
-    nextLeg === null
-      ? ({
-          icon: 'swap-horizontal',
-          title: t('trip.plan.addChange'),
-          subtitle: t('trip.plan.addChangeHint'),
-        } as const)
-      : {
-          leading: <LegBadge leg={nextLeg} size="large" />,
-          title: formatDirection(nextLeg.directionLabel, t),
-          subtitle: t('trip.fromStation', {
-            station: getStop(nextLeg, nextLeg.boardingIndex).name,
-          }),
-        };
+  const openSheet = () => setIsSheetVisible(true);
 
   return (
     <Section title={`${t('trip.plan.change')} · ${t('common.optional')}`}>
       <Card isList>
-        <ListRow {...rowProps} tone="accent" onPress={() => setIsSheetVisible(true)} />
+        {nextLeg === null ? (
+          <ListRow
+            icon="swap-horizontal"
+            tone="accent"
+            title={t('trip.plan.addChange')}
+            subtitle={t('trip.plan.addChangeHint')}
+            onPress={openSheet}
+          />
+        ) : (
+          <LegRow leg={nextLeg} onPress={openSheet} />
+        )}
       </Card>
       <Sheet
         isVisible={isSheetVisible}

@@ -1,4 +1,4 @@
-import { getRunTimeSeconds, type TripLeg } from '@gleisfunk/domain';
+import { getRunTimeSeconds, roundToMinutes, type TripLeg } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,7 +30,7 @@ export function StopList(props: StopListProps): ReactElement {
 
   function formatMinutes(stopIndex: number): string {
     const runTimeSeconds = getRunTimeSeconds(leg, firstIndex - 1, stopIndex);
-    return t('trip.minutes', { minutes: Math.max(1, Math.round(runTimeSeconds / 60)) });
+    return t('trip.minutes', { minutes: roundToMinutes(runTimeSeconds) });
   }
 
   return (

@@ -90,11 +90,12 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
             </AppText>
           )}
         </AppPressable>
-        {(stopIndex > currentIndex || isExit) && (
+        {!isPassed && stopIndex > leg.boardingIndex && (
           <TransferList
             transfers={transfers}
             impairedLineIds={props.impairedLineIds}
             isExit={isExit}
+            isBusRide={leg.line.mode === 'bus'}
           />
         )}
         {reports !== undefined && (
