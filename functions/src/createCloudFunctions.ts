@@ -12,6 +12,7 @@ import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { onCall } from 'firebase-functions/v2/https';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+import * as z from 'zod/mini';
 
 import { createSignInCode } from './accounts/createSignInCode';
 import { deleteAccountData } from './accounts/deleteAccountData';
@@ -50,7 +51,8 @@ export function createCloudFunctions({
   };
 }
 
-function createCallables(): Record<CallableName, object> {
+/** `createUsageFunctions` registers `recordUsageBatch`. */
+function createCallables(): Record<Exclude<CallableName, 'recordUsageBatch'>, object> {
   return {
     getServerTime: onCall((): CallableResponse<'getServerTime'> => ({ now: Date.now() })),
     withdrawReport: createCallable('rider', CALLABLES.withdrawReport.request, withdrawReport),
@@ -85,7 +87,8 @@ function createTriggers(pushSender: PushSender): Record<string, object> {
   return {
     countVotes: onDocumentCreated(
       { ...options, document: `${COLLECTIONS.votes}/{voteId}` },
-      ({ data }) => data && countVotes(createHandlerContext(), data.get('reportId')),
+      ({ data }) =>
+        data && countVotes(createHandlerContext(), z.string().parse(data.get('reportId'))),
     ),
     dispatchFollowAlerts: onDocumentCreated(
       { ...options, document: `${COLLECTIONS.reports}/{reportId}` },

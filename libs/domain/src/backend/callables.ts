@@ -4,6 +4,7 @@ import { weeklyRankingSchema } from '../badge/weeklyRanking';
 import { MODERATION_ACTIONS } from '../moderation/review';
 import { eventNoticeDraftSchema } from '../notice/eventNotice';
 import { REPORT_STATES } from '../report/report';
+import { usageBatchSchema } from '../usage/batch';
 
 const MAX_TYPED_CODE_LENGTH = 64;
 
@@ -45,6 +46,10 @@ export const CALLABLES = {
   },
   deleteEventNotice: {
     request: z.object({ id: documentIdSchema }),
+    response: emptyResponseSchema,
+  },
+  recordUsageBatch: {
+    request: usageBatchSchema,
     response: emptyResponseSchema,
   },
 } as const;

@@ -4,7 +4,6 @@ import { escapeDocumentId } from '../backend/documentId';
 
 /** The document `profiles/{uid}/pushTokens/{getPushTokenId(token)}`, without `schemaVersion`. */
 export const pushTokenSchema = z.object({ userId: z.string(), token: z.string() });
-export type PushToken = z.infer<typeof pushTokenSchema>;
 
 export function getPushTokenId(token: string): string {
   return escapeDocumentId(token);
