@@ -9,6 +9,7 @@ const CONNECTION_ERROR_CODES = new Set([
   'functions/deadline-exceeded',
   'functions/internal',
   'functions/unavailable',
+  'cancelled',
   'deadline-exceeded',
   'unavailable',
 ]);
