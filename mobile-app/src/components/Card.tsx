@@ -29,8 +29,7 @@ export function Card({
   const cardStyle = [
     styles.card,
     isList ? styles.list : styles.padded,
-    // An inset shadow draws the outline without changing the layout.
-    outlineColor && { boxShadow: `inset 0 0 0 2px ${colors[outlineColor]}` },
+    outlineColor && [styles.outlined, { outlineColor: colors[outlineColor] }],
     style,
   ];
 
@@ -52,5 +51,7 @@ export function Card({
 const useStyles = createStyles(({ colors, radii }) => ({
   card: { backgroundColor: colors.surface, borderRadius: radii.card },
   padded: { padding: 16, gap: 12 },
+  // Unlike a border, an outline does not change the layout.
+  outlined: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
   list: { paddingVertical: 4 },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type Role, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TARGET_SIZE, type IconName, type Tone } from '../theme';
+import { MIN_TARGET_SIZE, useHasLargeText, type IconName, type Tone } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -44,10 +44,11 @@ export function ListRow({
   children,
   ...viewProps
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const rowStyle = [styles.row, isDisabled && styles.disabled, style];
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />}
       {leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isDestructive ? 'statusError' : 'text'}>

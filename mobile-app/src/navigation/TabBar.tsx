@@ -108,6 +108,7 @@ function Tab({ name, isSelected, alertCount, onPress }: TabProps): ReactElement 
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -125,8 +126,16 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.surface,
   },
   // A label that is wider than its share, such as "Einstellungen" at 320 pt, widens its tab.
-  tab: { flexGrow: 1, minWidth: '18%', minHeight: MIN_TARGET_SIZE, alignItems: 'center', gap: 3 },
-  pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '17%',
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    gap: 3,
+  },
+  label: { paddingHorizontal: 3 },
+  pill: { width: 54, height: 30, alignItems: 'center', justifyContent: 'center' },
   selectedPill: {
     position: 'absolute',
     inset: 0,

@@ -13,3 +13,4 @@ export {
 } from './themes';
 export { FONT_FAMILIES, TEXT_STYLES, getMaxFontScale, type TextVariant } from './typography';
 export { useTheme } from './useTheme';
+export { useHasLargeText } from './useHasLargeText';

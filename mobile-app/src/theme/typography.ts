@@ -26,9 +26,13 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 const MAX_FONT_SCALE = 2;
-const MAX_SCALED_FONT_SIZE = 40;
+const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.3,
+  display: 1.4,
+  title: 1.6,
+};
 
 /** Headings scale less than body text, so that a long word still fits on one line. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize);
+  return MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
 }

@@ -54,7 +54,7 @@ export function MonthCalendar({
         <AppText
           variant="bodyStrong"
           color={isSelected ? 'onInverse' : 'text'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.3}
         >
           {formatCalendarDate(date, locale, 'day')}
         </AppText>

@@ -12,6 +12,7 @@ export function ReviewQueue(): ReactElement {
   const { t } = useTranslation();
   const { reports, status, retry } = useAppStore('reviewQueue', (state) => state);
   const groups = REVIEW_QUEUE_STATES.map((state) => ({
+    state,
     title:
       state === 'hidden'
         ? t('admin.queue.hiddenGroup', { flagCount: HIDING_FLAG_COUNT })
@@ -33,7 +34,7 @@ export function ReviewQueue(): ReactElement {
       }
     >
       {groups.map((group) => (
-        <Section key={group.title} title={group.title}>
+        <Section key={group.state} title={group.title}>
           {group.reports.map((report) => (
             <ReviewCard key={report.id} report={report} />
           ))}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
-import type { IconName } from '../../theme';
+import { useHasLargeText, type IconName } from '../../theme';
 
 interface StatementProps {
   icon: IconName;
@@ -12,9 +12,10 @@ interface StatementProps {
 }
 
 export function Statement({ icon, title, body }: StatementProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View accessible style={styles.statement}>
-      <IconTile icon={icon} />
+      {!hasLargeText && <IconTile icon={icon} />}
       <View style={styles.text}>
         <AppText variant="headline">{title}</AppText>
         <AppText variant="callout" color="textMuted">

@@ -60,16 +60,16 @@ export const about: Messages['about'] = {
       },
       profile: {
         title: 'Deine Zufalls-ID',
-        body: 'Auch ohne Konto bekommst du eine Zufalls-ID. Dazu gehören dein Emoji, deine Sprache, deine Auswahl zu Mitteilungen und Teilen, deine Punkte und für das Stundenlimit die Zeiten deiner letzten sechs Meldungen.',
+        body: 'Auch ohne Konto bekommst du eine Zufalls-ID. Dazu gehören dein Emoji, deine Sprache, deine Auswahl zu Mitteilungen und Teilen, deine Punkte, deine letzte Anmeldung und für das Stundenlimit die Zeiten deiner letzten sechs Meldungen.',
         retention: 'Bis du deine Daten löschst; Wochenpunkte %{weeklyScoreDays} Tage',
       },
       account: {
         title: 'Wenn du ein Konto anlegst',
-        body: 'Deine E-Mail-Adresse, ein Hash deines Passworts, was du dir merkst, und eine Push-Adresse je Handy mit Push-Mitteilungen. Die Wochenliste zeigt Emoji und Punkte nur, wenn du mitmachst.',
+        body: 'Deine E-Mail-Adresse, ein Hash deines Passworts, welchen Linien und Stationen du folgst, und eine Push-Adresse je Handy mit Push-Mitteilungen. Die Wochenliste zeigt Emoji und Punkte nur, wenn du mitmachst.',
         retention: 'Bis du dein Konto löschst',
       },
       inspections: {
-        title: 'Kontrollverlauf',
+        title: 'Bisherige Kontrollen',
         body: 'Anzahl bestätigter Kontrollmeldungen je Station und Stunde, ohne Bezug zu einer Person.',
         retention: 'Bleibt %{inspectionWeeks} Wochen',
       },
@@ -86,11 +86,11 @@ export const about: Messages['about'] = {
     },
     providers: {
       title: 'Wer noch beteiligt ist',
-      body: 'Anmeldung, Datenbank und Server laufen bei Google Firebase, das beim Verbinden deine IP-Adresse sieht. Die Karte kommt auf dem iPhone von Apple und auf Android von Google; sie sehen, welchen Ausschnitt du ansiehst.',
+      body: 'Anmeldung, Datenbank und Server laufen bei Google Firebase, das beim Verbinden deine IP-Adresse und Softwareversionen sieht. Die Karte kommt auf dem iPhone von Apple und auf Android von Google; sie sehen, welchen Ausschnitt du ansiehst.',
     },
     deletion: {
       title: 'Deine Daten löschen',
-      body: 'Du kannst deine Daten jederzeit löschen, mit oder ohne Konto. Deine Meldungen bleiben bis zur regulären Löschung, mit neutralem Emoji und ohne Bezug zu dir. Deine ID bleibt noch einen Tag auf einer Sperrliste.',
+      body: 'Du kannst deine Daten jederzeit löschen, mit oder ohne Konto. Deine Meldungen bleiben bis zur regulären Löschung, mit neutralem Emoji und ohne Bezug zu dir. Deine ID bleibt noch einen Tag auf einer Sperrliste. Automatisches Löschen kann etwa einen Tag länger dauern als hier angegeben.',
       action: 'Zum Konto',
     },
   },

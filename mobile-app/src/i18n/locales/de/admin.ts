@@ -18,7 +18,7 @@ export const admin: Messages['admin'] = {
       one: '%{count} Beanstandung',
       other: '%{count} Beanstandungen',
     },
-    denials: '%{count} × stimmt nicht mehr',
+    denials: '%{count}× stimmt nicht mehr',
     hoursAgo: 'vor %{hours} Std.',
     daysAgo: {
       one: 'vor %{count} Tag',
@@ -35,7 +35,7 @@ export const admin: Messages['admin'] = {
   hide: {
     title: 'Meldung ausblenden?',
     message:
-      'Sie verschwindet sofort für alle und zählt nicht im Kontrollverlauf. Das lässt sich nicht rückgängig machen.',
+      'Sie verschwindet sofort für alle und zählt nicht zu den bisherigen Kontrollen. Das lässt sich nicht rückgängig machen.',
     confirm: 'Meldung ausblenden',
     asModerator: 'Als Moderation ausblenden',
   },

@@ -1,7 +1,7 @@
 import type { Messages } from '../en';
 
 export const notices: Messages['notices'] = {
-  title: 'Veranstaltungshinweis',
+  title: 'Veranstaltung',
   bannerReminder: 'Es wird voll. Fahr mit gültigem Ticket.',
   moreNotices: {
     one: '%{count} weiterer Hinweis',

@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const settings: Messages['settings'] = {
   account: 'Konto',
-  withoutAccount: 'Du bist ohne Konto unterwegs',
+  withoutAccount: 'Ohne Konto unterwegs',
   language: 'Sprache',
   appearance: 'Darstellung',
   appearances: {
@@ -12,10 +12,10 @@ export const settings: Messages['settings'] = {
   },
   preferences: 'Mitteilungen und Teilen',
   notifications: 'Mitteilungen',
-  notificationsDetail: 'Für Fahrten und Gemerktes',
+  notificationsDetail: 'Für Fahrten, Linien und Stationen',
   usageStatistics: 'Nutzungsstatistik',
   on: 'An',
   off: 'Aus',
-  aboutDetail: 'Kein Ticket. Inoffiziell und unabhängig.',
+  aboutDetail: 'Inoffiziell und kein Ticket',
   privacyDetail: 'Was wie lange gespeichert wird',
 };

@@ -58,7 +58,7 @@ export const about = {
       },
       profile: {
         title: 'Your random ID',
-        body: 'Even without an account you get a random ID. It holds your emoji, language, alert and sharing choices, points, and the times of your last six reports for the hourly limit.',
+        body: 'Even without an account you get a random ID. It holds your emoji, language, alert and sharing choices, points, last sign-in, and the times of your last six reports for the hourly limit.',
         retention: 'Until you delete your data; weekly scores for %{weeklyScoreDays} days',
       },
       account: {
@@ -84,11 +84,11 @@ export const about = {
     },
     providers: {
       title: 'Who else is involved',
-      body: 'Sign-in, database and server run on Google Firebase, which sees your IP address when the app connects. The map comes from Apple on iPhone and from Google on Android; they see which area you look at.',
+      body: 'Sign-in, database and server run on Google Firebase, which sees your IP address and software versions when the app connects. The map comes from Apple on iPhone and from Google on Android; they see which area you look at.',
     },
     deletion: {
       title: 'Deleting your data',
-      body: 'You can delete your data at any time, with or without an account. Your reports stay until their regular deletion, with a neutral emoji and no link to you. Your ID is kept for one more day to block further writes.',
+      body: 'You can delete your data at any time, with or without an account. Your reports stay until their regular deletion, with a neutral emoji and no link to you. Your ID is kept for one more day on a block list. Automatic deletion can take about a day longer than stated here.',
       action: 'Go to Account',
     },
   },

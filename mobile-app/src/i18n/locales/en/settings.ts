@@ -14,6 +14,6 @@ export const settings = {
   usageStatistics: 'Usage statistics',
   on: 'On',
   off: 'Off',
-  aboutDetail: 'Not a ticket. Unofficial and independent.',
+  aboutDetail: 'Unofficial, and not a ticket',
   privacyDetail: 'What is stored, and for how long',
 };

@@ -60,7 +60,7 @@ export const about: Messages['about'] = {
       },
       profile: {
         title: 'Tu ID aleatorio',
-        body: 'Aun sin cuenta recibes un ID aleatorio. Guarda tu emoji, idioma, preferencias de alertas y datos, puntos y la hora de tus últimos seis avisos para el límite por hora.',
+        body: 'Aun sin cuenta recibes un ID aleatorio. Guarda tu emoji, idioma, preferencias de alertas y datos, puntos, último acceso y la hora de tus últimos seis avisos para el límite por hora.',
         retention: 'Hasta que elimines tus datos; los puntos semanales, %{weeklyScoreDays} días',
       },
       account: {
@@ -86,11 +86,11 @@ export const about: Messages['about'] = {
     },
     providers: {
       title: 'Quién más interviene',
-      body: 'El acceso, la base de datos y el servidor funcionan en Google Firebase, que ve tu dirección IP cuando la app se conecta. El mapa es de Apple en iPhone y de Google en Android; ven qué zona consultas.',
+      body: 'El acceso, la base de datos y el servidor funcionan en Google Firebase, que ve tu dirección IP y versiones de software cuando la app se conecta. El mapa es de Apple en iPhone y de Google en Android; ven qué zona consultas.',
     },
     deletion: {
       title: 'Eliminar tus datos',
-      body: 'Puedes eliminar tus datos cuando quieras, con o sin cuenta. Tus avisos se quedan hasta su eliminación habitual, con un emoji neutro y sin relación contigo. Tu ID queda un día más en una lista de bloqueo.',
+      body: 'Puedes eliminar tus datos cuando quieras, con o sin cuenta. Tus avisos se quedan hasta su eliminación habitual, con un emoji neutro y sin relación contigo. Tu ID queda un día más en una lista de bloqueo. El borrado automático puede tardar cerca de un día más de lo indicado.',
       action: 'Ir a Cuenta',
     },
   },

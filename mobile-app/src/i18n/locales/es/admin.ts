@@ -18,7 +18,7 @@ export const admin: Messages['admin'] = {
       one: '%{count} denuncia',
       other: '%{count} denuncias',
     },
-    denials: '%{count} × ya no',
+    denials: '%{count}× ya no',
     hoursAgo: 'hace %{hours} h',
     daysAgo: {
       one: 'hace %{count} día',

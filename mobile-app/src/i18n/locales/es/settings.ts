@@ -16,6 +16,6 @@ export const settings: Messages['settings'] = {
   usageStatistics: 'Estadísticas de uso',
   on: 'Activadas',
   off: 'Desactivadas',
-  aboutDetail: 'No es un billete. No oficial e independiente.',
+  aboutDetail: 'No es oficial ni es un billete',
   privacyDetail: 'Qué se guarda y cuánto tiempo',
 };

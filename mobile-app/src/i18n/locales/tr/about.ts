@@ -60,7 +60,7 @@ export const about: Messages['about'] = {
       },
       profile: {
         title: 'Rastgele kimliğin',
-        body: 'Hesabın olmasa da rastgele bir kimliğin olur. Emojin, dilin, uyarı ve paylaşım tercihlerin, puanların ve saatlik sınır için son altı bildiriminin saatleri buna bağlıdır.',
+        body: 'Hesabın olmasa da rastgele bir kimliğin olur. Emojin, dilin, uyarı ve paylaşım tercihlerin, puanların, son girişin ve saatlik sınır için son altı bildiriminin saatleri buna bağlıdır.',
         retention: 'Verilerini silene kadar; haftalık puanlar %{weeklyScoreDays} gün',
       },
       account: {
@@ -86,11 +86,11 @@ export const about: Messages['about'] = {
     },
     providers: {
       title: 'Başka kimler var',
-      body: 'Giriş, veritabanı ve sunucu Google Firebase üzerinde çalışır; uygulama bağlanırken IP adresini görür. Harita iPhone’da Apple’dan, Android’de Google’dan gelir; hangi bölgeye baktığını görürler.',
+      body: 'Giriş, veritabanı ve sunucu Google Firebase üzerinde çalışır; uygulama bağlanırken IP adresini ve yazılım sürümlerini görür. Harita iPhone’da Apple’dan, Android’de Google’dan gelir; hangi bölgeye baktığını görürler.',
     },
     deletion: {
       title: 'Verilerini silmek',
-      body: 'Hesabın olsun olmasın, verilerini istediğin zaman silebilirsin. Bildirimlerin olağan silinme zamanına kadar nötr bir emojiyle ve seninle bağı olmadan kalır. Kimliğin bir gün daha engel listesinde tutulur.',
+      body: 'Hesabın olsun olmasın, verilerini istediğin zaman silebilirsin. Bildirimlerin olağan silinme zamanına kadar nötr bir emojiyle ve seninle bağı olmadan kalır. Kimliğin bir gün daha engel listesinde tutulur. Otomatik silme, belirtilenden yaklaşık bir gün uzun sürebilir.',
       action: 'Hesaba git',
     },
   },

@@ -18,7 +18,7 @@ export const admin: Messages['admin'] = {
       one: '%{count} şikâyet',
       other: '%{count} şikâyet',
     },
-    denials: '%{count} × artık değil',
+    denials: '%{count}× artık değil',
     hoursAgo: '%{hours} sa önce',
     daysAgo: {
       one: '%{count} gün önce',

@@ -16,6 +16,6 @@ export const settings: Messages['settings'] = {
   usageStatistics: 'Kullanım istatistikleri',
   on: 'Açık',
   off: 'Kapalı',
-  aboutDetail: 'Bilet değildir. Resmî değil, bağımsızdır.',
+  aboutDetail: 'Resmî değil, bilet de değil',
   privacyDetail: 'Ne, ne kadar süre saklanıyor',
 };
