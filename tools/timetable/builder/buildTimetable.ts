@@ -5,12 +5,12 @@ import { InputError } from '../InputError';
 import { createMetadata } from './createMetadata';
 import { createStopSequences } from './createStopSequences';
 import { findWalkingTransfers } from './findWalkingTransfers';
-import { groupLines } from './groupLines';
+import { groupLines, type GroupedLine } from './groupLines';
 import { groupStations, type DraftStation } from './groupStations';
 import { compareIds, createIdPart } from './ids';
-import { selectPatterns } from './selectPatterns';
+import { addSoleServices, selectPatterns } from './selectPatterns';
 import type { SourceNetwork } from './sourceNetwork';
-import { createStationPatterns } from './stationPatterns';
+import { createStationPatterns, type StationPattern } from './stationPatterns';
 
 export interface BuildResult {
   timetable: Timetable;
@@ -18,20 +18,40 @@ export interface BuildResult {
   omissions: Record<string, number>;
 }
 
+interface LinePatterns {
+  line: GroupedLine['line'];
+  patterns: StationPattern[];
+  selectedPatterns: StationPattern[];
+}
+
+function selectLinePatterns(
+  groupedLines: GroupedLine[],
+  stationsByStopId: Map<string, DraftStation>,
+  isExcludedStop: (stopId: string) => boolean,
+): LinePatterns[] {
+  const lines = groupedLines.map(({ line, routes }) => {
+    const sourcePatterns = routes.flatMap(({ patterns }) => patterns);
+    const patterns = createStationPatterns(sourcePatterns, stationsByStopId, isExcludedStop);
+    return { line, patterns, mainPatterns: selectPatterns(patterns) };
+  });
+  const mainStops = lines.flatMap(({ mainPatterns }) => mainPatterns.flatMap(({ stops }) => stops));
+  const mainStations = new Set(mainStops.map(({ station }) => station));
+  return lines
+    .filter(({ mainPatterns }) => mainPatterns.length > 0)
+    .map(({ line, patterns, mainPatterns }) => ({
+      line,
+      patterns,
+      selectedPatterns: addSoleServices(patterns, mainPatterns, mainStations),
+    }));
+}
+
 export function buildTimetable(network: SourceNetwork, city: CityConfig): BuildResult {
   const stationsByStopId = groupStations(network, city);
+  const groupedLines = groupLines(network, stationsByStopId, city);
   const isExcludedStop = (stopId: string) =>
     city.excludedStopPattern !== undefined &&
     getMapValue(network.stops, stopId).name.search(city.excludedStopPattern) >= 0;
-
-  const groupedLines = groupLines(network, stationsByStopId, city);
-  const lines = groupedLines
-    .map(({ line, routes }) => {
-      const sourcePatterns = routes.flatMap(({ patterns }) => patterns);
-      const patterns = createStationPatterns(sourcePatterns, stationsByStopId, isExcludedStop);
-      return { line, patterns, selectedPatterns: selectPatterns(patterns) };
-    })
-    .filter(({ selectedPatterns }) => selectedPatterns.length > 0);
+  const lines = selectLinePatterns(groupedLines, stationsByStopId, isExcludedStop);
   if (lines.length === 0) {
     throw new InputError(
       `None of the ${network.routes.length} routes with trips connects two stations and stops in ${city.cityName}. Check stopIdPrefix and bounds if you passed a city config.`,

@@ -31,7 +31,7 @@ interface StopGroup {
 function applyNameRules(name: string, { nameRules = [] }: CityConfig): string {
   const cleanedName = nameRules.reduce(
     (text, { pattern, replacement }) => text.replace(pattern, replacement),
-    name.replace(COUNTER_SUFFIX_PATTERN, ''),
+    name.normalize().replace(COUNTER_SUFFIX_PATTERN, ''),
   );
   return cleanedName.replace(/\s+/g, ' ').trim() || name;
 }

@@ -10,6 +10,9 @@ const MIN_SEGMENT_SHARE = 0.13;
 /** A real branch takes at least this share of the busiest segment at the station where it forks. */
 const MIN_BRANCH_SHARE = 0.2;
 
+/** A lower share suffices for the only service that a station has. */
+const MIN_SOLE_SERVICE_SHARE = 0.08;
+
 /** A pattern below this share of the line's busiest segment is a special trip. */
 const MIN_PATTERN_SHARE = 0.02;
 
@@ -24,6 +27,7 @@ export interface LineUsage {
   isRegularPattern(pattern: StationPattern): boolean;
   isRegularSegment(segment: Segment): boolean;
   isBranchSegment(segment: Segment): boolean;
+  isSoleServiceSegment(segment: Segment): boolean;
   /** Returns the use of the less served of both stations, relative to the busiest segment. */
   getStationShare(segment: Segment): number;
 }
@@ -65,6 +69,7 @@ export function measureLineUsage(patterns: StationPattern[]): LineUsage {
       getWeight(segment) >=
         Math.max(getLocalPeakWeight(segment.from), getLocalPeakWeight(segment.to)) *
           MIN_BRANCH_SHARE,
+    isSoleServiceSegment: (segment) => getWeight(segment) >= peakWeight * MIN_SOLE_SERVICE_SHARE,
     getStationShare: ({ from, to }) =>
       Math.min(getStationWeight(from), getStationWeight(to)) / peakWeight,
   };

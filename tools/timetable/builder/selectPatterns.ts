@@ -2,6 +2,7 @@ import { getDistanceMeters } from '@gleisfunk/timetable';
 
 import { maxBy, sumBy } from './aggregates';
 import { completePattern } from './completePattern';
+import type { DraftStation } from './groupStations';
 import { getSegments, measureLineUsage, type LineUsage, type Segment } from './lineUsage';
 import type { StationPattern } from './stationPatterns';
 
@@ -80,4 +81,35 @@ export function selectPatterns(patterns: StationPattern[]): StationPattern[] {
     candidates = candidates.filter((other) => other !== best && !isMinorVariant(other, selected));
   }
   return selection;
+}
+
+/** Tests whether `pattern` ends at a stop that it has passed, as trips do before a road closure. */
+function turnsBackEarly({ stops }: StationPattern): boolean {
+  return stops.slice(1, -1).some(({ station }) => station === stops.at(-1)?.station);
+}
+
+/**
+ * Returns `selection` plus the weak branches and variants that are the only service of a station.
+ * Without them, riders there could neither report nor start a trip.
+ */
+export function addSoleServices(
+  patterns: StationPattern[],
+  selection: StationPattern[],
+  servedStations: Set<DraftStation>,
+): StationPattern[] {
+  const usage = measureLineUsage(patterns);
+  const extendedSelection = [...selection];
+  for (const pattern of patterns.filter(usage.isRegularPattern)) {
+    const newSegments = getSegments(pattern.stops).filter(
+      (segment) => !extendedSelection.some((selected) => coversSegment(selected, segment)),
+    );
+    if (
+      newSegments.some(({ from, to }) => !servedStations.has(from) || !servedStations.has(to)) &&
+      newSegments.every(usage.isSoleServiceSegment) &&
+      !turnsBackEarly(pattern)
+    ) {
+      extendedSelection.push(pattern);
+    }
+  }
+  return extendedSelection;
 }

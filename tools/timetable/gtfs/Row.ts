@@ -2,6 +2,7 @@ import { InputError } from '../InputError';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
 const MAX_INTEGER = 2 ** 31 - 1;
+const ZERO_CODE = '0'.charCodeAt(0);
 const INTEGER_PATTERN = /^\d+$/;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const TIME_PATTERN = /^\d{1,3}:[0-5]\d:[0-5]\d$/;
@@ -15,6 +16,11 @@ export function createFeedError(
   reason: string,
 ): InputError {
   return new InputError(`${fileName}, line ${lineNumber}, column ${column}: ${reason}`);
+}
+
+/** Allocates no substring, since a feed has millions of times. */
+function parseDigitPair(text: string, index: number): number {
+  return (text.charCodeAt(index) - ZERO_CODE) * 10 + text.charCodeAt(index + 1) - ZERO_CODE;
 }
 
 /** A row of a GTFS file. Each getter throws an error with the position if its value is invalid. */
@@ -118,8 +124,11 @@ export class Row {
     if (!TIME_PATTERN.test(text)) {
       throw this.createError(column, 'a time as HH:MM:SS');
     }
+    const hours = parseInt(text, 10);
     return (
-      Number(text.slice(0, -6)) * 3600 + Number(text.slice(-5, -3)) * 60 + Number(text.slice(-2))
+      hours * 3600 +
+      parseDigitPair(text, text.length - 5) * 60 +
+      parseDigitPair(text, text.length - 2)
     );
   }
 }

@@ -1,7 +1,7 @@
 import { addToTotal, sumBy } from '../builder/aggregates';
 import { InputError } from '../InputError';
 import type { ImportLimits } from './limits';
-import type { Feed, FeedFileName } from './openFeed';
+import { REQUIRED_FILE_NAMES, type Feed, type FeedFileName } from './openFeed';
 import { readCsv } from './readCsv';
 import type { Row } from './Row';
 
@@ -52,7 +52,7 @@ export function createFeedReader(
         return;
       }
       const isSchedule = fileName === 'stop_times.txt' || fileName === 'calendar_dates.txt';
-      await readCsv(stream, {
+      const rowCount = await readCsv(stream, {
         fileName,
         requiredColumns,
         maxRowCount: isSchedule ? limits.maxScheduleRowCount : limits.maxRowCount,
@@ -62,6 +62,9 @@ export function createFeedReader(
           onProgress?.({ fileName, readBytes, totalBytes });
         },
       });
+      if (rowCount === 0 && REQUIRED_FILE_NAMES.some((name) => name === fileName)) {
+        throw new InputError(`${fileName} has no rows`);
+      }
     },
   };
 }

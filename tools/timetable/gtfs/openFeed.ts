@@ -7,7 +7,7 @@ import { openPromise } from 'yauzl';
 
 import { InputError } from '../InputError';
 
-const REQUIRED_FILE_NAMES = [
+export const REQUIRED_FILE_NAMES = [
   'agency.txt',
   'stops.txt',
   'routes.txt',

@@ -23,9 +23,9 @@ function parseHeader(
 ): Map<string, number> {
   const columns = values.map((value) => value.trim());
   for (const [index, column] of columns.entries()) {
-    if (/[;\t\r]/.test(column)) {
-      const reason =
-        'expected commas between values and LF or CRLF between rows, found a semicolon, tab or CR';
+    const separator = /[;\t\r]/.exec(column)?.[0];
+    if (separator) {
+      const reason = `found ${JSON.stringify(separator)}, but GTFS separates values by commas and rows by LF or CRLF`;
       throw createFeedError(fileName, lineNumber, index + 1, reason);
     }
     if (column !== '' && columns.indexOf(column) < index) {
@@ -34,7 +34,7 @@ function parseHeader(
   }
   const missingColumn = requiredColumns.find((column) => !columns.includes(column));
   if (missingColumn !== undefined) {
-    const reason = `the header lacks this required column (its first column is "${columns[0]}")`;
+    const reason = `missing in the header, which starts with "${columns[0]}" (names are case-sensitive)`;
     throw createFeedError(fileName, lineNumber, missingColumn, reason);
   }
   return new Map(columns.map((column, index) => [column, index]));
@@ -51,8 +51,11 @@ function countLineBreaks(values: string[]): number {
   );
 }
 
-/** Streams a UTF-8 CSV file to `onRow`. Skips blank rows. Absent trailing values count as blank. */
-export function readCsv(bytes: Readable, options: CsvOptions): Promise<void> {
+/**
+ * Streams a UTF-8 CSV file to `onRow` and resolves to the row count. Skips blank rows. Absent
+ * trailing values count as blank.
+ */
+export function readCsv(bytes: Readable, options: CsvOptions): Promise<number> {
   const { fileName, maxRowCount, onBytesRead, onRow } = options;
   let header: { columnIndexes: Map<string, number>; columnCount: number } | undefined;
   let lineNumber = 1;
@@ -63,7 +66,7 @@ export function readCsv(bytes: Readable, options: CsvOptions): Promise<void> {
     const decoder = new TextDecoder('utf-8', { fatal: true });
     for await (const chunk of bytes) {
       onBytesRead(chunk.length);
-      bufferedLength += chunk.length;
+
       yield decoder.decode(chunk, { stream: true });
     }
     yield decoder.decode();
@@ -101,19 +104,22 @@ export function readCsv(bytes: Readable, options: CsvOptions): Promise<void> {
       bufferedLength = 0;
     }
     if (bufferedLength > MAX_ROW_LENGTH) {
-      const reason = `the row exceeds ${MAX_ROW_LENGTH} bytes; check for an unclosed quote`;
+      const reason = `the row exceeds ${MAX_ROW_LENGTH} characters; check for an unclosed quote`;
       throw createFeedError(fileName, lineNumber, 1, reason);
     }
   }
 
-  const text = Readable.from(decodeText(), { highWaterMark: 1 });
-  return new Promise<void>((resolve, reject) => {
+  const text = Readable.from(decodeText());
+  text.on('data', (chunk: string) => {
+    bufferedLength += chunk.length;
+  });
+  return new Promise<number>((resolve, reject) => {
     // The CR of a CRLF is trimmed with the last value, so a file can mix line endings.
     Papa.parse<string[]>(text, {
       delimiter: ',',
       newline: '\n',
       chunk: handleChunk,
-      complete: () => resolve(),
+      complete: () => resolve(rowCount),
       error: (error) =>
         reject(
           error instanceof InputError

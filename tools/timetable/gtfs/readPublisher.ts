@@ -1,5 +1,6 @@
+import { getElement } from '@gleisfunk/timetable';
+
 import { isTimeZone, type CityConfig } from '../cityConfig';
-import { InputError } from '../InputError';
 import type { FeedReader } from './feedReader';
 
 export interface Publisher {
@@ -22,10 +23,7 @@ export async function readPublisher(reader: FeedReader): Promise<Publisher> {
       timeZone,
     });
   });
-  const [agency] = agencies;
-  if (!agency) {
-    throw new InputError('agency.txt has no rows');
-  }
+  const agency = getElement(agencies, 0);
 
   const agencyNames = [...new Set(agencies.map(({ name }) => name))];
   let name = agencyNames.join(', ');

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@gleisfunk/domain';
+import { DAY_MS, MINUTE_MS } from '@gleisfunk/domain';
 import {
   assembleTimetable,
   createTimetableIndex,
@@ -10,6 +10,7 @@ import {
 } from '@gleisfunk/timetable';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createRetryTimer } from '../../services/createRetryTimer';
 import { isConnectionError } from '../../services/firebase/errors';
 import { fetchTimetableChunks, fetchTimetableManifest } from '../../services/firebase/timetable';
 import { logError } from '../../services/logError';
@@ -19,6 +20,7 @@ import type { StoreContext } from '../StoreContext';
 import { createTimetableCache, type CacheRecord } from './createTimetableCache';
 
 const MAX_CACHE_AGE_MS = 7 * DAY_MS;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 interface TimetableState {
   index: TimetableIndex;
@@ -40,6 +42,7 @@ export async function createTimetableStore(
   let record: CacheRecord = cached?.record ?? { manifest: null, checkedAt: 0 };
   let runningRefresh: Promise<void> | null = null;
   let isDisposed = false;
+  const retryTimer = createRetryTimer(() => void refreshIfDue(), MAX_RETRY_DELAY_MS);
 
   const store = createStore<TimetableState>(() => ({
     index: createTimetableIndex(cached?.timetable ?? decodeTimetable(bundledTimetableSnapshot)),
@@ -73,17 +76,25 @@ export async function createTimetableStore(
     }
   }
 
+  /** Only a connection error is retried soon: after a reconnect, Firestore needs a moment. */
+  function handleFailure(error: unknown): void {
+    if (isDisposed) {
+      return;
+    }
+    if (!isConnectionError(error)) {
+      logError('Refreshing the timetable', error);
+    } else if (connectivity.getState().isConnected) {
+      retryTimer.schedule();
+    }
+  }
+
   async function refreshIfDue(): Promise<void> {
     // The absolute value covers a check that was recorded while the clock was ahead.
     if (Math.abs(clock.getState().getNow() - record.checkedAt) <= MAX_CACHE_AGE_MS) {
       return;
     }
     runningRefresh ??= refresh()
-      .catch((error: unknown) => {
-        if (!isDisposed && !isConnectionError(error)) {
-          logError('Refreshing the timetable', error);
-        }
-      })
+      .catch(handleFailure)
       .finally(() => {
         runningRefresh = null;
       });
@@ -92,8 +103,14 @@ export async function createTimetableStore(
 
   addCleanup(() => {
     isDisposed = true;
+    retryTimer.reset();
   });
-  addCleanup(subscribeToResume(connectivity, () => void refreshIfDue()));
+  addCleanup(
+    subscribeToResume(connectivity, () => {
+      retryTimer.reset();
+      void refreshIfDue();
+    }),
+  );
   void refreshIfDue();
   return store;
 }
