@@ -1,5 +1,6 @@
 import { formatSignInCode } from '@gleisfunk/domain';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { InlineNotice } from '../../components/InlineNotice';
@@ -33,6 +34,7 @@ export function CodeForm({ action }: { action: AccountAction }): ReactElement {
         autoFocus
         returnKeyType="go"
         onSubmitEditing={submitCode}
+        style={styles.field}
       />
       {action.errors.form !== undefined && (
         <InlineNotice variant="error" message={action.errors.form} />
@@ -41,3 +43,5 @@ export function CodeForm({ action }: { action: AccountAction }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ field: { marginVertical: 8 } });

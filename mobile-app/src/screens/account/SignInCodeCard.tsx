@@ -55,6 +55,7 @@ export function SignInCodeCard({ code, expiresAt, onRenew }: SignInCodeCardProps
         testID="sign-in-code"
         // Spaces make a screen reader spell the code.
         aria-label={[...formattedCode].join(' ')}
+        hasTabularFigures
         variant="display"
         color={isExpired ? 'textSubtle' : 'text'}
         isCentered
@@ -67,7 +68,7 @@ export function SignInCodeCard({ code, expiresAt, onRenew }: SignInCodeCardProps
           progress={remainingMs / (SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS)}
           height={6}
         />
-        <AppText role="timer" variant="label" color="textMuted" isCentered>
+        <AppText role="timer" hasTabularFigures variant="label" color="textMuted" isCentered>
           {isExpired
             ? t('account.code.expired')
             : t('account.code.remaining', { time: formatCountdown(remainingMs) })}

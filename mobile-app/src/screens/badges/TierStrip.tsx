@@ -1,11 +1,11 @@
 import {
   BADGE_TIERS,
   BADGE_TIER_POINTS,
+  DAY_MS,
   type BadgeProgress,
   type BadgeTier,
   type Locale,
 } from '@gleisfunk/domain';
-import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
@@ -19,13 +19,16 @@ import { useStores } from '../../store/hooks';
 const MIN_TIER_WIDTH = 80;
 /** The screen margins and the card's padding. */
 const HORIZONTAL_INSETS = 48;
+/** Until then a date without its year is unambiguous. */
+const MAX_AGE_WITHOUT_YEAR_MS = 330 * DAY_MS;
 
+/** Returns "Dec 19", or "Dec 2025" for an older date. A full date does not fit the column. */
 function formatEarnedDate(earnedAt: number, now: number, locale: Locale): string {
-  return new Intl.DateTimeFormat(locale === 'en' ? 'en-GB' : locale, {
-    day: 'numeric',
-    month: 'short',
-    year: isSameYear(earnedAt, now) ? undefined : 'numeric',
-  }).format(earnedAt);
+  const isRecent = now - earnedAt < MAX_AGE_WITHOUT_YEAR_MS;
+  return new Date(earnedAt).toLocaleDateString(
+    locale,
+    isRecent ? { day: 'numeric', month: 'short' } : { month: 'short', year: 'numeric' },
+  );
 }
 
 /** Shows every tier: an earned one with its date, any other with its threshold. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -33,6 +34,7 @@ export function SavedScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="bookmark"
+          style={styles.emptyState}
           title={t('saved.empty.title')}
           message={t('saved.empty.signedOut')}
           action={{
@@ -78,6 +80,7 @@ function SavedContent(): ReactElement {
   return (
     <EmptyState
       icon="bookmark"
+      style={styles.emptyState}
       title={t('saved.empty.title')}
       message={t('saved.empty.message')}
       action={{
@@ -88,3 +91,5 @@ function SavedContent(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ emptyState: { alignSelf: 'center', maxWidth: 296 } });

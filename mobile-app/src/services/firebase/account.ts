@@ -1,16 +1,16 @@
-import { CALLABLES, type CallableResponse, type Locale } from '@gleisfunk/domain';
+import type { CallableResponse, Locale } from '@gleisfunk/domain';
 import {
   EmailAuthProvider,
+  createUserWithEmailAndPassword,
   deleteUser,
   linkWithCredential,
   reauthenticateWithCredential,
+  reload,
   sendPasswordResetEmail,
-  signInAnonymously,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
   type Auth,
-  type User,
 } from 'firebase/auth';
 import type { Functions } from 'firebase/functions';
 
@@ -25,23 +25,19 @@ export interface Credentials {
 
 export type SignInCode = CallableResponse<'createSignInCode'>;
 
-/** Resolves when the SDK has loaded the stored user, or has found none. */
-export function waitForSessionRestore(auth: Auth): Promise<void> {
-  return auth.authStateReady();
-}
-
-/** There is no user yet if the app has been offline since its first start or since a sign-out. */
-async function ensureUser(auth: Auth): Promise<User> {
-  await waitForSessionRestore(auth);
-  return auth.currentUser ?? (await signInAnonymously(auth)).user;
-}
-
-/** Keeps the uid, so the rider's reports and points carry over. */
-export async function linkEmailAccount(
+/**
+ * Links the anonymous user, so the uid and with it the rider's reports and points carry over. There
+ * is none if the anonymous sign-in has failed.
+ */
+export async function createEmailAccount(
   auth: Auth,
   { email, password }: Credentials,
 ): Promise<void> {
-  await linkWithCredential(await ensureUser(auth), EmailAuthProvider.credential(email, password));
+  if (auth.currentUser === null) {
+    await createUserWithEmailAndPassword(auth, email, password);
+  } else {
+    await linkWithCredential(auth.currentUser, EmailAuthProvider.credential(email, password));
+  }
 }
 
 export async function signInWithEmail(auth: Auth, { email, password }: Credentials): Promise<void> {
@@ -64,18 +60,15 @@ export async function requestPasswordReset(
   }
 }
 
-export async function requestSignInCode(functions: Functions): Promise<SignInCode> {
-  const response = await callFunction(functions, 'createSignInCode', {});
-  return CALLABLES.createSignInCode.response.parse(response);
+export function requestSignInCode(functions: Functions): Promise<SignInCode> {
+  return callFunction(functions, 'createSignInCode', {});
 }
 
 export async function redeemSignInCode(
   { auth, functions }: FirebaseClients,
   code: string,
 ): Promise<void> {
-  await ensureUser(auth);
-  const response = await callFunction(functions, 'redeemSignInCode', { code });
-  const { customToken } = CALLABLES.redeemSignInCode.response.parse(response);
+  const { customToken } = await callFunction(functions, 'redeemSignInCode', { code });
   await signInWithCustomToken(auth, customToken);
 }
 
@@ -88,12 +81,13 @@ export function signOutUser(auth: Auth): Promise<void> {
  * for an anonymous user. Without a user the server holds no data, so nothing is sent.
  */
 export async function deleteCurrentUser(auth: Auth, password: string): Promise<void> {
-  await waitForSessionRestore(auth);
   const user = auth.currentUser;
   if (user === null) {
     return;
   }
   if (user.email !== null) {
+    // For an account that is already deleted, this signs out instead of blaming the password.
+    await reload(user);
     await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
   }
   await deleteUser(user);

@@ -1,5 +1,4 @@
 import {
-  CALLABLES,
   COLLECTIONS,
   INITIAL_BADGE_PROGRESS,
   badgeProgressSchema,
@@ -27,7 +26,6 @@ export function subscribeToBadgeProgress(
   );
 }
 
-export async function fetchWeeklyRanking(functions: Functions): Promise<WeeklyRanking> {
-  const response = await callFunction(functions, 'getWeeklyRanking', {});
-  return CALLABLES.getWeeklyRanking.response.parse(response);
+export function fetchWeeklyRanking(functions: Functions): Promise<WeeklyRanking> {
+  return callFunction(functions, 'getWeeklyRanking', {});
 }

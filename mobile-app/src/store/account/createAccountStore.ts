@@ -2,14 +2,13 @@ import { isCompleteSignInCode, normalizeSignInCode, type UsageEvent } from '@gle
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
+  createEmailAccount,
   deleteCurrentUser,
-  linkEmailAccount,
   redeemSignInCode,
   requestPasswordReset,
   requestSignInCode,
   signInWithEmail,
   signOutUser,
-  waitForSessionRestore,
   type Credentials,
   type SignInCode,
 } from '../../services/firebase/account';
@@ -24,6 +23,7 @@ import {
   validateEmail,
   validateNewPassword,
 } from './credentials';
+import { waitForSession } from './waitForSession';
 
 /** Resolves to `null` on success and never rejects. */
 export type AccountResult = Promise<AccountFailure | null>;
@@ -75,6 +75,7 @@ export function createAccountStore(
 
   function changeAccount(action: AccountChange, change: () => Promise<void>): AccountResult {
     return runAction(`Account change ${action}`, async () => {
+      await waitForSession(session);
       await change();
       usage.getState().track({ name: 'accountChanged', action });
       toasts.getState().showToast({ messageKey: `account.results.${action}`, tone: 'success' });
@@ -83,6 +84,7 @@ export function createAccountStore(
   }
 
   async function deleteAccount(password: string): Promise<null> {
+    await waitForSession(session);
     await deleteCurrentUser(auth, password);
     await context.eraseLocalData();
     toasts.getState().showToast({ messageKey: 'account.results.deleted', tone: 'success' });
@@ -95,7 +97,7 @@ export function createAccountStore(
       validateEmail(email) ??
       validateNewPassword(password) ??
       changeAccount('created', () =>
-        linkEmailAccount(auth, { email: normalizeEmail(email), password }),
+        createEmailAccount(auth, { email: normalizeEmail(email), password }),
       ),
     signIn: async ({ email, password }) =>
       validateEmail(email) ??
@@ -119,7 +121,6 @@ export function createAccountStore(
       runAction('Creating a sign-in code', () => requestSignInCode(functions)),
     async signOut() {
       const failure = await changeAccount('signedOut', async () => {
-        await waitForSessionRestore(auth);
         await push.getState().removeToken();
         await signOutUser(auth);
       });

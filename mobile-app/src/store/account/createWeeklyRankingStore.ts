@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { fetchWeeklyRanking } from '../../services/firebase/badges';
 import { isConnectionError } from '../../services/firebase/errors';
 import { logError } from '../../services/logError';
+import { subscribeToSignOut } from '../core/createSessionStore';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
 import type { LoadStatus } from './listenToAccountData';
@@ -75,11 +76,9 @@ export function createWeeklyRankingStore(
       void refresh();
     }
   });
-  session.subscribe(({ user }, previous) => {
-    if (previous.user !== null && user?.uid !== previous.user.uid) {
-      latestRequestId += 1;
-      store.setState({ entries: null, status: 'loading' });
-    }
+  subscribeToSignOut(session, () => {
+    latestRequestId += 1;
+    store.setState({ entries: null, status: 'loading' });
   });
   return store;
 }

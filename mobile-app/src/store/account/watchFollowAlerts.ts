@@ -12,6 +12,7 @@ import { getTranslator } from '../../i18n/translator';
 import type { PushMessage } from '../../ports';
 import { runInBackground } from '../../services/logError';
 import type { ReportAlert } from '../alerts/alert';
+import { runForEachUser, subscribeToSignOut } from '../core/createSessionStore';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
 import type { TripStores } from '../trip/createTripStores';
@@ -87,6 +88,11 @@ export function watchFollowAlerts(
     }
   }
 
+  /** The alerts reveal what the account follows. */
+  function removeFollowAlerts(): undefined {
+    alerts.getState().removeAlerts('follow');
+  }
+
   const unsubscribers = [
     reports.subscribe(scheduleEvaluation),
     follows.subscribe(scheduleEvaluation),
@@ -94,11 +100,11 @@ export function watchFollowAlerts(
     context.pushGateway.onMessage((message) => {
       runInBackground('Handling a push message', handlePushMessage(message));
     }),
-    session.subscribe(({ user }, previous) => {
-      if (previous.user?.isRegistered && user?.uid !== previous.user.uid) {
-        alerts.getState().removeAlerts('follow');
-      }
-    }),
+    subscribeToSignOut(session, removeFollowAlerts),
+    // A session can also end while the app is closed.
+    runForEachUser(session, ({ isRegistered }) =>
+      isRegistered ? undefined : removeFollowAlerts(),
+    ),
   ];
   unsubscribers.forEach(context.addCleanup);
   context.addCleanup(() => clearTimeout(evaluationTimer));

@@ -49,7 +49,7 @@ export const account = {
     codeLabel: 'Sign-in code',
     useCode: 'Sign in with a code',
     useEmail: 'Sign in with email',
-    privacy: 'We use your email only to sign you in. No other rider sees it.',
+    privacy: 'Your email is only for signing in. No rider sees it.',
   },
   reset: {
     title: 'Reset password',

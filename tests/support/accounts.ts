@@ -1,0 +1,81 @@
+import type { FollowTarget } from '@gleisfunk/domain';
+import type { Credentials } from '@gleisfunk/mobile-app/src/services/firebase/account';
+import { randomUUID } from 'node:crypto';
+
+import type { TestProject } from './projects';
+import { waitUntilOnline } from './reportData';
+import { createRider, type Rider, type RiderOptions } from './rider';
+import { waitUntil } from './waitUntil';
+
+export interface TestAccount extends Credentials {
+  userId: string;
+}
+
+export function createCredentials(): Credentials {
+  return { email: `${randomUUID()}@example.com`, password: 'correct horse' };
+}
+
+/** Waits until the rider's account data has loaded and the profile has no unsent change. */
+async function waitForAccountData(rider: Rider): Promise<void> {
+  await waitUntil(() => {
+    const { badges, follows, profile } = rider.stores;
+    return (
+      follows.getState().hasLoaded &&
+      badges.getState().progress !== null &&
+      Object.keys(profile.getState().pendingChanges).length === 0
+    );
+  });
+}
+
+/** Links an account to the identity of `rider`. */
+export async function registerRider(rider: Rider): Promise<TestAccount> {
+  await waitUntilOnline(rider);
+  const credentials = createCredentials();
+  const failure = await rider.stores.account.getState().createAccount(credentials);
+  if (failure !== null) {
+    throw new Error(`createAccount for email ${credentials.email} failed with ${failure}`);
+  }
+  await waitForAccountData(rider);
+  return { ...credentials, userId: await rider.getUserId() };
+}
+
+export async function createRegisteredRider(
+  project: TestProject,
+  options?: RiderOptions,
+): Promise<{ rider: Rider; account: TestAccount }> {
+  const rider = await createRider(project, options);
+  return { rider, account: await registerRider(rider) };
+}
+
+export async function signInOnNewDevice(
+  project: TestProject,
+  account: Credentials,
+): Promise<Rider> {
+  const rider = await createRider(project);
+  await waitUntilOnline(rider);
+  const failure = await rider.stores.account.getState().signIn(account);
+  if (failure !== null) {
+    throw new Error(`signIn for email ${account.email} failed with ${failure}`);
+  }
+  await waitForAccountData(rider);
+  return rider;
+}
+
+/** Follows `targets` and waits until the server has stored them. */
+export async function followTargets(rider: Rider, ...targets: FollowTarget[]): Promise<void> {
+  const { follows } = rider.stores;
+  targets.forEach((target) => follows.getState().setFollowed(target, true));
+  await waitUntil(() => !follows.getState().hasPendingChanges);
+}
+
+export async function readPushTokens(project: TestProject, userId: string): Promise<unknown[]> {
+  const snapshot = await project.firestore.collection(`profiles/${userId}/pushTokens`).get();
+  return snapshot.docs.map((document): unknown => document.get('token'));
+}
+
+/** Returns the storage keys whose key or value contains one of `texts`. */
+export function findStorageKeys(rider: Rider, texts: readonly string[]): string[] {
+  return [...rider.storage.values]
+    .filter(([key, value]) => texts.some((text) => key.includes(text) || value.includes(text)))
+    .map(([key]) => key);
+}
