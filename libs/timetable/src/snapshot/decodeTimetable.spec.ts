@@ -34,12 +34,12 @@ it.each([
   ['a short column', (value) => value.stations.names.pop(), 'index 5 is outside'],
   [
     'a reference past a table',
-    (value) => (value.lines[0].sequences[0].platformIndexes[0] = 99),
+    (value) => (value.stopSequences.platformIndexes[0][0] = 99),
     'index 99',
   ],
   [
     'a missing run time',
-    (value) => value.lines[0].sequences[0].runTimesSeconds.pop(),
+    (value) => value.stopSequences.runTimesSeconds[0].pop(),
     '4 stops and 2 run times',
   ],
 ])('names the cause for %s', (_description, corrupt, message) => {

@@ -31,39 +31,44 @@ function parseSnapshot(snapshot: unknown): TimetableSnapshot {
   );
 }
 
+function decodeStations({ stations }: TimetableSnapshot): TimetableDraft['stations'] {
+  return stations.ids.map((id, index) => ({
+    id,
+    name: getElement(stations.names, index),
+    lat: getElement(stations.lats, index) / COORDINATE_SCALE,
+    lon: getElement(stations.lons, index) / COORDINATE_SCALE,
+  }));
+}
+
 function decodePlatforms({ stations, platforms }: TimetableSnapshot): Platform[] {
-  return platforms.ids.map((id, index) => {
-    const stationIndex = getElement(platforms.stationIndexes, index);
-    const lat = getElement(stations.lats, stationIndex) + getElement(platforms.latOffsets, index);
-    const lon = getElement(stations.lons, stationIndex) + getElement(platforms.lonOffsets, index);
-    return {
-      id,
-      stationId: getElement(stations.ids, stationIndex),
-      code: getElement(platforms.codes, index),
-      lat: lat / COORDINATE_SCALE,
-      lon: lon / COORDINATE_SCALE,
-    };
-  });
+  return platforms.ids.map((id, index) => ({
+    id,
+    stationId: getElement(stations.ids, getElement(platforms.stationIndexes, index)),
+    code: getElement(platforms.codes, index),
+    lat: getElement(platforms.lats, index) / COORDINATE_SCALE,
+    lon: getElement(platforms.lons, index) / COORDINATE_SCALE,
+  }));
 }
 
 function decodeStopSequences(
-  { lines }: TimetableSnapshot,
+  { lines, stopSequences }: TimetableSnapshot,
   platforms: Platform[],
 ): TimetableDraft['stopSequences'] {
-  return lines.flatMap(({ id: lineId, sequences }) =>
-    sequences.map(({ direction, isLoop, platformIndexes, runTimesSeconds }) => {
-      const stopCount = platformIndexes.length;
-      if (stopCount < 2 || runTimesSeconds.length !== (isLoop ? stopCount : stopCount - 1)) {
-        throw new RangeError(
-          `line ${lineId}, direction ${direction} has ${stopCount} stops and ${runTimesSeconds.length} run times`,
-        );
-      }
-      const stops = platformIndexes.map((index) => getElement(platforms, index));
-      const stationIds = stops.map(({ stationId }) => stationId);
-      const platformIds = stops.map(({ id }) => id);
-      return { lineId, direction, stationIds, platformIds, runTimesSeconds, isLoop };
-    }),
-  );
+  const getPlatform = (platformIndex: number) => getElement(platforms, platformIndex);
+  return stopSequences.directions.map((direction, index) => {
+    const lineId = getElement(lines, getElement(stopSequences.lineIndexes, index)).id;
+    const isLoop = getElement(stopSequences.loopFlags, index);
+    const runTimesSeconds = getElement(stopSequences.runTimesSeconds, index);
+    const stops = getElement(stopSequences.platformIndexes, index).map(getPlatform);
+    if (stops.length < 2 || runTimesSeconds.length !== (isLoop ? stops.length : stops.length - 1)) {
+      throw new RangeError(
+        `line ${lineId}, direction ${direction} has ${stops.length} stops and ${runTimesSeconds.length} run times`,
+      );
+    }
+    const stationIds = stops.map(({ stationId }) => stationId);
+    const platformIds = stops.map(({ id }) => id);
+    return { lineId, direction, stationIds, platformIds, runTimesSeconds, isLoop };
+  });
 }
 
 function decodeDraft(snapshot: TimetableSnapshot): TimetableDraft {
@@ -71,14 +76,9 @@ function decodeDraft(snapshot: TimetableSnapshot): TimetableDraft {
   const platforms = decodePlatforms(snapshot);
   return {
     metadata,
-    stations: stations.ids.map((id, index) => ({
-      id,
-      name: getElement(stations.names, index),
-      lat: getElement(stations.lats, index) / COORDINATE_SCALE,
-      lon: getElement(stations.lons, index) / COORDINATE_SCALE,
-    })),
+    stations: decodeStations(snapshot),
     platforms,
-    lines: lines.map(({ id, shortName, mode, color }) => ({ id, shortName, mode, color })),
+    lines,
     stopSequences: decodeStopSequences(snapshot, platforms),
     walkingTransfers: walkingTransfers.firstStationIndexes.map((firstIndex, index) => [
       getElement(stations.ids, firstIndex),

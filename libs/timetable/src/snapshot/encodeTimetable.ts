@@ -1,4 +1,4 @@
-import { getMapValue, groupByKey, indexById } from '../collections';
+import { getMapValue } from '../collections';
 import type { Timetable } from '../model';
 import {
   COORDINATE_SCALE,
@@ -17,16 +17,9 @@ function mapIdsToIndexes(items: { id: string }[]): Map<string, number> {
 /** Returns the JSON value that `decodeTimetable` reads. Coordinates keep five decimals. */
 export function encodeTimetable(timetable: Timetable): TimetableSnapshot {
   const { metadata, stations, platforms, lines, stopSequences } = timetable;
-  const stationsById = indexById(stations);
   const stationIndexes = mapIdsToIndexes(stations);
   const platformIndexes = mapIdsToIndexes(platforms);
-  const sequencesByLineId = groupByKey(stopSequences, ({ lineId }) => lineId);
-
-  const getOffsets = (axis: 'lat' | 'lon') =>
-    platforms.map((platform) => {
-      const station = getMapValue(stationsById, platform.stationId);
-      return scaleCoordinate(platform[axis]) - scaleCoordinate(station[axis]);
-    });
+  const lineIndexes = mapIdsToIndexes(lines);
 
   const transferPairs = stations.flatMap(({ walkingTransfers }, firstIndex) =>
     walkingTransfers
@@ -47,24 +40,22 @@ export function encodeTimetable(timetable: Timetable): TimetableSnapshot {
       ids: platforms.map(({ id }) => id),
       stationIndexes: platforms.map(({ stationId }) => getMapValue(stationIndexes, stationId)),
       codes: platforms.map(({ code }) => code),
-      latOffsets: getOffsets('lat'),
-      lonOffsets: getOffsets('lon'),
+      lats: platforms.map(({ lat }) => scaleCoordinate(lat)),
+      lons: platforms.map(({ lon }) => scaleCoordinate(lon)),
     },
     walkingTransfers: {
       firstStationIndexes: transferPairs.map(({ firstIndex }) => firstIndex),
       secondStationIndexes: transferPairs.map(({ secondIndex }) => secondIndex),
     },
-    lines: lines.map(({ id, shortName, mode, color }) => ({
-      id,
-      shortName,
-      mode,
-      color,
-      sequences: getMapValue(sequencesByLineId, id).map((sequence) => ({
-        direction: sequence.direction,
-        isLoop: sequence.isLoop,
-        platformIndexes: sequence.platformIds.map((id) => getMapValue(platformIndexes, id)),
-        runTimesSeconds: sequence.runTimesSeconds,
-      })),
-    })),
+    lines: lines.map(({ id, shortName, mode, color }) => ({ id, shortName, mode, color })),
+    stopSequences: {
+      lineIndexes: stopSequences.map(({ lineId }) => getMapValue(lineIndexes, lineId)),
+      directions: stopSequences.map(({ direction }) => direction),
+      loopFlags: stopSequences.map(({ isLoop }) => isLoop),
+      platformIndexes: stopSequences.map(({ platformIds }) =>
+        platformIds.map((id) => getMapValue(platformIndexes, id)),
+      ),
+      runTimesSeconds: stopSequences.map(({ runTimesSeconds }) => runTimesSeconds),
+    },
   };
 }

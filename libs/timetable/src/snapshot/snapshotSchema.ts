@@ -36,17 +36,29 @@ export const metadataSchema = z.object({
   dataDate: z.iso.date(),
 });
 
-// One check per column: a schema call per element would take most of the decoding time.
-const stringColumnSchema = z.custom<string[]>(
-  (column) => Array.isArray(column) && column.every((value) => typeof value === 'string'),
-  'Expected an array of strings',
+/** Checks a column in one call: a schema call per element would take most of the decoding time. */
+function createColumnSchema<Value>(isValid: (value: unknown) => boolean, description: string) {
+  return z.custom<Value[]>(
+    (column) => Array.isArray(column) && column.every(isValid),
+    `Expected an array of ${description}`,
+  );
+}
+
+const stringColumnSchema = createColumnSchema<string>(
+  (value) => typeof value === 'string',
+  'strings',
 );
-const integerColumnSchema = z.custom<number[]>(
-  (column) => Array.isArray(column) && column.every(Number.isInteger),
-  'Expected an array of integers',
+const booleanColumnSchema = createColumnSchema<boolean>(
+  (value) => typeof value === 'boolean',
+  'booleans',
+);
+const integerColumnSchema = createColumnSchema<number>(Number.isInteger, 'integers');
+const integerListColumnSchema = createColumnSchema<number[]>(
+  (list) => Array.isArray(list) && list.every(Number.isInteger),
+  'integer arrays',
 );
 
-/** Stations, platforms and transfers are tables stored by column. References are row indexes. */
+/** The large tables are stored by column. References are row indexes. */
 export const snapshotSchema = z.object({
   formatVersion: z.literal(SNAPSHOT_FORMAT_VERSION),
   metadata: metadataSchema,
@@ -60,30 +72,23 @@ export const snapshotSchema = z.object({
     ids: stringColumnSchema,
     stationIndexes: integerColumnSchema,
     codes: stringColumnSchema,
-    /** Relative to the station. */
-    latOffsets: integerColumnSchema,
-    lonOffsets: integerColumnSchema,
+    lats: integerColumnSchema,
+    lons: integerColumnSchema,
   }),
   walkingTransfers: z.object({
     firstStationIndexes: integerColumnSchema,
     secondStationIndexes: integerColumnSchema,
   }),
   lines: z.array(
-    z.object({
-      id: z.string(),
-      shortName: z.string(),
-      mode: z.enum(MODES),
-      color: colorSchema,
-      sequences: z.array(
-        z.object({
-          direction: z.string(),
-          isLoop: z.boolean(),
-          platformIndexes: integerColumnSchema,
-          runTimesSeconds: integerColumnSchema,
-        }),
-      ),
-    }),
+    z.object({ id: z.string(), shortName: z.string(), mode: z.enum(MODES), color: colorSchema }),
   ),
+  stopSequences: z.object({
+    lineIndexes: integerColumnSchema,
+    directions: stringColumnSchema,
+    loopFlags: booleanColumnSchema,
+    platformIndexes: integerListColumnSchema,
+    runTimesSeconds: integerListColumnSchema,
+  }),
 });
 
 export type TimetableSnapshot = z.infer<typeof snapshotSchema>;
