@@ -1,5 +1,5 @@
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createPrivateProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
@@ -101,4 +101,15 @@ describe('after a consent to another text version', () => {
     await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).toBeNull());
     expect(rider.stores.usage.getState().consent !== null).toBe(isGranted);
   });
+});
+
+it('counts a search without a result, but not its text', async () => {
+  const rider = await launchApp(await createPrivateProject());
+  act(() => navigationRef.navigate('Search'));
+  rider.stores.usage.getState().setConsent(true);
+
+  fireEvent.changeText(screen.getByLabelText('Search stations'), 'qqqqxxxx');
+
+  await waitFor(() => expect(rider.analytics.events).toHaveLength(2));
+  expect(rider.analytics.events[1]).toEqual({ name: 'searchCompleted', outcome: 'noResult' });
 });

@@ -29,6 +29,8 @@ const EXPECTED_COUNTS = {
   'lineChanged:replacementBus': 1,
   'tripEnded:manual': 1,
   'accountChanged:signedIn': 1,
+  'followChanged:station:followed': 1,
+  'weeklyOptInChanged:on': 1,
   'screenViewed:map': 1,
   'screenViewed:search': 1,
   'screenViewed:station': 2,

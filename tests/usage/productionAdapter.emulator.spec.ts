@@ -1,4 +1,5 @@
 import { getCityToday } from '@gleisfunk/dev/seed/usageTotals';
+import { DAY_MS } from '@gleisfunk/domain';
 import type { User } from 'firebase/auth';
 
 import { acquireSharedProject, createPrivateProject, type TestProject } from '../support/projects';
@@ -146,4 +147,15 @@ it('erases the consent and the pending counts with the account', async () => {
 
   expect(rider.stores.usage.getState()).toMatchObject({ consent: null, pendingCounts: {} });
   expect(getUsageStorageKeys(rider)).toEqual([]);
+});
+
+it('counts the device again when the app is opened on the next day', async () => {
+  const rider = await createConsentingRider(await createPrivateProject());
+  rider.network.disconnect();
+  rider.lifecycle.setForeground(false);
+
+  rider.clock.advance(1.1 * DAY_MS);
+  rider.lifecycle.setForeground(true);
+
+  expect(rider.stores.usage.getState().pendingCounts['deviceActive:en:ios']).toBe(2);
 });

@@ -83,6 +83,8 @@ async function openRemainingScreens(rider: Rider, project: TestProject): Promise
   await pressButton('Back');
   await waitForRoute('Settings');
   await signInAsModerator(project, rider);
+  rider.stores.follows.getState().setFollowed({ targetType: 'station', targetId: stationId }, true);
+  rider.stores.weeklyRanking.getState().setOptIn(true);
 
   const routes = {
     Account: undefined,

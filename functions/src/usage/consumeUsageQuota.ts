@@ -3,6 +3,7 @@ import {
   DOCUMENT_SCHEMA_VERSION,
   MAX_DAILY_USAGE_BATCH_COUNT,
 } from '@gleisfunk/domain';
+import * as z from 'zod/mini';
 
 import type { CallerContext } from '../shared/context';
 import { createRefusal } from '../shared/refusal';
@@ -10,6 +11,8 @@ import { getDeleteAt } from '../shared/timeToLive';
 import { assertAccountExists } from '../shared/tombstone';
 
 const QUOTA_RETENTION_DAYS = 2;
+
+const quotaSchema = z.optional(z.object({ day: z.string(), batchCount: z.int() }));
 
 /** Counts one batch against the caller's limit for `today`. It never sees the batch itself. */
 export async function consumeUsageQuota(
@@ -19,8 +22,8 @@ export async function consumeUsageQuota(
   const quotaReference = firestore.collection(COLLECTIONS.usageQuotas).doc(userId);
   await firestore.runTransaction(async (transaction) => {
     await assertAccountExists(firestore, transaction, userId);
-    const quota = await transaction.get(quotaReference);
-    const batchCount: number = quota.get('day') === today ? quota.get('batchCount') : 0;
+    const quota = quotaSchema.parse((await transaction.get(quotaReference)).data());
+    const batchCount = quota?.day === today ? quota.batchCount : 0;
     if (batchCount >= MAX_DAILY_USAGE_BATCH_COUNT) {
       throw createRefusal(
         'usageQuotaExceeded',

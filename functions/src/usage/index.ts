@@ -1,4 +1,4 @@
-import { usageBatchSchema } from '@gleisfunk/domain';
+import { CALLABLES } from '@gleisfunk/domain';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { createCallable } from '../shared/callable';
@@ -8,7 +8,7 @@ import { recordUsageBatch } from './recordUsageBatch';
 
 export function createUsageFunctions(): Record<string, object> {
   return {
-    recordUsageBatch: createCallable('rider', usageBatchSchema, recordUsageBatch),
+    recordUsageBatch: createCallable('rider', CALLABLES.recordUsageBatch.request, recordUsageBatch),
     deleteOldUsageTotals: onSchedule('every 24 hours', () =>
       deleteOldUsageTotals(createHandlerContext()),
     ),

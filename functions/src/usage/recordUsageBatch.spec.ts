@@ -1,11 +1,14 @@
 import { sumUsageShards, usageShardSchema, type UsageBatch } from '@gleisfunk/domain';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { randomUUID } from 'node:crypto';
 
 import { createPrivateProject } from '../../../tests/support/projects';
 import { findUserId } from '../testing/findUserId';
 import { describeRefusal, NOW, readCollection, readDocument } from '../testing/fixtures';
 import { recordUsageBatch } from './recordUsageBatch';
+
+jest.mock('firebase-functions/logger');
 
 const TODAY = '2026-07-08';
 const USER_ID = 'rider-uid';
@@ -15,6 +18,8 @@ let firestore: Firestore;
 beforeEach(async () => {
   ({ firestore } = await createPrivateProject());
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 function createBatch(days: UsageBatch['days'] = { [TODAY]: { tierReached: 2 } }): UsageBatch {
   return { batchId: randomUUID(), consentVersion: 1, days };
@@ -162,5 +167,15 @@ describe('privacy', () => {
     const [shard] = (await firestore.collection('usageTotals').get()).docs;
     expect(shard?.updateTime).toBeInstanceOf(Timestamp);
     expect(shard?.updateTime).not.toEqual(quota.updateTime);
+  });
+
+  it('logs nothing', async () => {
+    const methods = ['debug', 'info', 'log', 'warn', 'error'] as const;
+    const spies = methods.flatMap((method) => [
+      jest.spyOn(console, method),
+      jest.mocked(logger[method]),
+    ]);
+    await record(createBatch());
+    spies.forEach((spy) => expect(spy).not.toHaveBeenCalled());
   });
 });

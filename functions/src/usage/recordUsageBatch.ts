@@ -63,10 +63,9 @@ async function addToTotals(
   });
   const shardIndex = randomInt(USAGE_SHARD_COUNT);
   for (const [day, counts] of Object.entries(days)) {
-    const increments = Object.entries(counts).map(([key, count]) => [
-      key,
-      FieldValue.increment(count),
-    ]);
+    const increments = Object.entries(counts).map(
+      ([key, count]) => [key, FieldValue.increment(count)] as const,
+    );
     writes.set(
       firestore.collection(COLLECTIONS.usageTotals).doc(getUsageShardId(day, shardIndex)),
       { schemaVersion: DOCUMENT_SCHEMA_VERSION, day, counts: Object.fromEntries(increments) },

@@ -11,7 +11,7 @@ import {
 
 import type { MessageKey, Translate } from '../../i18n/translator';
 
-export interface EventCountRow {
+interface EventCountRow {
   name: UsageEventName;
   title: string;
   /** Each combination of values with its count; empty for an event without properties. */

@@ -37,15 +37,15 @@ export const dashboard: Messages['dashboard'] = {
   },
   tripFunnel: {
     title: 'Ablauf einer Fahrt',
-    started: 'Gestartet',
-    boarded: 'Eingestiegen',
-    arrived: 'Angekommen',
+    started: 'Start',
+    boarded: 'Einstieg',
+    arrived: 'Ankunft',
   },
   reportFunnel: {
     title: 'Ablauf einer Meldung',
     started: 'Begonnen',
-    submitted: 'Abgeschickt',
-    published: 'Veröffentlicht',
+    submitted: 'Gesendet',
+    published: 'Sichtbar',
   },
   alerts: {
     title: 'Öffnungsrate der Hinweise',

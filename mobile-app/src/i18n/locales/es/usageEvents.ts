@@ -28,7 +28,7 @@ export const usageEvents: UsageEventLabels = {
       startTrip: 'Iniciar viaje',
       trip: 'Viaje',
       changeLine: 'Cambiar de línea',
-      saved: 'Guardados',
+      saved: 'Guardado',
       recentAlerts: 'Alertas recientes',
       badges: 'Insignias',
       account: 'Cuenta',
@@ -110,11 +110,11 @@ export const usageEvents: UsageEventLabels = {
   },
   alertRaised: {
     title: 'Alerta mostrada',
-    source: { trip: 'Viaje', follow: 'Guardados' },
+    source: { trip: 'Viaje', follow: 'Guardado' },
   },
   alertOpened: {
     title: 'Alerta abierta',
-    source: { trip: 'Viaje', follow: 'Guardados' },
+    source: { trip: 'Viaje', follow: 'Guardado' },
   },
   permissionAnswered: {
     title: 'Permiso respondido',

@@ -28,7 +28,7 @@ export const usageEvents: UsageEventLabels = {
       startTrip: 'Yolculuğu başlat',
       trip: 'Yolculuk',
       changeLine: 'Hat değiştir',
-      saved: 'Kaydedilenler',
+      saved: 'Kayıtlı',
       recentAlerts: 'Son uyarılar',
       badges: 'Rozetler',
       account: 'Hesap',
@@ -110,11 +110,11 @@ export const usageEvents: UsageEventLabels = {
   },
   alertRaised: {
     title: 'Uyarı gösterildi',
-    source: { trip: 'Yolculuk', follow: 'Kaydedilenler' },
+    source: { trip: 'Yolculuk', follow: 'Kayıtlı' },
   },
   alertOpened: {
     title: 'Uyarı açıldı',
-    source: { trip: 'Yolculuk', follow: 'Kaydedilenler' },
+    source: { trip: 'Yolculuk', follow: 'Kayıtlı' },
   },
   permissionAnswered: {
     title: 'İzin yanıtlandı',

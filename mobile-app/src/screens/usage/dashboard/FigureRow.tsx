@@ -25,12 +25,14 @@ export function FigureRow({ label, detail, ratio, leading, hasBar }: FigureRowPr
     <View accessible aria-label={`${label}: ${detail}, ${spokenRatio}`} style={styles.row}>
       <View style={styles.text}>
         {leading}
-        <AppText variant="callout" style={styles.label}>
-          {label}
-        </AppText>
-        <AppText variant="caption" color="textMuted" style={styles.detail}>
-          {detail}
-        </AppText>
+        <View style={styles.description}>
+          <AppText variant="callout" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {detail}
+          </AppText>
+        </View>
         <AppText variant="bodyStrong" style={styles.ratio}>
           {formattedRatio}
         </AppText>
@@ -43,7 +45,15 @@ export function FigureRow({ label, detail, ratio, leading, hasBar }: FigureRowPr
 const styles = StyleSheet.create({
   row: { gap: 5 },
   text: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  label: { flex: 1 },
-  detail: { maxWidth: '40%', textAlign: 'right' },
+  // The detail moves below the label when both do not fit.
+  description: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  label: { flexShrink: 1 },
   ratio: { minWidth: 44, textAlign: 'right' },
 });

@@ -10,7 +10,7 @@ import { FirebaseError } from 'firebase/app';
 export const SERVER_MODES = ['accept', 'unreachable', 'loseResponse', 'delay'] as const;
 export const RESPONSE_DELAY_MS = 60_000;
 
-export interface FakeUsageServer {
+interface FakeUsageServer {
   mode: (typeof SERVER_MODES)[number];
   /** Every attempt, also the failed ones. */
   requests: UsageBatch[];
