@@ -6,20 +6,24 @@ import { FeedStatusNotice } from '../../../components/report/FeedStatusNotice';
 import { PendingReports } from '../../../components/report/PendingReports';
 import { Screen } from '../../../components/Screen';
 import { TicketReminder } from '../../../components/TicketReminder';
-import { useNow } from '../../../store/hooks';
+import { useAppStore, useNow } from '../../../store/hooks';
 import { NoticeBanners } from '../../notices/NoticeBanners';
 import { LocationPermissionNotice, NotificationPermissionNotice } from '../PermissionNotices';
 import { Timeline } from '../timeline/Timeline';
 import { useMatchingReports } from '../useMatchingReports';
-import { OtherTripReports } from './OtherTripReports';
+import { ElsewhereSection } from './ElsewhereSection';
+import { NextLegSection } from './NextLegSection';
 import { ProgressPrompt } from './ProgressPrompt';
 import { QuickReportBar } from './QuickReportBar';
 import { StillTrueCard } from './StillTrueCard';
 import { TripActions } from './TripActions';
 import { TripHero } from './TripHero';
 
+/** A timeline with more stops than this would bury the reports listed below it. */
+const LONG_TIMELINE_STOP_COUNT = 8;
+
 export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
-  const { leg } = trip;
+  const { leg, nextLeg } = trip;
   const progress = getTripProgress(trip, useNow());
   const reports = useMatchingReports();
   const currentStationId = getStop(leg, progress.stopIndex).stationId;
@@ -27,6 +31,15 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
     () => leg.stops.slice(leg.boardingIndex, leg.exitIndex + 1).map((stop) => stop.stationId),
     [leg],
   );
+
+  const matches = useAppStore('trip', (state) => state.matchesByReportId);
+  const nextLegReports = reports.filter(({ id }) => matches.get(id)?.legName === 'nextLeg');
+  const elsewhereReports = reports.filter(({ id }) => {
+    const match = matches.get(id);
+    return match?.legName === 'leg' && match.stopIndex === null;
+  });
+  const isElsewhereFirst =
+    elsewhereReports.length > 0 && leg.exitIndex - progress.stopIndex > LONG_TIMELINE_STOP_COUNT;
 
   // Under way, the timeline matters more than a choice that the rider has already seen.
   const isWaiting = trip.position.ride === null;
@@ -46,8 +59,10 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
         {isWaiting && permissionNotices}
         <NoticeBanners stationIds={routeStationIds} />
         <PendingReports />
+        {isElsewhereFirst && <ElsewhereSection reports={elsewhereReports} />}
         <Timeline trip={trip} progress={progress} reports={reports} />
-        <OtherTripReports trip={trip} reports={reports} />
+        {nextLeg !== null && <NextLegSection nextLeg={nextLeg} reports={nextLegReports} />}
+        {!isElsewhereFirst && <ElsewhereSection reports={elsewhereReports} />}
         {!isWaiting && permissionNotices}
         <TripActions trip={trip} progress={progress} />
         <TicketReminder />

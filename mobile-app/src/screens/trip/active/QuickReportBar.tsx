@@ -1,13 +1,15 @@
 import { REPORT_TYPES, type ReportType, type TripLeg } from '@gleisfunk/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { ReportTypeTile } from '../../../components/ReportTypeTile';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { createStyles } from '../../../theme';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 interface QuickReportBarProps {
   leg: TripLeg;
@@ -22,6 +24,7 @@ export const QuickReportBar = memo(function QuickReportBar({
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 
   function openReportForm(type: ReportType): void {
     const route = { location: { stationId }, lineId: leg.line.id, direction: leg.direction };
@@ -38,7 +41,7 @@ export const QuickReportBar = memo(function QuickReportBar({
           onPress={() => openReportForm(type)}
           style={styles.tile}
         >
-          <ReportTypeTile type={type} size={44} />
+          <ReportTypeTile type={type} size={isShortScreen ? 34 : 44} />
           <AppText variant="micro" maxFontSizeMultiplier={1.3} isCentered>
             {t(`transit.reportTypes.${type}`)}
           </AppText>
