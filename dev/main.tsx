@@ -19,15 +19,12 @@ import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 
-import { getEmulatorAddresses, PROJECT_ID } from './emulators/config';
+import { getEmulatorAddresses, PROJECT_ID, USAGE_SEND_INTERVAL_MS } from './emulators/config';
 import { createEmulatorClients } from './emulators/createEmulatorClients';
 import { createFakeAnalytics } from './fakeAnalytics';
 import { connectToFakeSender, createFakePushGateway } from './fakePush';
 import { postAsOtherRider } from './simulation/postAsOtherRider';
 import { TripSimulator } from './tripSimulator/TripSimulator';
-
-/** Far shorter than in production, so that counts reach the dashboard while you watch. */
-const USAGE_SEND_INTERVAL_MS = 10_000;
 
 // The emulators run on the computer that serves this bundle.
 const [metroHost] = Constants.expoConfig?.hostUri?.split(':') ?? [];

@@ -2,7 +2,7 @@ import type { FirebaseClients, KeyValueStorage } from '@gleisfunk/mobile-app/src
 import { createUsageAnalytics } from '@gleisfunk/mobile-app/src/services/usage/createUsageAnalytics';
 import { browserLocalPersistence } from 'firebase/auth';
 
-import type { EmulatorProject } from '../emulators/config';
+import { PROJECT_ID, USAGE_SEND_INTERVAL_MS, type EmulatorProject } from '../emulators/config';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
 import { createFakeAnalytics, type FakeAnalytics } from '../fakeAnalytics';
 import { connectToFakeSender, createFakePushGateway, type FakePushGateway } from '../fakePush';
@@ -47,8 +47,10 @@ export function createPreviewDevice(emulators: EmulatorProject, riderName: strin
   const persistence = browserLocalPersistence;
   const firebase = createEmulatorClients({ ...emulators, appName: riderName, persistence });
   const storage = createBrowserStorage(riderName);
+  // The counts always go to `PROJECT_ID`, so a page on another project does not send them early.
+  const sendIntervalMs = emulators.projectId === PROJECT_ID ? USAGE_SEND_INTERVAL_MS : undefined;
   const analytics = createFakeAnalytics(
-    createUsageAnalytics({ firebase, storage, appLifecycle: lifecycle }),
+    createUsageAnalytics({ firebase, storage, appLifecycle: lifecycle, sendIntervalMs }),
   );
   const push = createFakePushGateway();
   connectToFakeSender(push, emulators.projectId, emulators.addresses.firestore);

@@ -5,6 +5,9 @@ export const PROJECT_ID = 'demo-gleisfunk';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
+/** Far shorter than in production, so that counts reach the dashboard during a manual test. */
+export const USAGE_SEND_INTERVAL_MS = 10_000;
+
 export type EmulatorName = 'auth' | 'firestore' | 'functions';
 
 export interface Address {

@@ -9,7 +9,8 @@ const ACTION_TIMEOUT_MS = 45_000;
 const LOAD_TIMEOUT_MS = 180_000;
 const EMULATOR_ORIGINS = Object.values(getEmulatorAddresses()).map(formatOrigin);
 /** What Chromium and the Firestore SDK log about a failed connection. */
-const OFFLINE_ERROR_PATTERN = /ERR_INTERNET_DISCONNECTED|Could not reach Cloud Firestore/;
+const OFFLINE_ERROR_PATTERN =
+  /ERR_INTERNET_DISCONNECTED|ERR_NAME_NOT_RESOLVED|Could not reach Cloud Firestore/;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 

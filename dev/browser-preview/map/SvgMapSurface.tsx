@@ -11,6 +11,7 @@ import { useCamera } from './useCamera';
 /** The scale at which a phone shows about 4 km from side to side. */
 const REFERENCE_SCALE = 0.06;
 const REFERENCE_STREET_WIDTH = 3;
+const MAX_STREET_WIDTH = 7;
 
 /** The browser's stand-in for the native map: drag to pan, scroll or pinch to zoom. */
 export function SvgMapSurface(props: MapSurfaceProps): ReactElement {
@@ -54,7 +55,10 @@ function LineLayer({ polylines, transform }: LineLayerProps): ReactElement {
     () => polylines.map((line) => ({ ...line, path: createLinePath(line.points, origin) })),
     [polylines, origin],
   );
-  const streetWidth = REFERENCE_STREET_WIDTH * Math.sqrt(transform.k / REFERENCE_SCALE);
+  const streetWidth = Math.min(
+    REFERENCE_STREET_WIDTH * Math.sqrt(transform.k / REFERENCE_SCALE),
+    MAX_STREET_WIDTH,
+  );
 
   return (
     <svg aria-hidden style={styles.lines} fill="none" strokeLinecap="round" strokeLinejoin="round">
