@@ -55,7 +55,7 @@ function countLineBreaks(values: string[]): number {
  * Streams a UTF-8 CSV file to `onRow` and resolves to the row count. Skips blank rows. Absent
  * trailing values count as blank.
  */
-export function readCsv(bytes: Readable, options: CsvOptions): Promise<number> {
+export function readCsv(bytes: AsyncIterable<Buffer>, options: CsvOptions): Promise<number> {
   const { fileName, maxRowCount, onBytesRead, onRow } = options;
   let header: { columnIndexes: Map<string, number>; columnCount: number } | undefined;
   let lineNumber = 1;
