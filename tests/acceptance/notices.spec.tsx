@@ -57,7 +57,7 @@ it('reaches every notice of a day with three', async () => {
   const titles = ['Event A', 'Event B', 'Event C'];
   await launchWithNotices(...titles.map((title) => ({ texts: createGermanTexts(title) })));
 
-  fireEvent.press(await screen.findByLabelText('1 more notice'));
+  fireEvent.press(await screen.findByLabelText('2 more notices'));
 
   await screen.findByText('Also today');
   expect(screen.getAllByText(/^Event [ABC]$/)).toHaveLength(3);
@@ -82,9 +82,9 @@ it.each([
 });
 
 it.each([
-  ['an affected station', STATIONS.olympiastadion, 1],
-  ['another station', STATIONS.alexanderplatz, 0],
-])('has on %s the expected number of banners', async (_name, stationId, bannerCount) => {
+  ['an affected station', 1, STATIONS.olympiastadion],
+  ['another station', 0, STATIONS.alexanderplatz],
+])('on %s, the banner count is %i', async (_name, bannerCount, stationId) => {
   await launchWithNotices({});
 
   navigationRef.navigate('Station', { stationId });

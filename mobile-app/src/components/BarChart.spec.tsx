@@ -8,8 +8,8 @@ const BARS = [
   { label: 'Tuesday', value: 11 },
 ];
 
-beforeEach(() => {
-  renderComponent(<BarChart bars={BARS} summary="Most on Tuesday" />);
+beforeEach(async () => {
+  await renderComponent(<BarChart bars={BARS} summary="Most on Tuesday" />);
 });
 
 it('has its summary as the text equivalent', () => {

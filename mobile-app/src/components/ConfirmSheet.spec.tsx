@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ConfirmSheet } from './ConfirmSheet';
 import { renderComponent } from './testing/renderComponent';
 
-function renderSheet({ isLoading }) {
+async function renderSheet({ isLoading }) {
   const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
-  renderComponent(
+  await renderComponent(
     <ConfirmSheet
       isVisible
       title="Delete?"
@@ -18,16 +18,16 @@ function renderSheet({ isLoading }) {
   return handlers;
 }
 
-it('cancels on Android’s back button', () => {
-  const { onCancel } = renderSheet({ isLoading: false });
+it('cancels on Android’s back button', async () => {
+  const { onCancel } = await renderSheet({ isLoading: false });
 
   fireEvent(screen.getByText('Delete?'), 'requestClose');
 
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
 
-it('ignores a second confirmation while the first is pending', () => {
-  const { onConfirm } = renderSheet({ isLoading: true });
+it('ignores a second confirmation while the first is pending', async () => {
+  const { onConfirm } = await renderSheet({ isLoading: true });
 
   fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
 

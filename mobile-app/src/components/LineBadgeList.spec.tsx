@@ -9,20 +9,20 @@ function createLine(mode, shortName) {
 
 const SUBWAY_LINES = ['U1', 'U2', 'U3', 'U4'].map((name) => createLine('subway', name));
 
-it('announces a replacement bus named after a rail line as a bus', () => {
-  renderComponent(<LineBadgeList lines={[createLine('bus', 'U2')]} />);
+it('announces a replacement bus named after a rail line as a bus', async () => {
+  await renderComponent(<LineBadgeList lines={[createLine('bus', 'U2')]} />);
 
   expect(screen.getByRole('img', { name: 'Bus U2' })).toBeOnTheScreen();
 });
 
-it('counts the lines beyond maxCount', () => {
-  renderComponent(<LineBadgeList lines={SUBWAY_LINES} maxCount={1} />);
+it('counts the lines beyond maxCount', async () => {
+  await renderComponent(<LineBadgeList lines={SUBWAY_LINES} maxCount={1} />);
 
   expect(screen.getByLabelText('3 more lines')).toHaveTextContent('+3');
 });
 
-it('shows a marked line that maxCount would hide', () => {
-  renderComponent(
+it('shows a marked line that maxCount would hide', async () => {
+  await renderComponent(
     <LineBadgeList lines={SUBWAY_LINES} maxCount={1} markedLineIds={['subway:U4']} />,
   );
 

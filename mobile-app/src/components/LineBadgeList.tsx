@@ -55,8 +55,8 @@ const useStyles = createStyles(({ colors, radii }) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   marker: {
     position: 'absolute',
-    top: -4,
-    right: -3,
+    top: -6,
+    right: -4,
     width: 12,
     height: 12,
     borderRadius: radii.full,

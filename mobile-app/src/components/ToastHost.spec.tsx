@@ -11,13 +11,13 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-function showToast({ isPersistent }) {
-  const { toasts } = renderComponent(<ToastHost />);
+async function showToast({ isPersistent }) {
+  const { toasts } = await renderComponent(<ToastHost />);
   act(() => toasts.getState().showToast({ messageKey: 'common.done', tone: 'info', isPersistent }));
 }
 
-it('removes a toast after 5 seconds', () => {
-  showToast({ isPersistent: false });
+it('removes a toast after 5 seconds', async () => {
+  await showToast({ isPersistent: false });
   expect(screen.getByRole('alert')).toHaveTextContent('Done');
 
   act(() => jest.advanceTimersByTime(5000));
@@ -25,8 +25,8 @@ it('removes a toast after 5 seconds', () => {
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
-it('keeps a persistent toast until it is dismissed', () => {
-  showToast({ isPersistent: true });
+it('keeps a persistent toast until it is dismissed', async () => {
+  await showToast({ isPersistent: true });
   act(() => jest.advanceTimersByTime(60_000));
 
   fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));

@@ -84,9 +84,20 @@ async function openExistingNotice(context: SceneContext): Promise<void> {
   await context.page.getByText('Edit notice').waitFor();
 }
 
+function showQueueStatus(status: 'connecting' | 'error'): Scene['show'] {
+  return async (context) => {
+    await openAdmin(context);
+    await context.preview.evaluate(({ stores }, state) => stores.reviewQueue.setState(state), {
+      status,
+    });
+  };
+}
+
 export const scenes: Scene[] = [
   { name: 'review-queue', seed: seedFlaggedReports, show: openAdmin },
   { name: 'review-queue-empty', show: openAdmin },
+  { name: 'review-queue-loading', show: showQueueStatus('connecting') },
+  { name: 'review-queue-error', show: showQueueStatus('error') },
   {
     name: 'review-queue-offline',
     seed: seedFlaggedReports,
@@ -158,7 +169,7 @@ export const scenes: Scene[] = [
   {
     name: 'notice-banners',
     seed: seedNotices,
-    show: ({ page }) => page.getByText('+1', { exact: true }).waitFor(),
+    show: ({ page }) => page.getByText('+2', { exact: true }).waitFor(),
   },
   {
     name: 'notice',

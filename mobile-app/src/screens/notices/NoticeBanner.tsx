@@ -44,7 +44,8 @@ export function NoticeBanner({
       {overflowCount > 0 && (
         <AppText
           variant="label"
-          color="onHighlight"
+          color="highlight"
+          style={styles.overflowCount}
           aria-label={t('notices.moreNotices', { count: overflowCount })}
         >
           +{overflowCount}
@@ -75,5 +76,12 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.highlight,
   },
   text: { flex: 1 },
+  overflowCount: {
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: radii.tile,
+    overflow: 'hidden',
+    backgroundColor: colors.onHighlight,
+  },
   title: { fontFamily: FONT_FAMILIES.bold },
 }));

@@ -62,7 +62,7 @@ export const admin = {
       title: 'Title',
       body: 'Details',
     },
-    requiredLanguage: 'German is required. The ticket reminder is added for you.',
+    requiredLanguage: 'German is required. Every notice also shows the ticket reminder.',
     optionalLanguage: 'Optional. If you leave both fields empty, riders see the German text.',
     preview: 'Preview · %{language}',
     addStation: 'Add a station',

@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const notices: Messages['notices'] = {
   title: 'Etkinlik duyurusu',
-  bannerReminder: 'Kalabalık olacak. Geçerli biletini yanına al.',
+  bannerReminder: 'Kalabalık olacak. Geçerli biletle bin.',
   moreNotices: {
     one: '%{count} duyuru daha',
     other: '%{count} duyuru daha',
