@@ -8,6 +8,7 @@ import { waitUntil } from '../support/waitUntil';
 
 const ALEXANDERPLATZ_MARKER = `marker-station:${STATIONS.alexanderplatz}`;
 const ALERT_TIMEOUT_MS = 30_000;
+const EXPORT_TIMEOUT_MS = 600_000;
 
 let browser;
 let server;
@@ -15,7 +16,7 @@ let server;
 beforeAll(async () => {
   server = await startPreviewServer();
   browser = await launchBrowser();
-});
+}, EXPORT_TIMEOUT_MS);
 
 afterAll(async () => {
   server?.close();

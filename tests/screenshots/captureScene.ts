@@ -51,10 +51,11 @@ async function applyVariant({ page, preview }: PreviewPage, variant: Variant): P
   await page.setViewportSize(variant.viewport);
   await setSafeAreaInsets(page, variant.insets);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
-  await preview.evaluate(
-    ({ stores }, locale) => stores.settings.getState().setLocale(locale),
-    variant.locale,
-  );
+  // react-native-web's useColorScheme can miss the media change, so the setting follows too.
+  await preview.evaluate(({ stores }, { locale, colorScheme }) => {
+    stores.settings.getState().setLocale(locale);
+    stores.settings.getState().setAppearance(colorScheme);
+  }, variant);
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 

@@ -33,9 +33,7 @@ export interface RiderOptions extends Partial<DeviceInfo> {
 }
 
 /** One installation of the app. `stores` and `firebase` are replaced on every start. */
-export interface Rider extends TestDevice {
-  readonly stores: Stores;
-  readonly firebase: FirebaseClients;
+export interface Rider extends TestDevice, RunningApp {
   network: TestNetwork;
   /** Waits for the sign-in. */
   getUserId(): Promise<string>;
@@ -88,33 +86,27 @@ export async function createRider(
   }
 
   options.beforeStart?.({ ...device, network });
-  let app = await startApp(null);
-
-  async function stopApp(): Promise<void> {
-    app.stores.dispose();
-    await deleteApp(app.firebase.auth.app);
-  }
-  addCleanup(stopApp);
-
-  if (isOnboarded) {
-    app.stores.settings.getState().completeOnboarding();
-  }
-
-  return {
+  const rider: Rider = {
     ...device,
+    ...(await startApp(null)),
     network,
-    get stores() {
-      return app.stores;
-    },
-    get firebase() {
-      return app.firebase;
-    },
-    getUserId: () => waitUntil(() => app.firebase.auth.currentUser?.uid),
+    getUserId: () => waitUntil(() => rider.firebase.auth.currentUser?.uid),
     async restart(whileStopped) {
-      const user = app.firebase.auth.currentUser;
-      await stopApp();
+      const user = rider.firebase.auth.currentUser;
+      await stopApp(rider);
       await whileStopped?.();
-      app = await startApp(user);
+      Object.assign(rider, await startApp(user));
     },
   };
+  addCleanup(() => stopApp(rider));
+
+  if (isOnboarded) {
+    rider.stores.settings.getState().completeOnboarding();
+  }
+  return rider;
+}
+
+async function stopApp({ stores, firebase }: RunningApp): Promise<void> {
+  stores.dispose();
+  await deleteApp(firebase.auth.app);
 }
