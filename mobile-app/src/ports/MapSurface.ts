@@ -12,9 +12,9 @@ export interface MapMarker {
   id: string;
   position: Coordinates;
   /** The point of `view` that lies on `position`, as fractions of its width and height. */
-  anchor: { x: 0.5; y: number };
-  /** The height of `view` in points. Its width follows its content. */
-  height: number;
+  anchor: { x: number; y: number };
+  /** The same placement in points: from `position` to the center of `view`. */
+  centerOffset: { x: number; y: number };
   zIndex: number;
   accessibilityLabel: string;
   /** Changes whenever `view` looks different; a surface redraws a marker only then. */

@@ -8,18 +8,19 @@ import {
 } from '@gleisfunk/timetable';
 
 import type { LocatedReport } from '../report';
-import type { MarkerSymbol, SelectedMarker } from './marker';
+import { getDotLabelPlacements, VERTICAL_PLACEMENTS } from './labelPlacements';
+import { MAX_MARKER_COUNT, type DotSymbol, type SelectedMarker } from './marker';
 import { placeLabels, removeCoveredMarkers } from './placeLabels';
-import { getStationGroupId, groupReportsByLocation, type ReportGroup } from './reportGroups';
+import { groupReportsByLocation, type ReportGroup } from './reportGroups';
 import { selectBadges } from './selectBadges';
+import { selectDots } from './selectDots';
 import { selectPlatformPins } from './selectPlatformPins';
-import { getMetersPerPoint, getPaddedBounds, projectPosition, type Viewport } from './viewport';
-import { getZoomTier } from './zoomTiers';
+import { getMetersPerPoint, getPaddedBounds, type Viewport } from './viewport';
+import { getZoomTier, type ZoomTier } from './zoomTiers';
 
-export const MAX_MARKER_COUNT = 100;
 /** Markers this many points outside the viewport are mounted too, so none is cut off at an edge. */
 const VIEWPORT_MARGIN = 40;
-const MIN_DOT_DISTANCE = 16;
+const MAX_DOT_LABEL_OVERLAP = 5;
 const MAX_PLATFORM_OFFSET_METERS = 400;
 const RAIL_MODES = new Set<Mode | undefined>(['subway', 'suburban', 'regional']);
 
@@ -28,9 +29,14 @@ export type MarkerSelector = (
   reports: readonly LocatedReport[],
 ) => SelectedMarker[];
 
+/** A new report then comes last, so it joins one cluster and regroups none. */
+function sortOldestFirst(reports: readonly LocatedReport[]): LocatedReport[] {
+  return [...reports].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+}
+
 /**
  * The selector lays out the stations without regard to reports and then puts the badges on top,
- * so that a new report changes only its own marker and what that marker covers.
+ * so that a new report changes only its own marker and those that it covers or displaces.
  */
 export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
   const rankedStations = rankStations(index.timetable);
@@ -49,40 +55,25 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
     return (station && importanceByStation.get(station)) ?? 0;
   }
 
-  function getDotSymbol(station: Station): MarkerSymbol {
+  function getDotSymbol(station: Station, { railDots }: ZoomTier): DotSymbol {
     const railLineCount = countRailLines(station);
     if (railLineCount === 0) {
       return 'stop';
     }
-    return railLineCount === 1 ? 'station' : 'interchange';
+    return railLineCount === 1 ? railDots.single : railDots.multiple;
   }
 
-  function selectDots(candidates: Station[], bounds: Bounds, viewport: Viewport): SelectedMarker[] {
-    const dots: SelectedMarker[] = [];
-    for (const station of candidates) {
-      if (dots.length === MAX_MARKER_COUNT) {
-        break;
-      }
-      if (!isInBounds(station, bounds)) {
-        continue;
-      }
-      const point = projectPosition(station, viewport);
-      const isTooClose = dots.some(
-        ({ point: { x, y } }) => (x - point.x) ** 2 + (y - point.y) ** 2 < MIN_DOT_DISTANCE ** 2,
-      );
-      if (!isTooClose) {
-        const id = getStationGroupId(station.id);
-        dots.push({
-          id,
-          symbol: getDotSymbol(station),
-          position: station,
-          point,
-          station,
-          reports: [],
-        });
-      }
-    }
-    return dots;
+  function selectLabeledDots(tier: ZoomTier, bounds: Bounds, viewport: Viewport): SelectedMarker[] {
+    const candidates = tier.detail === 'rail' ? railStations : railFirstStations;
+    const dots = selectDots(candidates, bounds, viewport, (station) => getDotSymbol(station, tier));
+    return placeLabels(dots, {
+      getPlacements: (station) =>
+        getImportance(station) >= (tier.minLabelImportance ?? Infinity)
+          ? getDotLabelPlacements(station, index)
+          : [],
+      maxOverlap: MAX_DOT_LABEL_OVERLAP,
+      maxX: viewport.width,
+    });
   }
 
   function selectPins(groups: ReportGroup[], bounds: Bounds, viewport: Viewport): SelectedMarker[] {
@@ -95,34 +86,26 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
     );
   }
 
-  /** The order depends on neither scores nor counts, so a badge keeps its role over time. */
-  function sortGroups(groups: ReportGroup[]): ReportGroup[] {
-    return groups
-      .map((group) => ({ group, importance: getImportance(group.station) }))
-      .sort((a, b) => b.importance - a.importance || (a.group.id < b.group.id ? -1 : 1))
-      .map(({ group }) => group);
-  }
-
   return (viewport, reports) => {
-    const { detail, minLabelImportance } = getZoomTier(getMetersPerPoint(viewport));
+    const tier = getZoomTier(getMetersPerPoint(viewport));
     const bounds = getPaddedBounds(viewport, VIEWPORT_MARGIN);
-    const groups = sortGroups(groupReportsByLocation(reports, index));
-    const showsPlatforms = detail === 'platforms';
+    const groups = groupReportsByLocation(sortOldestFirst(reports), index);
+    const showsPlatforms = tier.detail === 'platforms';
 
     const badgeGroups = showsPlatforms ? groups.filter(({ station }) => !station) : groups;
-    const badges = placeLabels(
-      selectBadges(badgeGroups, bounds, viewport),
-      () => minLabelImportance !== null,
-    );
+    const badges = placeLabels(selectBadges(badgeGroups, bounds, viewport, getImportance), {
+      getPlacements: (_station, { x }) =>
+        tier.minLabelImportance !== null && x >= 0 && x <= viewport.width
+          ? VERTICAL_PLACEMENTS
+          : [],
+    });
     const symbols = showsPlatforms
-      ? selectPins(groups, bounds, viewport)
-      : selectDots(detail === 'rail' ? railStations : railFirstStations, bounds, viewport);
-    const labeledSymbols = placeLabels(
-      symbols,
-      (station) => getImportance(station) >= (minLabelImportance ?? Infinity),
-    );
+      ? placeLabels(selectPins(groups, bounds, viewport), {
+          getPlacements: () => VERTICAL_PLACEMENTS,
+        })
+      : selectLabeledDots(tier, bounds, viewport);
 
-    const markers = [...badges, ...removeCoveredMarkers(labeledSymbols, badges)];
+    const markers = [...badges, ...removeCoveredMarkers(symbols, badges)];
     return [
       ...markers.filter((marker) => marker.reports.length > 0),
       ...markers.filter((marker) => marker.reports.length === 0),

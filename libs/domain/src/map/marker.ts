@@ -3,9 +3,17 @@ import type { Coordinates, Line, Station } from '@gleisfunk/timetable';
 import type { LocatedReport } from '../report';
 import type { ScreenPoint } from './viewport';
 
-/** `stop`, `station` and `interchange` are dots; `badge` and `cluster` show a report count. */
-export type MarkerSymbol = 'stop' | 'station' | 'interchange' | 'platform' | 'badge' | 'cluster';
-export type LabelPlacement = 'below' | 'above';
+/** A station without reports. `stop` is one without a rail line. */
+export type DotSymbol = 'stop' | 'smallDot' | 'mediumDot' | 'largeDot';
+export type MarkerSymbol = DotSymbol | 'platform' | 'badge' | 'cluster';
+
+export const LABEL_DIRECTIONS = {
+  below: { x: 0, y: 1 },
+  above: { x: 0, y: -1 },
+  right: { x: 1, y: 0 },
+  left: { x: -1, y: 0 },
+};
+export type LabelPlacement = keyof typeof LABEL_DIRECTIONS;
 
 export interface SelectedMarker {
   /** A station keeps its id with and without reports, and as the leading member of a cluster. */
@@ -29,39 +37,67 @@ interface Size {
   height: number;
 }
 
-/** The space that each symbol occupies, in points. The marker views must stay within it. */
+/** The space that is kept free for each symbol, in points. */
 export const MARKER_SIZES: Record<MarkerSymbol, Size> = {
   stop: { width: 9, height: 9 },
-  station: { width: 11, height: 11 },
-  interchange: { width: 14, height: 14 },
-  platform: { width: 128, height: 30 },
+  smallDot: { width: 8, height: 8 },
+  mediumDot: { width: 11, height: 11 },
+  largeDot: { width: 15, height: 15 },
+  platform: { width: 84, height: 32 },
   badge: { width: 52, height: 30 },
   cluster: { width: 52, height: 30 },
 };
-export const MARKER_LABEL = { height: 18, gap: 2, maxWidth: 170, characterWidth: 6.8, padding: 6 };
-export const MAX_PLATFORM_LINE_COUNT = 3;
+export const MARKER_LABEL = { height: 18, gap: 2, maxWidth: 190, characterWidth: 6.6, padding: 5 };
+export const MAX_MARKER_COUNT = 100;
 
 /** A rectangle by its center. */
 export type Box = ScreenPoint & Size;
 
-const PLATFORM_LINE_WIDTH = 36;
-const PLATFORM_PADDING = 8;
+/** The widths of the parts of a platform pin. */
+const PIN_WIDTHS = { padding: 8, line: 42, overflow: 22, count: 50 };
 
-export function getSymbolBox({ symbol, point, lines }: SelectedMarker): Box {
-  const { width, height } = MARKER_SIZES[symbol];
-  const contentWidth = lines ? lines.length * PLATFORM_LINE_WIDTH + PLATFORM_PADDING : width;
-  return { x: point.x, y: point.y, width: Math.min(width, contentWidth), height };
+/** Returns the lines that a platform pin names: two, or beside a report count one. */
+export function getShownLines({ lines = [], reports }: SelectedMarker): Line[] {
+  const reportedLine = lines.find(({ id }) => reports.some(({ lineId }) => lineId === id));
+  return reportedLine ? [reportedLine] : lines.slice(0, reports.length > 0 ? 1 : 2);
 }
 
-/** Estimates the width from the name's length, because text is measured only after rendering. */
+export function getSymbolBox(marker: SelectedMarker): Box {
+  const { symbol, point, lines, reports } = marker;
+  const { width, height } = MARKER_SIZES[symbol];
+  if (!lines) {
+    return { x: point.x, y: point.y, width, height };
+  }
+  const shownCount = getShownLines(marker).length;
+  const pinWidth =
+    PIN_WIDTHS.padding +
+    shownCount * PIN_WIDTHS.line +
+    (lines.length > shownCount ? PIN_WIDTHS.overflow : 0) +
+    (reports.length > 0 ? PIN_WIDTHS.count : 0);
+  return { x: point.x, y: point.y, width: pinWidth, height };
+}
+
+/** "Alexanderplatz", or "Alexanderplatz +2" for a cluster with two more members. */
+export function getLabelText({ station, memberPositions }: SelectedMarker): string {
+  const name = station?.name ?? '';
+  return memberPositions ? `${name} +${memberPositions.length - 1}` : name;
+}
+
+/** An upper estimate from the text's length, because text is measured only after rendering. */
+export function getLabelWidth(marker: SelectedMarker): number {
+  const { maxWidth, characterWidth, padding } = MARKER_LABEL;
+  return Math.min(maxWidth, (getLabelText(marker).length + 1) * characterWidth + 2 * padding);
+}
+
 export function getLabelBox(marker: SelectedMarker, placement: LabelPlacement): Box {
-  const { height, gap, maxWidth, characterWidth, padding } = MARKER_LABEL;
-  const distance = MARKER_SIZES[marker.symbol].height / 2 + gap + height / 2;
-  const textWidth = (marker.station?.name.length ?? 0) * characterWidth;
+  const { height, gap } = MARKER_LABEL;
+  const width = getLabelWidth(marker);
+  const symbol = getSymbolBox(marker);
+  const direction = LABEL_DIRECTIONS[placement];
   return {
-    x: marker.point.x,
-    y: marker.point.y + (placement === 'below' ? distance : -distance),
-    width: Math.min(maxWidth, textWidth + 2 * padding),
+    x: symbol.x + direction.x * ((symbol.width + width) / 2 + gap),
+    y: symbol.y + direction.y * ((symbol.height + height) / 2 + gap),
+    width,
     height,
   };
 }

@@ -8,9 +8,18 @@ import {
   type LabelPlacement,
   type SelectedMarker,
 } from './marker';
+import type { ScreenPoint } from './viewport';
 
-const PLACEMENTS: LabelPlacement[] = ['below', 'above'];
-const MIN_LABEL_DISTANCE = 6;
+const MIN_LABEL_DISTANCE = 4;
+
+interface LabelRules {
+  /** In order of preference. An empty list leaves the station without a label. */
+  getPlacements(station: Station, point: ScreenPoint): readonly LabelPlacement[];
+  /** How many points the margin of a label may overlap a symbol. */
+  maxOverlap?: number;
+  /** If given, a label must lie between 0 and this x coordinate. */
+  maxX?: number;
+}
 
 /**
  * Gives each station one label, where it covers neither a symbol of `markers` nor another label.
@@ -18,7 +27,7 @@ const MIN_LABEL_DISTANCE = 6;
  */
 export function placeLabels(
   markers: readonly SelectedMarker[],
-  isLabelAllowed: (station: Station) => boolean,
+  { getPlacements, maxOverlap = 0, maxX }: LabelRules,
 ): SelectedMarker[] {
   const symbolBoxes = markers.map(getSymbolBox);
   const labelBoxes: Box[] = [];
@@ -26,22 +35,20 @@ export function placeLabels(
 
   function isFree(box: Box): boolean {
     return (
+      (maxX === undefined || (box.x >= box.width / 2 && box.x + box.width / 2 <= maxX)) &&
       !labelBoxes.some((other) => areBoxesColliding(box, other, MIN_LABEL_DISTANCE)) &&
-      !symbolBoxes.some((other) => areBoxesColliding(box, other))
+      !symbolBoxes.some((other) => areBoxesColliding(box, other, -maxOverlap))
     );
   }
 
   return markers.map((marker) => {
-    const { station, symbol } = marker;
-    if (
-      !station ||
-      symbol === 'cluster' ||
-      labeledStations.has(station) ||
-      !isLabelAllowed(station)
-    ) {
+    const { station, point } = marker;
+    if (!station || labeledStations.has(station)) {
       return marker;
     }
-    const labelPlacement = PLACEMENTS.find((placement) => isFree(getLabelBox(marker, placement)));
+    const labelPlacement = getPlacements(station, point).find((placement) =>
+      isFree(getLabelBox(marker, placement)),
+    );
     if (!labelPlacement) {
       return marker;
     }

@@ -1,4 +1,4 @@
-import { isInBounds, type Bounds } from '@gleisfunk/timetable';
+import { isInBounds, type Bounds, type Station } from '@gleisfunk/timetable';
 
 import { areBoxesColliding, getSymbolBox, type Box, type SelectedMarker } from './marker';
 import type { ReportGroup } from './reportGroups';
@@ -31,12 +31,14 @@ function clusterBadges(badges: readonly SelectedMarker[], gap: number): Cluster[
 
 /**
  * Returns badges that together count every report of `groups` within `bounds`. A badge that would
- * overlap an earlier one joins it, which makes that one a cluster.
+ * overlap an earlier one joins it, which makes that one a cluster, named after its most
+ * important station.
  */
 export function selectBadges(
   groups: readonly ReportGroup[],
   bounds: Bounds,
   viewport: Viewport,
+  getImportance: (station: Station | null) => number,
 ): SelectedMarker[] {
   const badges: SelectedMarker[] = [];
   for (const { id, station, position, reports } of groups) {
@@ -46,14 +48,19 @@ export function selectBadges(
     }
   }
 
-  return clusterBadges(badges, MIN_BADGE_GAP).map(({ leader, members }) =>
-    members.length === 1
-      ? leader
-      : {
-          ...leader,
-          symbol: 'cluster',
-          reports: members.flatMap((member) => member.reports),
-          memberPositions: members.map((member) => member.position),
-        },
-  );
+  return clusterBadges(badges, MIN_BADGE_GAP).map(({ leader, members }) => {
+    if (members.length === 1) {
+      return leader;
+    }
+    const { station } = members.reduce((best, member) =>
+      getImportance(member.station) > getImportance(best.station) ? member : best,
+    );
+    return {
+      ...leader,
+      symbol: 'cluster',
+      station,
+      reports: members.flatMap((member) => member.reports),
+      memberPositions: members.map((member) => member.position),
+    };
+  });
 }

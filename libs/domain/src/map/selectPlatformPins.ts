@@ -11,7 +11,9 @@ import {
 import { getServedPlatforms, selectPlatformReports, type ServedPlatform } from './platforms';
 import { projectPosition, type Viewport } from './viewport';
 
-const MIN_PIN_GAP = 6;
+const MIN_PIN_GAP = 2;
+const PIN_ROW_SHIFTS = [0, 1, -1];
+const REPORT_PIN_ROW_SHIFTS = [0, 1, -1, 2, -2, 3, -3];
 
 interface PlatformPinContext {
   index: TimetableIndex;
@@ -20,7 +22,7 @@ interface PlatformPinContext {
   getReports(station: Station): readonly LocatedReport[];
 }
 
-/** Platforms whose pins would overlap share one pin. */
+/** Platforms that are close together share one pin. */
 function createStationPins(station: Station, context: PlatformPinContext): SelectedMarker[] {
   const { index, viewport, getReports } = context;
   const stationPlatforms = getServedPlatforms(station.id, index);
@@ -46,18 +48,36 @@ function createStationPins(station: Station, context: PlatformPinContext): Selec
   }));
 }
 
-/** A pin without reports is left out if it would overlap a pin of an earlier station. */
+function shiftPin(pin: SelectedMarker, rowCount: number, viewport: Viewport): SelectedMarker {
+  const distance = rowCount * (MARKER_SIZES.platform.height + MIN_PIN_GAP);
+  const degreesPerPoint = (viewport.bounds.north - viewport.bounds.south) / viewport.height;
+  return {
+    ...pin,
+    point: { x: pin.point.x, y: pin.point.y + distance },
+    position: { lat: pin.position.lat - distance * degreesPerPoint, lon: pin.position.lon },
+  };
+}
+
+/**
+ * A pin that would overlap an earlier one moves down or up. If there is no space nearby, it is
+ * left out, unless it has reports.
+ */
 export function selectPlatformPins(
   stations: readonly Station[],
   context: PlatformPinContext,
 ): SelectedMarker[] {
   const pins: SelectedMarker[] = [];
+  const isFree = (pin: SelectedMarker): boolean =>
+    !pins.some((other) => areBoxesColliding(getSymbolBox(pin), getSymbolBox(other)));
+
   for (const pin of stations.flatMap((station) => createStationPins(station, context))) {
-    const box = getSymbolBox(pin);
-    const isColliding = pins.some((other) => areBoxesColliding(box, getSymbolBox(other)));
-    if (isInBounds(pin.position, context.bounds) && (pin.reports.length > 0 || !isColliding)) {
-      pins.push(pin);
+    const hasReports = pin.reports.length > 0;
+    const freePin = (hasReports ? REPORT_PIN_ROW_SHIFTS : PIN_ROW_SHIFTS)
+      .map((rowCount) => shiftPin(pin, rowCount, context.viewport))
+      .find(isFree);
+    if (freePin || hasReports) {
+      pins.push(freePin ?? pin);
     }
   }
-  return pins;
+  return pins.filter(({ position }) => isInBounds(position, context.bounds));
 }

@@ -7,7 +7,7 @@ interface NameRules {
   expandWord(word: string): string;
   /** Expands only what a period marks as abbreviated, because "Buch" also ends in "ch". */
   splitStationName(name: string): string[];
-  /** Drops words such as "S", "Bahnhof" or "U8", unless no other word remains. */
+  /** Drops words such as "S", "Bhf", "UBahn" or "U8", unless no other word remains. */
   dropIgnoredWords(words: string[]): string[];
 }
 
@@ -17,7 +17,9 @@ export function createNameRules({ metadata, lines }: Timetable): NameRules {
     .sort((first, second) => second.short.length - first.short.length);
   // A line name without a letter stays, because station names contain numbers too.
   const lineNames = lines.map((line) => line.shortName).filter((name) => /^\D+\d/.test(name));
-  const ignoredWords = new Set([...metadata.searchRules.ignoredWords, ...lineNames].map(foldText));
+  const cityWords = metadata.searchRules.ignoredWords;
+  const compoundWords = cityWords.flatMap((first) => cityWords.map((second) => first + second));
+  const ignoredWords = new Set([...cityWords, ...compoundWords, ...lineNames].map(foldText));
 
   function expandWord(word: string): string {
     const match = abbreviations.find(({ short }) => word.endsWith(short));
@@ -29,7 +31,7 @@ export function createNameRules({ metadata, lines }: Timetable): NameRules {
     splitStationName: (name) =>
       splitWords(name.replace(/(\p{L}+)\./gu, (word) => `${expandWord(foldText(word))} `)),
     dropIgnoredWords(words) {
-      const remainingWords = words.filter((word) => !ignoredWords.has(word));
+      const remainingWords = words.filter((word) => !ignoredWords.has(expandWord(word)));
       return remainingWords.length > 0 ? remainingWords : words;
     },
   };

@@ -51,7 +51,8 @@ export function HappeningNowHeader({
         )}
       </AppPressable>
       <IconButton
-        icon={isFilterVisible ? 'close' : 'options-outline'}
+        icon={isFilterVisible ? 'options' : 'options-outline'}
+        color={isFilterVisible ? 'accent' : 'text'}
         label={t(isFilterVisible ? 'map.sheet.removeFilter' : 'map.sheet.filter')}
         variant="plain"
         onPress={onToggleFilter}

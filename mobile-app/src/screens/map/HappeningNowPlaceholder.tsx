@@ -40,7 +40,7 @@ export function HappeningNowPlaceholder({
       icon="radio-outline"
       tone="accent"
       title={t('common.noReports')}
-      subtitle={t(isFiltered ? 'map.sheet.emptyFilterMessage' : 'map.sheet.emptyMessage')}
+      subtitle={t(isFiltered ? 'map.sheet.emptyFilterMessage' : 'map.noReportsMessage')}
     />
   ) : null;
 }

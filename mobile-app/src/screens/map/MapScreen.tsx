@@ -7,15 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocationRequest } from '../../components/search/useLocationRequest';
 import type { MapSurfaceHandle } from '../../ports';
 import { useAppStore, useStores, useTimetable } from '../../store/hooks';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, useTheme, withOpacity } from '../../theme';
 import { getClusterBounds, getNeighborhoodBounds, getOverviewBounds } from './cameraBounds';
 import { HappeningNowSheet } from './HappeningNowSheet';
 import { MapOverlay, OVERLAY_ROW_HEIGHT } from './MapOverlay';
 import { NetworkMap } from './NetworkMap';
 import { PointReportsSheet } from './PointReportsSheet';
 
-/** The header, two rows and the start of a third. */
-const MAX_COLLAPSED_SHEET_HEIGHT = 220;
+/** The header and two rows. */
+const MAX_COLLAPSED_SHEET_HEIGHT = 200;
 const MAX_COLLAPSED_SHEET_FRACTION = 0.26;
 
 export function MapScreen(): ReactElement {
@@ -76,6 +76,7 @@ export function MapScreen(): ReactElement {
           onCenterChange={setCameraCenter}
         />
       </View>
+      <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <MapOverlay locationRequest={locationRequest} bottomInset={sheetHeight} />
       <HappeningNowSheet
         reports={reports}
@@ -92,4 +93,13 @@ export function MapScreen(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.mapLand },
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: withOpacity(colors.mapLand, 0.8),
+    boxShadow: `0 0 12px 8px ${withOpacity(colors.mapLand, 0.9)}`,
+    pointerEvents: 'none',
+  },
 }));

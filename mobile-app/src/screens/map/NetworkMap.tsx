@@ -81,7 +81,7 @@ export function NetworkMap({
   }
 
   return (
-    <View style={styles.map} onLayout={handleLayout}>
+    <View testID="network-map" style={styles.map} onLayout={handleLayout}>
       <MapSurfaceSlot
         {...surfaceProps}
         polylines={polylines}

@@ -1,4 +1,5 @@
 import type { Station } from '@gleisfunk/timetable';
+import { StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
@@ -25,7 +26,7 @@ export function PickReportLocationScreen({
     if (route.params.mode === 'start') {
       navigation.replace('NewReport', { source: 'map', location });
     } else {
-      navigation.popTo('NewReport', { location }, { merge: true });
+      navigation.dispatch(StackActions.popTo('NewReport', { location }, { merge: true }));
     }
   }
 

@@ -1,17 +1,20 @@
-import { getMostSevereType, type ReportGroup } from '@gleisfunk/domain';
+import { findNearestStations, getMostSevereType, type ReportGroup } from '@gleisfunk/domain';
 import { getElement } from '@gleisfunk/timetable';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CountBadge } from '../../components/CountBadge';
 import { Icon } from '../../components/Icon';
 import { LineBadgeList } from '../../components/LineBadgeList';
 import { ListRow } from '../../components/ListRow';
+import { formatDistance } from '../../components/search/formatDistance';
 import { formatReportHeadline, formatReportLocation } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
 
-const MAX_LINE_COUNT = 5;
+/** The row's width without its line badges, and the width of a wide badge. */
+const RESERVED_WIDTH = 150;
+const LINE_BADGE_WIDTH = 42;
 
 interface ReportGroupRowProps {
   group: ReportGroup;
@@ -19,18 +22,28 @@ interface ReportGroupRowProps {
 }
 
 export function ReportGroupRow({ group, onPress }: ReportGroupRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, locale } = useTranslation();
   const index = useTimetable();
-  const { id, station, reports } = group;
+  const { width } = useWindowDimensions();
+  const { id, station, position, reports } = group;
   const topReport = getElement(reports, 0);
   const name = station?.name ?? formatReportLocation(topReport, index, t);
   const headline = formatReportHeadline(topReport, 'station', index, t);
+
+  const distanceTexts = (position && !station ? findNearestStations(position, index) : [])
+    .slice(0, 1)
+    .map((nearest) =>
+      t('map.sheet.distanceFrom', {
+        distance: formatDistance(nearest.distanceMeters, locale, t),
+        name: nearest.station.name,
+      }),
+    );
 
   return (
     <ListRow
       testID={`report-group-${id}`}
       title={name}
-      subtitle={station ? undefined : headline}
+      subtitle={station ? undefined : [headline, ...distanceTexts].join(' · ')}
       aria-label={`${name}: ${headline}. ${t('common.reportCount', { count: reports.length })}`}
       onPress={() => onPress(group)}
       trailing={
@@ -43,7 +56,7 @@ export function ReportGroupRow({ group, onPress }: ReportGroupRowProps): ReactEl
       {station && (
         <LineBadgeList
           lines={index.getStationLines(station.id)}
-          maxCount={MAX_LINE_COUNT}
+          maxCount={Math.floor((width - RESERVED_WIDTH) / LINE_BADGE_WIDTH)}
           markedLineIds={reports.flatMap(({ lineId }) => lineId ?? [])}
           style={styles.lines}
         />

@@ -52,7 +52,7 @@ export function ReportSection({ reports, subject }: ReportSectionProps): ReactEl
             icon="radio-outline"
             tone="accent"
             title={t('common.noReports')}
-            subtitle={t(isLine ? 'line.noReportsMessage' : 'station.noReportsMessage')}
+            subtitle={t('map.noReportsMessage')}
           />
         </Card>
       )}

@@ -19,7 +19,7 @@ interface NativeMapMarkerProps {
  */
 export const NativeMapMarker = memo(
   function NativeMapMarker({ marker, onPress }: NativeMapMarkerProps): ReactElement {
-    const { id, position, anchor, height, zIndex, accessibilityLabel, view } = marker;
+    const { id, position, anchor, centerOffset, zIndex, accessibilityLabel, view } = marker;
     const [tracksViewChanges, setTracksViewChanges] = useState(true);
 
     useEffect(() => {
@@ -33,7 +33,7 @@ export const NativeMapMarker = memo(
         coordinate={{ latitude: position.lat, longitude: position.lon }}
         // Google Maps reads `anchor`, Apple Maps reads `centerOffset`.
         anchor={anchor}
-        centerOffset={{ x: 0, y: (0.5 - anchor.y) * height }}
+        centerOffset={centerOffset}
         zIndex={zIndex}
         tracksViewChanges={tracksViewChanges}
         onPress={() => onPress(id)}

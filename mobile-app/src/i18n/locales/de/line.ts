@@ -1,7 +1,6 @@
 import type { Messages } from '../en';
 
 export const line: Messages['line'] = {
-  noReportsMessage: 'Auf dieser Linie ist gerade nichts gemeldet.',
   direction: 'Richtung',
   stopCount: {
     one: '%{count} Halt',

@@ -12,15 +12,15 @@ export const map: Messages['map'] = {
     message: 'Du kannst Meldungen lesen, aber gerade keine senden oder bestätigen.',
   },
   sheet: {
-    title: 'Gerade los',
+    title: 'Aktuell',
     live: 'Live',
     expand: 'Mehr Meldungen zeigen',
     collapse: 'Mehr Karte zeigen',
     filter: 'Nach Art filtern',
     removeFilter: 'Filter entfernen',
     allTypes: 'Alle',
-    emptyMessage: 'Etwas gesehen? Sag den anderen Bescheid.',
     emptyFilterMessage: 'Dazu ist gerade nichts gemeldet.',
+    distanceFrom: '%{distance} von %{name}',
   },
   pickLocation: {
     title: 'Wo ist es?',
@@ -31,4 +31,5 @@ export const map: Messages['map'] = {
     outsideNetwork: 'Dieser Punkt liegt außerhalb des Netzes.',
     confirm: 'Diesen Punkt nehmen',
   },
+  noReportsMessage: 'Etwas gesehen? Sag den anderen Bescheid.',
 };

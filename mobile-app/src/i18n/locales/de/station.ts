@@ -2,7 +2,6 @@ import type { Messages } from '../en';
 
 export const station: Messages['station'] = {
   reports: 'Von Fahrgästen gemeldet · inoffiziell',
-  noReportsMessage: 'Hier ist gerade nichts gemeldet.',
   moreReports: {
     one: '%{count} weitere Meldung zeigen',
     other: '%{count} weitere Meldungen zeigen',

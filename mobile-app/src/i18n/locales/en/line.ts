@@ -1,5 +1,4 @@
 export const line = {
-  noReportsMessage: 'Nobody has reported anything on this line right now.',
   direction: 'Direction',
   stopCount: {
     one: '%{count} stop',

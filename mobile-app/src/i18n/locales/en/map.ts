@@ -17,8 +17,8 @@ export const map = {
     filter: 'Filter by type',
     removeFilter: 'Remove filter',
     allTypes: 'All',
-    emptyMessage: 'Seen something? Let other riders know.',
     emptyFilterMessage: 'Nobody has reported this right now.',
+    distanceFrom: '%{distance} from %{name}',
   },
   pickLocation: {
     title: 'Where is it?',
@@ -29,4 +29,5 @@ export const map = {
     outsideNetwork: 'This point is outside the network.',
     confirm: 'Use this point',
   },
+  noReportsMessage: 'Seen something? Let other riders know.',
 };

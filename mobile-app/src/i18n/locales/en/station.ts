@@ -1,6 +1,5 @@
 export const station = {
   reports: 'Reported by riders · unofficial',
-  noReportsMessage: 'Nobody has reported anything here right now.',
   moreReports: {
     one: 'Show %{count} more report',
     other: 'Show %{count} more reports',

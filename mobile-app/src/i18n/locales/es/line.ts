@@ -1,7 +1,6 @@
 import type { Messages } from '../en';
 
 export const line: Messages['line'] = {
-  noReportsMessage: 'Ahora mismo nadie ha avisado de nada en esta línea.',
   direction: 'Dirección',
   stopCount: {
     one: '%{count} parada',

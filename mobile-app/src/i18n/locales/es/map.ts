@@ -19,8 +19,8 @@ export const map: Messages['map'] = {
     filter: 'Filtrar por tipo',
     removeFilter: 'Quitar filtro',
     allTypes: 'Todos',
-    emptyMessage: '¿Has visto algo? Avisa a los demás.',
     emptyFilterMessage: 'Ahora no hay avisos de este tipo.',
+    distanceFrom: 'a %{distance} de %{name}',
   },
   pickLocation: {
     title: '¿Dónde es?',
@@ -31,4 +31,5 @@ export const map: Messages['map'] = {
     outsideNetwork: 'Este punto está fuera de la red.',
     confirm: 'Usar este punto',
   },
+  noReportsMessage: '¿Has visto algo? Avisa a los demás.',
 };

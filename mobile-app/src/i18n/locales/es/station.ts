@@ -2,7 +2,6 @@ import type { Messages } from '../en';
 
 export const station: Messages['station'] = {
   reports: 'Avisos de viajeros · no oficial',
-  noReportsMessage: 'Ahora mismo nadie ha avisado de nada aquí.',
   moreReports: {
     one: 'Ver %{count} aviso más',
     other: 'Ver %{count} avisos más',

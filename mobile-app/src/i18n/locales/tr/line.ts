@@ -1,7 +1,6 @@
 import type { Messages } from '../en';
 
 export const line: Messages['line'] = {
-  noReportsMessage: 'Şu an bu hat için bildirim yok.',
   direction: 'Yön',
   stopCount: {
     one: '%{count} durak',

@@ -19,8 +19,8 @@ export const map: Messages['map'] = {
     filter: 'Türe göre filtrele',
     removeFilter: 'Filtreyi kaldır',
     allTypes: 'Tümü',
-    emptyMessage: 'Bir şey mi gördün? Diğer yolculara haber ver.',
     emptyFilterMessage: 'Şu an bu türde bildirim yok.',
+    distanceFrom: '%{name} istasyonuna %{distance}',
   },
   pickLocation: {
     title: 'Nerede?',
@@ -31,4 +31,5 @@ export const map: Messages['map'] = {
     outsideNetwork: 'Bu nokta ağın dışında.',
     confirm: 'Bu noktayı kullan',
   },
+  noReportsMessage: 'Bir şey mi gördün? Diğer yolculara haber ver.',
 };

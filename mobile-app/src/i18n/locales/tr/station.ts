@@ -2,7 +2,6 @@ import type { Messages } from '../en';
 
 export const station: Messages['station'] = {
   reports: 'Yolcu bildirimleri · resmî değil',
-  noReportsMessage: 'Şu an burası için bildirim yok.',
   moreReports: {
     one: '%{count} bildirim daha göster',
     other: '%{count} bildirim daha göster',

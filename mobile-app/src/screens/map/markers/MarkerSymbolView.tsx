@@ -1,7 +1,7 @@
 import {
   getMostSevereType,
+  getShownLines,
   MARKER_SIZES,
-  MAX_PLATFORM_LINE_COUNT,
   type SelectedMarker,
 } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
@@ -20,11 +20,12 @@ export function MarkerSymbolView({ marker }: { marker: SelectedMarker }): ReactE
   const countBadge = type && <CountBadge count={reports.length} type={type} variant="solid" />;
 
   if (symbol === 'platform') {
-    const overflowCount = lines.length - MAX_PLATFORM_LINE_COUNT;
+    const shownLines = getShownLines(marker);
+    const overflowCount = lines.length - shownLines.length;
     return (
       <View style={styles.platform}>
         <View style={styles.lines}>
-          {lines.slice(0, MAX_PLATFORM_LINE_COUNT).map((line) => (
+          {shownLines.map((line) => (
             <LineBadge key={line.id} line={line} />
           ))}
           {overflowCount > 0 && (
@@ -38,7 +39,16 @@ export function MarkerSymbolView({ marker }: { marker: SelectedMarker }): ReactE
     );
   }
   if (type === null) {
-    return <View style={[styles.dot, MARKER_SIZES[symbol], symbol === 'stop' && styles.stop]} />;
+    return (
+      <View
+        style={[
+          styles.dot,
+          MARKER_SIZES[symbol],
+          symbol === 'smallDot' && styles.smallDot,
+          symbol === 'stop' && styles.stop,
+        ]}
+      />
+    );
   }
   const haloColor = symbol === 'cluster' ? withOpacity(colors[type], 0.28) : undefined;
   return <View style={[styles.halo, { backgroundColor: haloColor }]}>{countBadge}</View>;
@@ -51,6 +61,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderColor: colors.mapStationStroke,
     backgroundColor: colors.mapStationFill,
   },
+  smallDot: { borderWidth: 1.5 },
   stop: {
     borderWidth: 1.5,
     borderColor: colors.mapStationFill,

@@ -1,4 +1,9 @@
-import { getMostSevereType, type SelectedMarker } from '@gleisfunk/domain';
+import {
+  getLabelText,
+  getMostSevereType,
+  getShownLines,
+  type SelectedMarker,
+} from '@gleisfunk/domain';
 
 import { formatLineName } from '../../../i18n/formatTransit';
 import type { Translate } from '../../../i18n/translator';
@@ -24,21 +29,30 @@ function getZIndex({ reports, symbol }: SelectedMarker): number {
 
 export function createMapMarker(marker: SelectedMarker, isDark: boolean, t: Translate): MapMarker {
   const { id, position, symbol, reports, labelPlacement } = marker;
-  const { height, anchorY } = getMarkerLayout(marker);
+  const { anchor, centerOffset } = getMarkerLayout(marker);
   const name = formatMarkerName(marker, t);
   const accessibilityLabel =
     reports.length === 0 ? name : `${name}, ${t('common.reportCount', { count: reports.length })}`;
   const type = getMostSevereType(reports);
+  const shownLineIds = getShownLines(marker).map((line) => line.id);
 
   return {
     id,
     position,
-    anchor: { x: 0.5, y: anchorY },
-    height,
+    anchor,
+    centerOffset,
     zIndex: getZIndex(marker),
     accessibilityLabel,
-    // The label already holds the name, the lines and the count.
-    appearanceKey: [symbol, labelPlacement, type, isDark, accessibilityLabel].join('|'),
+    // `accessibilityLabel` holds the count.
+    appearanceKey: [
+      symbol,
+      labelPlacement,
+      getLabelText(marker),
+      shownLineIds,
+      type,
+      isDark,
+      accessibilityLabel,
+    ].join('|'),
     view: <MarkerView marker={marker} />,
   };
 }
