@@ -39,16 +39,20 @@ export function getSegments(stops: PatternStop[]): Segment[] {
 }
 
 export function measureLineUsage(patterns: StationPattern[]): LineUsage {
-  const segmentWeights = new Map<string, number>();
+  // By `from`, then by `to`.
+  const segmentWeights = new Map<DraftStation, Map<DraftStation, number>>();
   const stationWeights = new Map<DraftStation, number>();
   const localPeakWeights = new Map<DraftStation, number>();
-  const getKey = ({ from, to }: Segment) => `${from.id} ${to.id}`;
-  const getWeight = (segment: Segment) => segmentWeights.get(getKey(segment)) ?? 0;
+  const getWeight = ({ from, to }: Segment) => segmentWeights.get(from)?.get(to) ?? 0;
   const getStationWeight = (station: DraftStation) => stationWeights.get(station) ?? 0;
   const getLocalPeakWeight = (station: DraftStation) => localPeakWeights.get(station) ?? 0;
 
   for (const { stops, weight } of patterns) {
-    getSegments(stops).forEach((segment) => addToTotal(segmentWeights, getKey(segment), weight));
+    for (const { from, to } of getSegments(stops)) {
+      const weightsByTo = segmentWeights.get(from) ?? new Map<DraftStation, number>();
+      addToTotal(weightsByTo, to, weight);
+      segmentWeights.set(from, weightsByTo);
+    }
     stops.forEach(({ station }) => addToTotal(stationWeights, station, weight));
   }
   for (const segment of patterns.flatMap(({ stops }) => getSegments(stops))) {
@@ -57,7 +61,7 @@ export function measureLineUsage(patterns: StationPattern[]): LineUsage {
     }
   }
 
-  const peakWeight = Math.max(...segmentWeights.values());
+  const peakWeight = Math.max(...localPeakWeights.values());
   const isRegularSegment = (segment: Segment) =>
     getWeight(segment) >= peakWeight * MIN_SEGMENT_SHARE;
 

@@ -97,9 +97,15 @@ export function addSoleServices(
   selection: StationPattern[],
   servedStations: Set<DraftStation>,
 ): StationPattern[] {
+  const candidates = patterns.filter(({ stops }) =>
+    stops.some(({ station }) => !servedStations.has(station)),
+  );
+  if (candidates.length === 0) {
+    return selection;
+  }
   const usage = measureLineUsage(patterns);
   const extendedSelection = [...selection];
-  for (const pattern of patterns.filter(usage.isRegularPattern)) {
+  for (const pattern of candidates.filter(usage.isRegularPattern)) {
     const newSegments = getSegments(pattern.stops).filter(
       (segment) => !extendedSelection.some((selected) => coversSegment(selected, segment)),
     );

@@ -8,6 +8,9 @@ const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const TIME_PATTERN = /^\d{1,3}:[0-5]\d:[0-5]\d$/;
 const DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 
+/** By column name. An object, because its interned keys make lookups faster than in a `Map`. */
+export type ColumnIndexes = Record<string, number>;
+
 /** `column` is a column name, or a position from 1 where the column has no name. */
 export function createFeedError(
   fileName: string,
@@ -28,7 +31,7 @@ export class Row {
   constructor(
     private readonly fileName: string,
     readonly lineNumber: number,
-    private readonly columnIndexes: Map<string, number>,
+    private readonly columnIndexes: ColumnIndexes,
     private readonly values: string[],
   ) {}
 
@@ -44,7 +47,7 @@ export class Row {
 
   /** Returns an empty string for a blank value and for an absent column. */
   getOptionalText(column: string): string {
-    const index = this.columnIndexes.get(column);
+    const index = this.columnIndexes[column];
     return index === undefined ? '' : (this.values[index]?.trim() ?? '');
   }
 

@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 
 import { InputError } from '../InputError';
-import { createFeedError, Row } from './Row';
+import { createFeedError, Row, type ColumnIndexes } from './Row';
 
 /** Bounds the text that an unclosed quote or a file without line breaks makes the parser buffer. */
 const MAX_ROW_LENGTH = 1_000_000;
@@ -20,7 +20,7 @@ function parseHeader(
   values: string[],
   lineNumber: number,
   { fileName, requiredColumns }: CsvOptions,
-): Map<string, number> {
+): ColumnIndexes {
   const columns = values.map((value) => value.trim());
   for (const [index, column] of columns.entries()) {
     const separator = /[;\t\r]/.exec(column)?.[0];
@@ -37,7 +37,7 @@ function parseHeader(
     const reason = `missing in the header, which starts with "${columns[0]}" (names are case-sensitive)`;
     throw createFeedError(fileName, lineNumber, missingColumn, reason);
   }
-  return new Map(columns.map((column, index) => [column, index]));
+  return Object.fromEntries(columns.map((column, index) => [column, index]));
 }
 
 function isBlank(value: string): boolean {
@@ -57,7 +57,7 @@ function countLineBreaks(values: string[]): number {
  */
 export function readCsv(bytes: AsyncIterable<Buffer>, options: CsvOptions): Promise<number> {
   const { fileName, maxRowCount, onBytesRead, onRow } = options;
-  let header: { columnIndexes: Map<string, number>; columnCount: number } | undefined;
+  let header: { columnIndexes: ColumnIndexes; columnCount: number } | undefined;
   let lineNumber = 1;
   let rowCount = 0;
   let bufferedLength = 0;
