@@ -113,3 +113,11 @@ it('offers a retry if the weekly list cannot be loaded', async () => {
 
   expect(await screen.findByText('Nobody here yet')).toBeOnTheScreen();
 });
+
+it('check 12: creating an account, reaching a tier and signing out count nothing without consent', async () => {
+  const { rider } = await openBadges(await createPrivateProject(), 5);
+
+  await rider.stores.account.getState().signOut();
+
+  expect(rider.analytics.events).toEqual([]);
+});

@@ -153,7 +153,7 @@ describe('signing out', () => {
     rider.stores.dispose();
 
     const restartedRider = await createRider(project, { dependencies: { storage: rider.storage } });
-    await waitUntilOnline(restartedRider);
+    await waitUntil(() => getUser(restartedRider));
 
     expect(restartedRider.stores.follows.getState().follows).toEqual([]);
     expect(findStorageKeys(rider, [account.userId, '"follow"'])).toEqual([]);

@@ -1,6 +1,5 @@
 import { INITIAL_BADGE_PROGRESS } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState';
 import { InlineNotice } from '../../components/InlineNotice';
@@ -58,17 +57,12 @@ function OwnBadges(): ReactElement {
 function SignedOutBadges(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen hero={<SignedOutSummary />}>
+    <Screen hero={<SignedOutSummary />} footer={<SignInButtons />}>
       <TierStrip progress={INITIAL_BADGE_PROGRESS} />
       <Section title={t('account.benefits.title')}>
         <AccountBenefits />
       </Section>
-      <View style={styles.actions}>
-        <SignInButtons />
-      </View>
       <PointRules />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ actions: { gap: 4 } });

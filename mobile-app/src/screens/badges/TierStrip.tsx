@@ -16,7 +16,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useStores } from '../../store/hooks';
 
 /** Fits the longest word of a tier name at the default text size. */
-const MIN_TIER_WIDTH = 80;
+const MIN_TIER_WIDTH = 76;
 /** The screen margins and the card's padding. */
 const HORIZONTAL_INSETS = 48;
 /** Until then a date without its year is unambiguous. */

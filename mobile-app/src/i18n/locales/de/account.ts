@@ -4,7 +4,6 @@ export const account: Messages['account'] = {
   title: 'Konto',
   signIn: 'Anmelden',
   createAccount: 'Konto erstellen',
-  haveAccount: 'Ich habe schon ein Konto',
   anonymous: {
     title: 'Ohne Konto',
     message: 'Karte, Meldungen und Fahrten gehen auch so.',

@@ -2,7 +2,6 @@ export const account = {
   title: 'Account',
   signIn: 'Sign in',
   createAccount: 'Create account',
-  haveAccount: 'I already have an account',
   anonymous: {
     title: 'No account',
     message: 'The map, reports and trips work without one.',

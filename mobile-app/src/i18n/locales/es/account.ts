@@ -4,7 +4,6 @@ export const account: Messages['account'] = {
   title: 'Cuenta',
   signIn: 'Iniciar sesión',
   createAccount: 'Crear cuenta',
-  haveAccount: 'Ya tengo una cuenta',
   anonymous: {
     title: 'Sin cuenta',
     message: 'El mapa, los avisos y los viajes funcionan igual.',

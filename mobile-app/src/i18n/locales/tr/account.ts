@@ -4,7 +4,6 @@ export const account: Messages['account'] = {
   title: 'Hesap',
   signIn: 'Giriş yap',
   createAccount: 'Hesap oluştur',
-  haveAccount: 'Zaten hesabım var',
   anonymous: {
     title: 'Hesabın yok',
     message: 'Harita, bildirimler ve yolculuklar hesapsız da çalışır.',
