@@ -65,7 +65,7 @@ interface PromptCardProps {
 function PromptCard({ leading, title, message, action }: PromptCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, leading !== undefined && styles.wideHeader]}>
         {leading}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
@@ -83,6 +83,7 @@ function PromptCard({ leading, title, message, action }: PromptCardProps): React
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 12 },
   header: { flexGrow: 100, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  wideHeader: { flexBasis: 260 },
   text: { flex: 1, gap: 2 },
   button: { flexGrow: 1 },
 });

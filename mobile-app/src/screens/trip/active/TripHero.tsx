@@ -11,6 +11,8 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore } from '../../../store/hooks';
 import { LegBadge } from '../LegBadge';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function TripHero({ trip, progress }: { trip: Trip; progress: TripProgress }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -63,11 +65,11 @@ export function TripHero({ trip, progress }: { trip: Trip; progress: TripProgres
           onPress={() => navigation.navigate('ChangeLine')}
         />
         {stopCount > 0 && (
-          <AppText color="onHeroMuted">
+          <AppText color="onHeroMuted" style={styles.remaining}>
             <AppText variant="bodyStrong" color="onHero">
               {t('trip.stopCount', { count: stopCount })}
             </AppText>
-            {` · ${t('trip.aboutMinutes', { minutes })}`}
+            {` · ${t('trip.aboutMinutes', { minutes }).replaceAll(' ', NO_BREAK_SPACE)}`}
           </AppText>
         )}
       </View>
@@ -95,4 +97,5 @@ const styles = StyleSheet.create({
   },
   line: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 10 },
   direction: { flex: 1 },
+  remaining: { flexGrow: 1, flexBasis: 100, textAlign: 'right' },
 });

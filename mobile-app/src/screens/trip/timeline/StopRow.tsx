@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTimetable } from '../../../store/hooks';
 import { MIN_TARGET_SIZE, getLineStrokeColor, useTheme } from '../../../theme';
 import { MatchRow } from './MatchRow';
+import { selectVisibleTransfers } from './selectVisibleTransfers';
 import { Track, type MarkerStyle, type SegmentStyle } from './Track';
 import { TransferList } from './TransferList';
 
@@ -44,7 +46,7 @@ function getMarkerStyle({ stopIndex, currentIndex }: StopRowProps, isMajor: bool
 }
 
 export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement {
-  const { leg, stopIndex, currentIndex, minutes, reports } = props;
+  const { leg, stopIndex, currentIndex, minutes, reports, impairedLineIds } = props;
   const { t } = useTranslation();
   const theme = useTheme();
   const timetable = useTimetable();
@@ -57,6 +59,13 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
   const isPassed = stopIndex < currentIndex;
   const isExit = stopIndex === leg.exitIndex;
   const isInterchange = transfers.lines.some(({ mode }) => mode !== 'bus');
+  const isBusRide = leg.line.mode === 'bus';
+  const visibleTransfers = selectVisibleTransfers(transfers, {
+    isExit,
+    isBusRide,
+    impairedLineIds,
+  });
+  const showsTransfers = stopIndex > currentIndex || isExit;
   const exitNote = t(`trip.timeline.${props.hasPlannedChange ? 'change' : 'exit'}`);
   const title = isExit && leg.isExitChosen ? `${name} · ${exitNote}` : name;
   const time = stopIndex === currentIndex ? t('trip.timeline.now') : t('trip.minutes', { minutes });
@@ -69,7 +78,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
         below={getSegmentStyle(props, stopIndex)}
         marker={getMarkerStyle(props, isExit || isInterchange)}
       />
-      <View style={styles.content}>
+      <View style={[styles.content, isExit && styles.lastContent]}>
         <AppPressable
           aria-label={isPassed ? title : `${title}, ${time}`}
           accessibilityHint={t('trip.timeline.stopHint')}
@@ -84,19 +93,22 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
           >
             {title}
           </AppText>
+          {showsTransfers && visibleTransfers.foldedBusCount > 0 && (
+            <View style={styles.buses}>
+              <Icon name="bus" size={13} color="textSubtle" />
+              <AppText variant="caption" color="textSubtle">
+                +{visibleTransfers.foldedBusCount}
+              </AppText>
+            </View>
+          )}
           {!isPassed && (
-            <AppText variant="callout" color="textSubtle">
+            <AppText variant="callout" color="textSubtle" style={styles.time}>
               {time}
             </AppText>
           )}
         </AppPressable>
-        {!isPassed && stopIndex > leg.boardingIndex && (
-          <TransferList
-            transfers={transfers}
-            impairedLineIds={props.impairedLineIds}
-            isExit={isExit}
-            isBusRide={leg.line.mode === 'bus'}
-          />
+        {showsTransfers && (
+          <TransferList transfers={visibleTransfers} impairedLineIds={impairedLineIds} />
         )}
         {reports !== undefined && (
           <View style={styles.reports}>
@@ -124,6 +136,9 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingVertical: 12,
   },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
+  buses: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  time: { marginLeft: 'auto' },
+  lastContent: { paddingBottom: 6 },
   reports: { gap: 6, paddingTop: 2, paddingBottom: 6 },
 });

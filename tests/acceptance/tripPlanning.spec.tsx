@@ -1,0 +1,150 @@
+import { STATIONS } from '@gleisfunk/dev/seed/berlin';
+import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { createPrivateProject } from '../support/projects';
+import { launchApp } from '../support/renderApp';
+import { waitUntilOnline } from '../support/reportData';
+import { enterText, openTab, pressButton } from '../support/screenActions';
+import { getTrip, moveRider, startTrip } from '../support/tripActions';
+import { U1_PLAN, U8_PLAN } from '../support/tripData';
+
+let rider;
+
+beforeEach(async () => {
+  rider = await launchApp(await createPrivateProject());
+  await waitUntilOnline(rider);
+  await openTab('Trip');
+});
+
+function waitForNextStop(name) {
+  return waitFor(() => expect(screen.getByTestId('next-stop')).toHaveTextContent(name));
+}
+
+function getTimeline() {
+  return within(screen.getByTestId('trip-timeline'));
+}
+
+async function selectStop(name) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+describe('starting a trip', () => {
+  it('works from the station search, with an exit and a planned change', async () => {
+    await enterText('Search stations', 'alexanderplatz');
+    await pressButton(/^Alexanderplatz(?![/\w])/);
+    await pressButton(/^U-Bahn U8 toward Hermannstr/);
+    await selectStop('Kottbusser Tor');
+    await pressButton(/Add a line/);
+    await pressButton(/^U-Bahn U1 toward Warschauer/);
+    await screen.findByText('From Kottbusser Tor');
+    await pressButton('Start trip');
+
+    await waitForNextStop('Jannowitzbrücke');
+    expect(getTimeline().getByText('Kottbusser Tor · change')).toBeOnTheScreen();
+    expect(
+      within(screen.getByTestId('next-leg')).getByText('toward Warschauer Str.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('takes one tap from the recent trips', async () => {
+    await startTrip(rider);
+    rider.stores.trip.getState().endTrip();
+    await pressButton(/^Start trip: U-Bahn U8, Alexanderplatz – Kottbusser Tor/);
+    expect(await screen.findByText('Kottbusser Tor · get off')).toBeOnTheScreen();
+  });
+
+  it('offers no recent trip after they are cleared', async () => {
+    await startTrip(rider);
+    rider.stores.trip.getState().endTrip();
+    await pressButton('Clear');
+    await pressButton('Clear trips');
+    await waitFor(() => expect(screen.queryByText('Recent trips')).toBeNull());
+  });
+
+  it('explains a station that the timetable does not have', async () => {
+    navigationRef.navigate('StartTrip', { stationId: 'removed' });
+    expect(await screen.findByText('No departures here')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Keep current trip', 'subway:U8'],
+    ['Start new trip', 'subway:U1'],
+  ])('asks before replacing a trip: "%s" leaves %s', async (answer, expectedLineId) => {
+    await startTrip(rider);
+    navigationRef.navigate('StartTrip', U1_PLAN);
+    await pressButton('Start trip');
+    await pressButton(answer);
+    expect(getTrip(rider).leg.line.id).toBe(expectedLineId);
+  });
+});
+
+describe('changing the line', () => {
+  async function openChangeLine(stopCount) {
+    await startTrip(rider, { ...U8_PLAN, exitStationId: undefined });
+    moveRider(rider, stopCount);
+    await screen.findByText(/stops? passed/);
+    await pressButton('Change line');
+  }
+
+  it('check 8: updates the upcoming stops to the new line at a transfer station', async () => {
+    await openChangeLine(4);
+    await pressButton(/^U-Bahn U1 toward Warschauer/);
+
+    await waitForNextStop('Görlitzer Bahnhof');
+    expect(getTimeline().getByText('Schlesisches Tor')).toBeOnTheScreen();
+    expect(getTimeline().queryByText('Schönleinstr.')).toBeNull();
+  });
+
+  it('disables a line that does not serve the station, with the reason', async () => {
+    await openChangeLine(4);
+    const name = 'U-Bahn U2, Doesn’t stop at Kottbusser Tor';
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  });
+
+  it('offers the lines of a walking transfer', async () => {
+    await openChangeLine(4);
+    await screen.findByText(/m walk to Adalbertstr/);
+    await pressButton(/^Bus M29 toward Roseneck/);
+    await waitForNextStop('Oranienplatz');
+  });
+
+  it('lets the rider correct the current station to a stop of the route', async () => {
+    await openChangeLine(1);
+    await pressButton('Change current station');
+    await selectStop('Hermannplatz');
+    await pressButton(/^U-Bahn U7 toward Rudow/);
+    await waitForNextStop('Rathaus Neukölln');
+  });
+
+  it('lets the rider correct the current station to one off the route', async () => {
+    await openChangeLine(1);
+    await pressButton('Change current station');
+    await enterText('Search stations', 'stadtmitte');
+    await pressButton(/^Stadtmitte/);
+    await pressButton(/^U-Bahn U2 toward Pankow/);
+    await waitForNextStop('Hausvogteiplatz');
+  });
+
+  it('continues by replacement bus with the same stops', async () => {
+    await openChangeLine(1);
+    await pressButton(/Continue by replacement bus/);
+    await screen.findByText('Replacement bus');
+    await waitForNextStop('Heinrich-Heine-Str.');
+  });
+
+  it('offers a planned change with one tap on reaching it', async () => {
+    await startTrip(rider, U8_PLAN, U1_PLAN);
+    moveRider(rider, 1);
+    moveRider(rider, 4);
+    await pressButton('Change to U1');
+    await waitForNextStop('Görlitzer Bahnhof');
+  });
+});
+
+it('lets the rider choose the exit during the trip', async () => {
+  await startTrip(rider, { ...U8_PLAN, exitStationId: STATIONS.hermannplatz });
+  await pressButton(/Where to get off/);
+  await selectStop('Moritzplatz');
+  expect(await screen.findByText('Moritzplatz · get off')).toBeOnTheScreen();
+});

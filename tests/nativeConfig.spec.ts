@@ -1,0 +1,116 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const APP_DIRECTORY = path.join(__dirname, '../mobile-app');
+
+function runExpoTool(scriptPath, commandArguments) {
+  const output = execFileSync(
+    process.execPath,
+    [require.resolve(scriptPath), ...commandArguments],
+    {
+      cwd: APP_DIRECTORY,
+      encoding: 'utf8',
+      maxBuffer: 16 * 1024 * 1024,
+      env: {
+        ...process.env,
+        APP_BUNDLE_IDENTIFIER: 'org.example.gleisfunk',
+        EXPO_NO_DOTENV: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_OFFLINE: '1',
+        GOOGLE_MAPS_API_KEY: 'test-maps-key',
+      },
+    },
+  );
+  return JSON.parse(output);
+}
+
+let config;
+
+beforeAll(() => {
+  config = runExpoTool('expo/bin/cli', ['config', '--type', 'introspect', '--json']);
+});
+
+describe('Info.plist', () => {
+  function getInfoPlist() {
+    return config._internal.modResults.ios.infoPlist;
+  }
+
+  it('has the location background mode and no other', () => {
+    expect(getInfoPlist().UIBackgroundModes).toEqual(['location']);
+  });
+
+  it('asks for location when in use, never always', () => {
+    const keys = Object.keys(getInfoPlist()).filter((key) => /^NS(Location|Motion)/.test(key));
+    expect(keys).toEqual(['NSLocationWhenInUseUsageDescription']);
+  });
+
+  it('explains the location permission in four languages', () => {
+    const texts = ['de', 'en', 'es', 'tr'].map(
+      (locale) => config.locales[locale].ios.NSLocationWhenInUseUsageDescription,
+    );
+    expect(new Set(texts).size).toBe(4);
+  });
+
+  it('allows no unencrypted connection to the internet', () => {
+    expect(getInfoPlist().NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  });
+});
+
+describe('the Android manifest', () => {
+  function getManifest() {
+    return config._internal.modResults.android.manifest.manifest;
+  }
+
+  function getPermissions({ isRemoved }) {
+    return getManifest()
+      ['uses-permission'].filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+      .sort();
+  }
+
+  it('declares only the permissions that the app uses', () => {
+    expect(getPermissions({ isRemoved: false })).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+    ]);
+  });
+
+  it('blocks background location', () => {
+    expect(getPermissions({ isRemoved: true })).toContain('ACCESS_BACKGROUND_LOCATION');
+  });
+
+  it('disables backups', () => {
+    expect(getManifest().application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  it('takes the Google Maps key from the environment', () => {
+    expect(getManifest().application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'test-maps-key' },
+    });
+  });
+});
+
+describe('expo-task-manager on Android', () => {
+  it('is patched not to persist the jobs that carry coordinates', () => {
+    const packageDirectory = path.dirname(require.resolve('expo-task-manager/package.json'));
+    const sourcePath = 'android/src/main/java/expo/modules/taskManager/TaskManagerUtils.java';
+    const source = readFileSync(path.join(packageDirectory, sourcePath), 'utf8');
+    expect(source.match(/setPersisted\(\w+\)/g)).toEqual(['setPersisted(false)']);
+  });
+
+  it('is built from the patched source instead of the prebuilt library', () => {
+    const { configuration } = runExpoTool('expo/bin/autolinking', [
+      'resolve',
+      '--platform',
+      'android',
+      '--json',
+    ]);
+    expect(configuration.buildFromSource).toEqual(['expo-task-manager']);
+  });
+});
