@@ -81,6 +81,9 @@ const UNIT_SPECS = [
 module.exports = {
   globalSetup: '<rootDir>/tests/support/jest/setEnvironmentVariables.js',
   testTimeout: EMULATOR_TEST_TIMEOUT_MS,
+  // Most tests wait for the emulators, so even two cores keep this many workers busy.
+  maxWorkers: 4,
+  workerIdleMemoryLimit: '1500MB',
   // The Auth SDK leaves a 30-second timer running after each failed request.
   forceExit: true,
   projects: [

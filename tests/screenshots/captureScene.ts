@@ -1,28 +1,16 @@
 import path from 'node:path';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 
 import { runCleanups } from '../support/cleanup';
 import { openPreviewPage, type PreviewPage } from '../support/previewPage';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import type { Scene } from './Scene';
+import { captureWithSystemBars, setSafeAreaInsets } from './systemBars';
 import { VARIANTS, type Variant, type VariantName } from './variants';
 
 const DEVICE_SCALE_FACTOR = 2;
 /** Time for layout passes and transitions after a change of the variant. */
 const SETTLE_DELAY_MS = 450;
-
-/** A phone's clock and home indicator, drawn over the page so that overlaps with them show. */
-const SYSTEM_BARS_CSS = `
-  html::before, html::after {
-    position: fixed; z-index: 99999; pointer-events: none; mix-blend-mode: difference;
-  }
-  html::before {
-    content: '8:12'; top: 0; left: 32px; color: white;
-    font: 15px/calc(env(safe-area-inset-top) + 4px) Inter_600SemiBold, sans-serif;
-  }
-  html::after {
-    content: ''; bottom: 7px; left: 33%; width: 34%; height: 5px; border-radius: 3px; background: white;
-  }`;
 
 export interface Screenshot {
   sceneName: string;
@@ -42,17 +30,13 @@ export interface CaptureResult {
   errors: string[];
 }
 
-async function setSafeAreaInsets(page: Page, insets: Variant['insets']): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-}
-
 async function applyVariant({ page, preview }: PreviewPage, variant: Variant): Promise<void> {
   await page.setViewportSize(variant.viewport);
   await setSafeAreaInsets(page, variant.insets);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
   // react-native-web's useColorScheme can miss the media change, so the setting follows too.
-  await preview.evaluate(({ stores }, { locale, colorScheme }) => {
+  await preview.evaluate(({ stores, setFontScale }, { locale, colorScheme, fontScale = 1 }) => {
+    setFontScale(fontScale);
     stores.settings.getState().setLocale(locale);
     stores.settings.getState().setAppearance(colorScheme);
   }, variant);
@@ -70,7 +54,6 @@ async function showScene(scene: Scene, options: CaptureOptions): Promise<Capture
     deviceScaleFactor: DEVICE_SCALE_FACTOR,
   });
   const { page } = previewPage;
-  await page.addStyleTag({ content: SYSTEM_BARS_CSS });
   await setSafeAreaInsets(page, VARIANTS.light.insets);
 
   const screenshots: Screenshot[] = [];
@@ -80,7 +63,7 @@ async function showScene(scene: Scene, options: CaptureOptions): Promise<Capture
     for (const variantName of options.variantNames) {
       await applyVariant(previewPage, VARIANTS[variantName]);
       const filePath = path.join(options.outputDirectory, `${scene.name}.${variantName}.png`);
-      await page.screenshot({ path: filePath });
+      await captureWithSystemBars(page, filePath);
       screenshots.push({ sceneName: scene.name, variantName, filePath });
     }
   } catch (error) {

@@ -14,11 +14,12 @@ import { lock } from 'proper-lockfile';
 import { addCleanup } from './cleanup';
 
 const RULES_PATH = path.join(__dirname, '../../firebase/firestore.rules');
-const LOCK_PATH = path.join(tmpdir(), PROJECT_ID);
+const PROJECT_LOCK_PATH = path.join(tmpdir(), PROJECT_ID);
+const QUEUE_LOCK_PATH = `${PROJECT_LOCK_PATH}-queue`;
 const LOCK_OPTIONS = {
   realpath: false,
   stale: 45_000,
-  retries: { retries: 1_200, factor: 1, minTimeout: 100, randomize: true },
+  retries: { retries: 6_000, factor: 1, minTimeout: 20, randomize: true },
 };
 
 export type TestProject = Omit<AdminClients, 'close'>;
@@ -44,7 +45,9 @@ export async function createPrivateProject(): Promise<TestProject> {
  * wait for it until the cleanup of this test.
  */
 export async function acquireSharedProject(): Promise<TestProject> {
-  addCleanup(await lock(LOCK_PATH, LOCK_OPTIONS));
+  // Without the queue lock, a process would retake the project before any waiting one polls.
+  const releaseQueueLock = await lock(QUEUE_LOCK_PATH, LOCK_OPTIONS);
+  addCleanup(await lock(PROJECT_LOCK_PATH, LOCK_OPTIONS).finally(releaseQueueLock));
   await clearFirestore(PROJECT_ID);
   return openProject(PROJECT_ID);
 }
