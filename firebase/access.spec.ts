@@ -57,7 +57,7 @@ const CASES: AccessCase[] = [
   { path: 'eventNotices/notice', data: { date: '2026-07-06' }, get: ROLES, listAll: ROLES },
   { path: 'timetables/manifest', data: { version: 'v1' }, get: ROLES },
   { path: 'timetables/v1/chunks/0', data: { content: '{}' }, get: ROLES },
-  { path: 'usageTotals/total', data: { count: 5 }, get: moderator, listAll: moderator },
+  { path: 'usageTotals/total', data: { count: 5 } },
   { path: 'moderationLog/entry', data: { action: 'hide' }, get: moderator, listAll: moderator },
   { path: 'usageQuotas/owner', data: owned },
   { path: 'usageBatchKeys/key', data: owned },

@@ -284,10 +284,6 @@ service cloud.firestore {
       }
     }
 
-    match /usageTotals/{totalId} {
-      allow read: if isModerator();
-    }
-
     match /moderationLog/{entryId} {
       allow read: if isModerator();
     }

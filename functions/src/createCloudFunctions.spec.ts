@@ -29,7 +29,12 @@ import { createFunctionsClient } from './testing/functionsClient';
 
 // These tests go through the Functions emulator. The specs beside each handler cover its logic.
 
-const MODERATOR_CALLABLES = ['moderateReport', 'saveEventNotice', 'deleteEventNotice'];
+const MODERATOR_CALLABLES = [
+  'getUsageSummaries',
+  'moderateReport',
+  'saveEventNotice',
+  'deleteEventNotice',
+];
 
 async function createAnonymousClient() {
   const client = createFunctionsClient();

@@ -28,7 +28,9 @@ import { expireReports } from './reports/expireReports';
 import { withdrawReport } from './reports/withdrawReport';
 import { createCallable } from './shared/callable';
 import { createHandlerContext } from './shared/context';
-import { createUsageFunctions } from './usage';
+import { deleteOldUsageTotals } from './usage/deleteOldUsageTotals';
+import { getUsageSummaries } from './usage/getUsageSummaries';
+import { recordUsageBatch } from './usage/recordUsageBatch';
 
 /** The platform's maximum for an event-driven function. */
 const PAGED_JOB_TIMEOUT_SECONDS = 540;
@@ -47,12 +49,10 @@ export function createCloudFunctions({
     ...createCallables(),
     ...createTriggers(pushSender),
     ...createScheduledFunctions(),
-    ...createUsageFunctions(),
   };
 }
 
-/** `createUsageFunctions` registers `recordUsageBatch`. */
-function createCallables(): Record<Exclude<CallableName, 'recordUsageBatch'>, object> {
+function createCallables(): Record<CallableName, object> {
   return {
     getServerTime: onCall((): CallableResponse<'getServerTime'> => ({ now: Date.now() })),
     withdrawReport: createCallable('rider', CALLABLES.withdrawReport.request, withdrawReport),
@@ -77,6 +77,12 @@ function createCallables(): Record<Exclude<CallableName, 'recordUsageBatch'>, ob
       'moderator',
       CALLABLES.deleteEventNotice.request,
       deleteEventNotice,
+    ),
+    recordUsageBatch: createCallable('rider', CALLABLES.recordUsageBatch.request, recordUsageBatch),
+    getUsageSummaries: createCallable(
+      'moderator',
+      CALLABLES.getUsageSummaries.request,
+      getUsageSummaries,
     ),
   };
 }
@@ -108,6 +114,9 @@ function createScheduledFunctions(): Record<string, object> {
     deleteEndedReports: onSchedule(
       { schedule: 'every 1 hours', timeoutSeconds: PAGED_JOB_TIMEOUT_SECONDS },
       () => deleteEndedReports(createHandlerContext()),
+    ),
+    deleteOldUsageTotals: onSchedule('every 24 hours', () =>
+      deleteOldUsageTotals(createHandlerContext()),
     ),
   };
 }

@@ -4,7 +4,7 @@ import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRe
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { signInAsModerator } from '../support/moderator';
-import { createPrivateProject, type TestProject } from '../support/projects';
+import { acquireSharedProject, type TestProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
 import { waitUntilOnline } from '../support/reportData';
 import type { Rider } from '../support/rider';
@@ -14,7 +14,7 @@ let project: TestProject;
 let rider: Rider;
 
 beforeEach(async () => {
-  project = await createPrivateProject();
+  project = await acquireSharedProject();
   await writeUsageTotals(project.firestore, {
     [addCalendarDays(getCityToday(), -20)]: { 'tripStarted:station:open': 1000 },
     [getCityToday()]: {

@@ -5,6 +5,7 @@ import { MODERATION_ACTIONS } from '../moderation/review';
 import { eventNoticeDraftSchema } from '../notice/eventNotice';
 import { REPORT_STATES } from '../report/report';
 import { usageBatchSchema } from '../usage/batch';
+import { usageSummariesSchema } from '../usage/summarySchema';
 
 const MAX_TYPED_CODE_LENGTH = 64;
 
@@ -51,6 +52,10 @@ export const CALLABLES = {
   recordUsageBatch: {
     request: usageBatchSchema,
     response: emptyResponseSchema,
+  },
+  getUsageSummaries: {
+    request: emptyRequestSchema,
+    response: usageSummariesSchema,
   },
 } as const;
 

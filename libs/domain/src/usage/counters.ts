@@ -30,6 +30,10 @@ export function listUsageProperties(name: UsageEventName): UsageProperty[] {
   }));
 }
 
+export const USAGE_PROPERTY_NAMES = USAGE_EVENT_NAMES.flatMap((name) =>
+  listUsageProperties(name).map(({ property }) => property),
+);
+
 export function getUsageValue(event: UsageEvent, property: UsagePropertyName): string | undefined {
   const values: PropertyValues = event;
   return values[property];

@@ -1,11 +1,12 @@
 import type { UsageEvent, UsageEventName, UsagePropertyName } from './catalog';
 import { getUsageValue, listUsageProperties, USAGE_COUNTERS } from './counters';
 import type { UsageCounts } from './counts';
-
-export const MIN_SHOWN_USAGE_COUNT = 5;
-
-/** `null` stands for a count under `MIN_SHOWN_USAGE_COUNT`, zero included. */
-export type MaskedCount = number | null;
+import {
+  MIN_SHOWN_USAGE_COUNT,
+  type MaskedCount,
+  type UsageBreakdown,
+  type UsageRate,
+} from './summarySchema';
 
 type WithOptionalProperties<Event> = Event extends UsageEvent
   ? Pick<Event, 'name'> & Partial<Event>
@@ -13,20 +14,6 @@ type WithOptionalProperties<Event> = Event extends UsageEvent
 
 /** An event name with any of its properties, such as `{ name: 'alertOpened' }`. */
 export type UsageEventFilter = WithOptionalProperties<UsageEvent>;
-
-/** A count and its ratio to a reference count. The ratio is `null` if either one is masked. */
-export interface UsageRate {
-  count: MaskedCount;
-  total: MaskedCount;
-  ratio: number | null;
-}
-
-export interface UsageBreakdown {
-  name: UsageEventName;
-  property: UsagePropertyName;
-  /** Largest first. `share` is relative to the unmasked entries, so it reveals no masked one. */
-  entries: { value: string; count: MaskedCount; share: number | null }[];
-}
 
 export function maskCount(count: number): MaskedCount {
   return count < MIN_SHOWN_USAGE_COUNT ? null : count;

@@ -5,4 +5,5 @@ export * from './counters';
 export * from './counts';
 export * from './figures';
 export * from './summary';
+export * from './summarySchema';
 export * from './totals';

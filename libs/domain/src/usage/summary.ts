@@ -5,42 +5,15 @@ import {
   getUsageBreakdown,
   getUsageRate,
   maskCount,
-  type MaskedCount,
-  type UsageBreakdown,
   type UsageEventFilter,
-  type UsageRate,
 } from './figures';
-
-/** The dashboard's periods, in days up to and including today. */
-export const USAGE_PERIODS = [7, 30] as const;
-export type UsagePeriod = (typeof USAGE_PERIODS)[number];
-
-export interface UsageSeries {
-  /** Oldest first. The last entry is today, which is incomplete. */
-  days: { day: string; count: MaskedCount }[];
-  total: MaskedCount;
-  /** Of the complete days. */
-  dailyAverage: MaskedCount;
-  /** The complete days against the same days one period earlier; 0.1 is 10% more. */
-  change: number | null;
-}
-
-/** Everything that the dashboard shows. It holds no count under `MIN_SHOWN_USAGE_COUNT`. */
-export interface UsageSummary {
-  firstDay: string;
-  lastDay: string;
-  hasCounts: boolean;
-  series: Record<'activeDevices' | 'trips' | 'reports', UsageSeries>;
-  /** Each step is relative to the first. */
-  tripFunnel: Record<'started' | 'boarded' | 'arrived', UsageRate>;
-  reportFunnel: Record<'started' | 'submitted' | 'published', UsageRate>;
-  alertOpenRates: Record<'all' | 'trip' | 'follow', UsageRate>;
-  successRates: Record<'search' | 'location' | 'notifications', UsageRate>;
-  breakdowns: Record<
-    'tripEndings' | 'reportRefusals' | 'languages' | 'platforms' | 'screens',
-    UsageBreakdown
-  >;
-}
+import {
+  USAGE_PERIODS,
+  type UsagePeriod,
+  type UsageRate,
+  type UsageSeries,
+  type UsageSummary,
+} from './summarySchema';
 
 const PUBLISHED_REPORTS: UsageEventFilter = { name: 'outboxEntrySent', entry: 'report' };
 

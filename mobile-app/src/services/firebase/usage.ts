@@ -1,17 +1,8 @@
-import {
-  COLLECTIONS,
-  sumUsageShards,
-  usageShardSchema,
-  type DailyUsageCounts,
-  type UsageBatch,
-} from '@gleisfunk/domain';
-import { collection, getDocsFromServer, query, where, type Firestore } from 'firebase/firestore';
+import type { UsageBatch, UsageSummaries } from '@gleisfunk/domain';
+import type { Functions } from 'firebase/functions';
 
 import type { FirebaseClients } from '../../ports';
-import { withTimeout } from '../withTimeout';
 import { callFunction } from './callFunction';
-
-const TOTALS_TIMEOUT_MS = 20_000;
 
 /** Returns whether the server has the batch: `false` without a user or once `signal` is aborted. */
 export async function sendUsageBatch(
@@ -29,15 +20,6 @@ export async function sendUsageBatch(
   return true;
 }
 
-/** Returns the totals from `firstDay` on. The rules allow this only to a moderator. */
-export async function fetchUsageTotals(
-  firestore: Firestore,
-  firstDay: string,
-): Promise<DailyUsageCounts> {
-  const shardQuery = query(
-    collection(firestore, COLLECTIONS.usageTotals),
-    where('day', '>=', firstDay),
-  );
-  const { docs } = await withTimeout(getDocsFromServer(shardQuery), TOTALS_TIMEOUT_MS);
-  return sumUsageShards(docs.map((document) => usageShardSchema.parse(document.data())));
+export function fetchUsageSummaries(functions: Functions): Promise<UsageSummaries> {
+  return callFunction(functions, 'getUsageSummaries', {});
 }

@@ -1,23 +1,17 @@
-import {
-  getFirstSummarizedDay,
-  summarizeUsage,
-  type UsagePeriod,
-  type UsageSummary,
-} from '@gleisfunk/domain';
+import { getRefusalReason, type UsageSummaries } from '@gleisfunk/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isConnectionError, isPermissionDenied } from '../../services/firebase/errors';
-import { fetchUsageTotals } from '../../services/firebase/usage';
+import { isConnectionError } from '../../services/firebase/errors';
+import { fetchUsageSummaries } from '../../services/firebase/usage';
 import { logError } from '../../services/logError';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
-import { createCityDayReader } from './createCityDayReader';
 
 type LoadFailure = 'offline' | 'denied' | 'error';
 
 interface UsageDashboardState {
   /** In memory only. It stays during a reload and after one that failed, unless it was denied. */
-  summaries: Record<UsagePeriod, UsageSummary> | null;
+  summaries: UsageSummaries | null;
   isLoading: boolean;
   failure: LoadFailure | null;
   loadSummaries(): Promise<void>;
@@ -33,29 +27,21 @@ function classifyFailure(error: unknown): LoadFailure {
   if (isConnectionError(error)) {
     return 'offline';
   }
-  return isPermissionDenied(error) ? 'denied' : 'error';
+  return getRefusalReason(error) === 'moderatorRequired' ? 'denied' : 'error';
 }
 
 export function createDashboardStores(context: StoreContext, sources: CoreStores): DashboardStores {
-  const getToday = createCityDayReader(sources);
   const store = createStore<UsageDashboardState>(() => ({ ...INITIAL_STATE, loadSummaries }));
   // A load that finds another number here was superseded, and discards its result.
   let currentLoadNumber = 0;
 
   async function fetchNextState(): Promise<Partial<UsageDashboardState>> {
-    const today = getToday();
     try {
-      const totals = await fetchUsageTotals(
-        context.firebase.firestore,
-        getFirstSummarizedDay(today),
-      );
-      return {
-        summaries: { 7: summarizeUsage(totals, today, 7), 30: summarizeUsage(totals, today, 30) },
-      };
+      return { summaries: await fetchUsageSummaries(context.firebase.functions) };
     } catch (error) {
       const failure = classifyFailure(error);
       if (failure === 'error') {
-        logError('Loading the usage totals', error);
+        logError('Loading the usage summaries', error);
       }
       return failure === 'denied' ? { failure, summaries: null } : { failure };
     }
