@@ -87,6 +87,27 @@ describe('deviceActive', () => {
   });
 
   it.each([
+    ['after its batch was sent', SEND_INTERVAL_MS],
+    ['before its batch was sent', 0],
+  ])('totals 1 when consent is withdrawn and granted again %s', async (_description, delayMs) => {
+    const device = await createConsentingDevice();
+    await jest.advanceTimersByTimeAsync(delayMs);
+    device.setConsent(false);
+    device.setConsent(true);
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+    expect(device.server.getTotals()).toMatchObject(ACTIVE_DAY);
+  });
+
+  it('is counted when consent is granted again on a later day', async () => {
+    const device = await createConsentingDevice();
+    await jest.advanceTimersByTimeAsync(SEND_INTERVAL_MS);
+    device.setConsent(false);
+    jest.setSystemTime(NOW + DAY_MS);
+    device.setConsent(true);
+    expect(device.getState().pendingCounts).toEqual(ACTIVE_DAY);
+  });
+
+  it.each([
     ['is counted on the next day in the foreground', true, 2],
     ['is not counted in the background', false, 1],
   ])('%s', async (_description, isForeground, expectedCount) => {

@@ -1,4 +1,9 @@
-import { USAGE_CONSENT_VERSION, type UsageCounts, type UsageEvent } from '@gleisfunk/domain';
+import {
+  countUsageEvents,
+  USAGE_CONSENT_VERSION,
+  type UsageCounts,
+  type UsageEvent,
+} from '@gleisfunk/domain';
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -48,6 +53,9 @@ export async function createUsageStore(
   const storedConsent = await persistedConsent.load();
   const isConsentCurrent = storedConsent?.version === USAGE_CONSENT_VERSION;
   const getToday = createCityDayReader(sources);
+  // The last day whose `deviceActive` the server had at a withdrawal. It keeps a new consent on that
+  // day from counting the device again, and is in memory only: nothing is stored without consent.
+  let deliveredActiveDay: string | null = null;
 
   const store = createStore<UsageState>(() => ({
     consent: null,
@@ -89,13 +97,21 @@ export async function createUsageStore(
 
   async function grantConsent(): Promise<void> {
     const grantedAt = clock.getState().getNow();
-    const consent = { version: USAGE_CONSENT_VERSION, grantedAt, lastActiveDay: null };
+    const consent = {
+      version: USAGE_CONSENT_VERSION,
+      grantedAt,
+      lastActiveDay: deliveredActiveDay,
+    };
     const saveResult = persistedConsent.save(consent);
     startCounting(consent);
     await saveResult;
   }
 
   async function withdrawConsent(): Promise<void> {
+    const { consent, pendingCounts } = store.getState();
+    if (consent !== null && countUsageEvents(pendingCounts, { name: 'deviceActive' }) === 0) {
+      deliveredActiveDay = consent.lastActiveDay;
+    }
     store.setState({ consent: null, isConsentOutdated: false });
     analytics.stop();
     await Promise.all([persistedConsent.remove(), analytics.erasePendingCounts()]);
