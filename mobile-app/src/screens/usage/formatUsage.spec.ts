@@ -35,4 +35,10 @@ describe('formatEventCounts', () => {
       { name: 'tierReached', title: 'Badge earned', details: '', count: 1 },
     ]);
   });
+
+  it('does not repeat the count of a single counter in the details', () => {
+    expect(formatEventCounts({ 'screenViewed:map': 2 }, getTranslator('en'))).toMatchObject([
+      { details: 'Map', count: 2 },
+    ]);
+  });
 });

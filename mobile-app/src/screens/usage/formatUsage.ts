@@ -31,16 +31,24 @@ export function formatEventValue(
   return t(`usage.events.${name}.${property}.${value}` as MessageKey);
 }
 
-function formatCounter(event: UsageEvent, count: number, t: Translate): string[] {
+function formatEventValues(event: UsageEvent, t: Translate): string {
   const { name } = event;
-  const labels = listUsageProperties(name).flatMap(({ property }) => {
-    const value = getUsageValue(event, property);
-    return value === undefined ? [] : formatEventValue({ name, property, value }, t);
-  });
-  if (labels.length === 0) {
-    return [];
-  }
-  return [count === 1 ? labels.join(', ') : `${labels.join(', ')}\u00a0×${count}`];
+  return listUsageProperties(name)
+    .flatMap(({ property }) => {
+      const value = getUsageValue(event, property);
+      return value === undefined ? [] : formatEventValue({ name, property, value }, t);
+    })
+    .join(', ');
+}
+
+/** A single counter has no multiplier, since its count is the row's. */
+function formatDetails(counters: { event: UsageEvent; count: number }[], t: Translate): string {
+  return counters
+    .map(({ event, count }) => {
+      const values = formatEventValues(event, t);
+      return count > 1 && counters.length > 1 ? `${values}\u00a0×${count}` : values;
+    })
+    .join(' · ');
 }
 
 /** Returns one row for each event that has a count, in catalog order. */
@@ -51,9 +59,7 @@ export function formatEventCounts(counts: UsageCounts, t: Translate): EventCount
     return {
       name,
       title: formatEventTitle(name, t),
-      details: eventCounters
-        .flatMap(({ event, count }) => formatCounter(event, count, t))
-        .join(' · '),
+      details: formatDetails(eventCounters, t),
       count: eventCounters.reduce((sum, { count }) => sum + count, 0),
     };
   }).filter(({ count }) => count > 0);

@@ -5,12 +5,12 @@ export const usage: Messages['usage'] = {
   title: 'Nutzungsstatistik',
   share: 'Nutzungsstatistik teilen',
   seeCatalog: 'Was gezählt wird',
-  onSince: 'An seit %{date}',
+  onSince: 'Aktiv seit %{date}',
   off: 'Aus. Es wird nichts gezählt.',
   purpose:
-    'Wenn du magst, zählt Gleisfunk, wie oft Funktionen genutzt werden. So wissen wir, was wir verbessern sollten. Die App funktioniert auch ohne genauso.',
+    'Wenn du magst, zählt Gleisfunk, wie oft Funktionen genutzt werden. So wissen wir, was wir verbessern sollten. Die App funktioniert so oder so.',
   footnote:
-    'Wir speichern nur Tagessummen. Schaltest du aus, endet das Zählen sofort, und was noch wartet, wird gelöscht.',
+    'Wir speichern nur Tagessummen. Wenn du das ausschaltest, wird sofort nichts mehr gezählt und Wartendes gelöscht.',
   saveFailed:
     'Deine Auswahl ließ sich auf diesem Handy nicht speichern. Prüf sie nach dem nächsten Start.',
   neverIncluded: {
@@ -47,9 +47,9 @@ export const usage: Messages['usage'] = {
     kind: 'Art',
     entry: 'Was',
     delivery: 'Wann',
-    exit: 'Ziel, nie welches',
+    exit: 'Nur ob es ein Ziel gibt',
     permission: 'Berechtigung',
-    target: 'Was, nie welche',
+    target: 'Nur die Art, nie der Name',
     action: 'Aktion',
     choice: 'Auswahl',
   },

@@ -138,6 +138,6 @@ export const usageEvents: UsageEventLabels = {
   tierReached: { title: 'Rozet kazanıldı' },
   weeklyOptInChanged: {
     title: 'Haftalık liste',
-    choice: { on: 'Katılındı', off: 'Ayrılındı' },
+    choice: { on: 'Katıldın', off: 'Ayrıldın' },
   },
 };
