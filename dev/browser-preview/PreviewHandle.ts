@@ -7,6 +7,8 @@ import type { PreviewDevice } from './createPreviewDevice';
 export interface PreviewHandle extends PreviewDevice {
   navigationRef: typeof navigationRef;
   stores: Stores;
+  /** 2 simulates a system text size of 200%. */
+  setFontScale(fontScale: number): void;
 }
 
 declare global {

@@ -12,11 +12,13 @@ import { getEmulatorAddresses, PROJECT_ID } from '../emulators/config';
 import { postAsOtherRider } from '../simulation/postAsOtherRider';
 import { TripSimulator } from '../tripSimulator/TripSimulator';
 import { createPreviewDevice } from './createPreviewDevice';
+import { installFontScale } from './installFontScale';
 import { installMissingApis } from './installMissingApis';
 import { SvgMapSurface } from './map/SvgMapSurface';
 import { NotificationBar } from './NotificationBar';
 
 installMissingApis();
+const setFontScale = installFontScale();
 
 const query = new URLSearchParams(window.location.search);
 const riderName = query.get('rider') ?? 'first';
@@ -44,7 +46,7 @@ async function createPreviewStores(): Promise<Stores> {
   if (query.get('skipOnboarding') === 'true') {
     stores.settings.getState().completeOnboarding();
   }
-  window.preview = { ...device, navigationRef, stores };
+  window.preview = { ...device, navigationRef, stores, setFontScale };
   return stores;
 }
 

@@ -7,6 +7,8 @@ export interface Variant {
   insets: { top: number; bottom: number };
   colorScheme: 'light' | 'dark';
   locale: Locale;
+  /** The system text size. Default: 1. */
+  fontScale?: number;
 }
 
 const PHONE = { viewport: PHONE_VIEWPORT, insets: { top: 47, bottom: 34 } };
@@ -20,6 +22,15 @@ export const VARIANTS = {
   'es-320': { ...SMALL_PHONE, colorScheme: 'light', locale: 'es' },
   /** Shows content that a phone reaches only by scrolling. */
   tall: { ...PHONE, viewport: { width: 390, height: 1800 }, colorScheme: 'light', locale: 'en' },
+  /** 200% text size, in the language with the longest words. */
+  'large-text': { ...PHONE, colorScheme: 'light', locale: 'de', fontScale: 2 },
+  'large-text-tall': {
+    ...PHONE,
+    viewport: { width: 390, height: 1800 },
+    colorScheme: 'light',
+    locale: 'de',
+    fontScale: 2,
+  },
 } satisfies Record<string, Variant>;
 
 export type VariantName = keyof typeof VARIANTS;
