@@ -17,15 +17,17 @@ export interface ProjectClients {
 }
 
 /**
- * Sets the claim `isModerator` and its mirror in the profile. The server requires both, so a
- * failure between the two writes never leaves the role in effect. Returns the uid.
+ * Sets the claim `isModerator` and its mirror in the profile. The server requires both.
+ * Returns the user as it was before the change.
  */
 export async function setModeratorRole(
   { auth, firestore }: ProjectClients,
   email: string,
   isModerator: boolean,
-): Promise<string> {
+): Promise<UserRecord> {
   const user = await getUserByEmail(auth, email.trim().toLowerCase());
+  // The claim comes first, because an open app refreshes its token as soon as the profile changes.
+  await auth.setCustomUserClaims(user.uid, { ...user.customClaims, isModerator });
   await firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(firestore.collection(COLLECTIONS.profiles).doc(user.uid));
     if (profile.exists) {
@@ -37,13 +39,12 @@ export async function setModeratorRole(
       });
     }
   });
-  await auth.setCustomUserClaims(user.uid, { ...user.customClaims, isModerator });
-  return user.uid;
+  return user;
 }
 
 async function getUserByEmail(auth: Auth, email: string): Promise<UserRecord> {
   if (!z.email().safeParse(email).success) {
-    throw new InputError(`email ${email} is not a valid address`);
+    throw new InputError(`email "${email}" is not a valid address`);
   }
   const [user] = (await auth.getUsers([{ email }])).users;
   if (user === undefined) {
