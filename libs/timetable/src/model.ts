@@ -98,6 +98,19 @@ export interface Timetable {
   stopSequences: StopSequence[];
 }
 
+/** A timetable without the fields that follow from other fields. */
+export interface TimetableDraft {
+  metadata: TimetableMetadata;
+  stations: Pick<Station, 'id' | 'name' | 'lat' | 'lon'>[];
+  platforms: Platform[];
+  /** In display order. */
+  lines: Omit<Line, 'directions'>[];
+  /** In the order of `lines`. */
+  stopSequences: Omit<StopSequence, 'transferStationIds'>[];
+  /** Pairs of station ids, each pair once. */
+  walkingTransfers: [string, string][];
+}
+
 export type DirectionLabel =
   | { kind: 'terminus'; terminusName: string; viaName: string | null }
   | { kind: 'loop'; rotation: 'clockwise' | 'counterclockwise' };

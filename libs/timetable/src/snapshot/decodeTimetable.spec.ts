@@ -48,3 +48,18 @@ it.each([
 
   expect(() => decodeTimetable(snapshot)).toThrow(message);
 });
+
+it('lists the walking transfers of a station nearest first', () => {
+  const { stations } = createTestTimetable({
+    lines: [{ id: 'U1', directions: { east: ['A', 'B', 'C', 'D'] } }],
+    walkingTransfers: [
+      ['D', 'B'],
+      ['B', 'C'],
+    ],
+  });
+
+  expect(stations[1].walkingTransfers).toEqual([
+    { stationId: 'C', distanceMeters: 1112 },
+    { stationId: 'D', distanceMeters: 2224 },
+  ]);
+});

@@ -1,5 +1,6 @@
-import { getMapValue } from '../collections';
-import type { Timetable } from '../model';
+import { getElement, getMapValue } from '../collections';
+import { getDistanceMeters } from '../distance';
+import type { Timetable, TimetableDraft } from '../model';
 import {
   COORDINATE_SCALE,
   SNAPSHOT_FORMAT_VERSION,
@@ -14,18 +15,38 @@ function mapIdsToIndexes(items: { id: string }[]): Map<string, number> {
   return new Map(items.map(({ id }, index) => [id, index]));
 }
 
-/** Returns the JSON value that `decodeTimetable` reads. Coordinates keep five decimals. */
-export function encodeTimetable(timetable: Timetable): TimetableSnapshot {
-  const { metadata, stations, platforms, lines, stopSequences } = timetable;
+function encodeWalkingTransfers(
+  { stations, walkingTransfers }: TimetableDraft,
+  stationIndexes: Map<string, number>,
+): TimetableSnapshot['walkingTransfers'] {
+  // From the stored coordinates, so that encoding a decoded timetable gives the same snapshot.
+  const getPosition = (index: number) => {
+    const { lat, lon } = getElement(stations, index);
+    return {
+      lat: scaleCoordinate(lat) / COORDINATE_SCALE,
+      lon: scaleCoordinate(lon) / COORDINATE_SCALE,
+    };
+  };
+  const rows = walkingTransfers
+    .map((stationIds) => {
+      const indexes = stationIds.map((id) => getMapValue(stationIndexes, id));
+      const [first, second] = [Math.min(...indexes), Math.max(...indexes)];
+      const meters = getDistanceMeters(getPosition(first), getPosition(second));
+      return { first, second, meters: Math.round(meters) };
+    })
+    .sort((a, b) => a.meters - b.meters || a.first - b.first || a.second - b.second);
+  return {
+    firstStationIndexes: rows.map(({ first }) => first),
+    secondStationIndexes: rows.map(({ second }) => second),
+    distancesMeters: rows.map(({ meters }) => meters),
+  };
+}
+
+export function encodeDraft(draft: TimetableDraft): TimetableSnapshot {
+  const { metadata, stations, platforms, lines, stopSequences } = draft;
   const stationIndexes = mapIdsToIndexes(stations);
   const platformIndexes = mapIdsToIndexes(platforms);
   const lineIndexes = mapIdsToIndexes(lines);
-
-  const transferPairs = stations.flatMap(({ walkingTransfers }, firstIndex) =>
-    walkingTransfers
-      .map(({ stationId }) => ({ firstIndex, secondIndex: getMapValue(stationIndexes, stationId) }))
-      .filter(({ secondIndex }) => firstIndex < secondIndex),
-  );
 
   return {
     formatVersion: SNAPSHOT_FORMAT_VERSION,
@@ -43,11 +64,13 @@ export function encodeTimetable(timetable: Timetable): TimetableSnapshot {
       lats: platforms.map(({ lat }) => scaleCoordinate(lat)),
       lons: platforms.map(({ lon }) => scaleCoordinate(lon)),
     },
-    walkingTransfers: {
-      firstStationIndexes: transferPairs.map(({ firstIndex }) => firstIndex),
-      secondStationIndexes: transferPairs.map(({ secondIndex }) => secondIndex),
+    walkingTransfers: encodeWalkingTransfers(draft, stationIndexes),
+    lines: {
+      ids: lines.map(({ id }) => id),
+      shortNames: lines.map(({ shortName }) => shortName),
+      modes: lines.map(({ mode }) => mode),
+      colors: lines.map(({ color }) => color),
     },
-    lines: lines.map(({ id, shortName, mode, color }) => ({ id, shortName, mode, color })),
     stopSequences: {
       lineIndexes: stopSequences.map(({ lineId }) => getMapValue(lineIndexes, lineId)),
       directions: stopSequences.map(({ direction }) => direction),
@@ -58,4 +81,14 @@ export function encodeTimetable(timetable: Timetable): TimetableSnapshot {
       runTimesSeconds: stopSequences.map(({ runTimesSeconds }) => runTimesSeconds),
     },
   };
+}
+
+/** Returns the JSON value that `decodeTimetable` reads. Coordinates keep five decimals. */
+export function encodeTimetable(timetable: Timetable): TimetableSnapshot {
+  const walkingTransfers = timetable.stations.flatMap(({ id, walkingTransfers: transfers }) =>
+    transfers
+      .filter(({ stationId }) => id < stationId)
+      .map(({ stationId }): [string, string] => [id, stationId]),
+  );
+  return encodeDraft({ ...timetable, walkingTransfers });
 }

@@ -1,3 +1,3 @@
 export * from './decodeTimetable';
-export * from './encodeTimetable';
+export { encodeTimetable } from './encodeTimetable';
 export * from './snapshotSchema';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { MODES } from '../model';
+import { MODES, type Mode } from '../model';
 
 export const SNAPSHOT_FORMAT_VERSION = 1;
 
@@ -10,7 +10,9 @@ export const COORDINATE_SCALE = 100_000;
 const latitudeSchema = z.number().check(z.gte(-90), z.lte(90));
 const longitudeSchema = z.number().check(z.gte(-180), z.lte(180));
 
-export const colorSchema = z.string().check(z.regex(/^#[0-9a-f]{6}$/));
+const COLOR_PATTERN = /^#[0-9a-f]{6}$/;
+
+export const colorSchema = z.string().check(z.regex(COLOR_PATTERN));
 
 export const metadataSchema = z.object({
   cityName: z.string(),
@@ -57,8 +59,16 @@ const integerListColumnSchema = createColumnSchema<number[]>(
   (list) => Array.isArray(list) && list.every(Number.isInteger),
   'integer arrays',
 );
+const modeColumnSchema = createColumnSchema<Mode>(
+  (value) => MODES.some((mode) => mode === value),
+  'modes',
+);
+const colorColumnSchema = createColumnSchema<string>(
+  (value) => typeof value === 'string' && COLOR_PATTERN.test(value),
+  'colors as #rrggbb',
+);
 
-/** The large tables are stored by column. References are row indexes. */
+/** Tables are stored by column. References are row indexes. */
 export const snapshotSchema = z.object({
   formatVersion: z.literal(SNAPSHOT_FORMAT_VERSION),
   metadata: metadataSchema,
@@ -75,13 +85,18 @@ export const snapshotSchema = z.object({
     lats: integerColumnSchema,
     lons: integerColumnSchema,
   }),
+  /** Sorted by distance, so that decoding need not sort those of each station. */
   walkingTransfers: z.object({
     firstStationIndexes: integerColumnSchema,
     secondStationIndexes: integerColumnSchema,
+    distancesMeters: integerColumnSchema,
   }),
-  lines: z.array(
-    z.object({ id: z.string(), shortName: z.string(), mode: z.enum(MODES), color: colorSchema }),
-  ),
+  lines: z.object({
+    ids: stringColumnSchema,
+    shortNames: stringColumnSchema,
+    modes: modeColumnSchema,
+    colors: colorColumnSchema,
+  }),
   stopSequences: z.object({
     lineIndexes: integerColumnSchema,
     directions: stringColumnSchema,
