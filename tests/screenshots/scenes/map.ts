@@ -1,8 +1,6 @@
-import { STATIONS, U8_SOUTHBOUND } from '@gleisfunk/dev/seed/berlin';
 import { seedEventNotice } from '@gleisfunk/dev/seed/notices';
-import { timetableIndex } from '@gleisfunk/dev/seed/timetable';
-import { findLeg } from '@gleisfunk/domain';
 
+import { getLeg, U8_PLAN } from '../../support/tripData';
 import { seedCityReports } from '../cityReports';
 import type { Scene, SceneContext } from '../Scene';
 
@@ -107,11 +105,10 @@ export const scenes: Scene[] = [
     seed: seedCityReports,
     async show(context) {
       await waitForReports(context);
-      const leg = findLeg({ ...U8_SOUTHBOUND, stationId: STATIONS.alexanderplatz }, timetableIndex);
-      await context.preview.evaluate(async ({ stores }, firstLeg) => {
-        await (firstLeg &&
-          stores.trip.getState().startTrip({ leg: firstLeg, nextLeg: null }, 'station'));
-      }, leg);
+      await context.preview.evaluate(
+        ({ stores }, leg) => stores.trip.getState().startTrip({ leg, nextLeg: null }, 'station'),
+        getLeg(U8_PLAN),
+      );
     },
   },
   { name: 'map-feed-empty', show: ({ page }) => page.getByText('No reports').waitFor() },
@@ -154,6 +151,15 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Report', exact: true }).click();
       await page.getByText('Show nearby stations').click();
       await page.getByText('Update location').waitFor();
+    },
+  },
+  {
+    name: 'pick-location-denied',
+    async show({ page, preview }) {
+      await preview.evaluate(({ location }) => location.setPermission('blocked'));
+      await page.getByRole('button', { name: 'Report', exact: true }).click();
+      await page.getByText('Show nearby stations').click();
+      await page.getByText('Location is off').waitFor();
     },
   },
   {

@@ -8,17 +8,16 @@ const MAX_RESULT_COUNT = 6;
  * comes first; otherwise the order of `lines` is kept.
  */
 export function searchLines(lines: readonly Line[], query: string): Line[] {
-  const name = foldText(query);
+  const queryName = foldText(query);
   const words = splitWords(query);
-  const isExactMatch = (line: Line): boolean => foldText(line.shortName) === name;
-  // Without a digit, "s" would list every suburban line above the stations.
-  const isPrefixMatch = (line: Line): boolean =>
-    /\d/.test(name) && foldText(line.shortName).startsWith(name);
+  const entries = lines.map((line) => ({ line, name: foldText(line.shortName) }));
+  const findLines = (isMatch: (name: string) => boolean): Line[] =>
+    entries.filter(({ name }) => isMatch(name)).map(({ line }) => line);
 
-  const matches = new Set([...lines.filter(isExactMatch), ...lines.filter(isPrefixMatch)]);
-  const results =
-    matches.size > 0
-      ? [...matches]
-      : lines.filter((line) => words.includes(foldText(line.shortName)));
+  const exactMatches = findLines((name) => name === queryName);
+  // Without a digit, "s" would list every suburban line above the stations.
+  const prefixMatches = /\d/.test(queryName) ? findLines((name) => name.startsWith(queryName)) : [];
+  const matches = [...new Set([...exactMatches, ...prefixMatches])];
+  const results = matches.length > 0 ? matches : findLines((name) => words.includes(name));
   return results.slice(0, MAX_RESULT_COUNT);
 }

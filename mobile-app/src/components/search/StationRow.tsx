@@ -1,14 +1,16 @@
 import type { Station } from '@gleisfunk/timetable';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
+import { AppText } from '../AppText';
 import { LineBadgeList } from '../LineBadgeList';
 import { ListRow } from '../ListRow';
 import { formatDistance } from './formatDistance';
+import { useFittingLineCount } from './useFittingLineCount';
 
-const MAX_LINE_COUNT = 5;
+const RESERVED_WIDTH = 170;
 
 interface StationRowProps {
   station: Station;
@@ -25,19 +27,28 @@ export function StationRow({
 }: StationRowProps): ReactElement {
   const { t, locale } = useTranslation();
   const lines = useTimetable().getStationLines(station.id);
+  const maxLineCount = useFittingLineCount(RESERVED_WIDTH);
+
   return (
     <ListRow
       testID={`station-row-${station.id}`}
       title={station.name}
-      value={distanceMeters === undefined ? undefined : formatDistance(distanceMeters, locale, t)}
       trailing={trailing}
       onPress={() => onPress(station)}
     >
-      <LineBadgeList lines={lines} maxCount={MAX_LINE_COUNT} style={styles.lines} />
+      <View style={styles.details}>
+        <LineBadgeList lines={lines} maxCount={maxLineCount} style={styles.lines} />
+        {distanceMeters !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {formatDistance(distanceMeters, locale, t)}
+          </AppText>
+        )}
+      </View>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  lines: { marginTop: 2 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 2 },
+  lines: { flex: 1 },
 });

@@ -1,20 +1,19 @@
 import { findNearestStations, getMostSevereType, type ReportGroup } from '@gleisfunk/domain';
 import { getElement } from '@gleisfunk/timetable';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '../../components/CountBadge';
 import { Icon } from '../../components/Icon';
 import { LineBadgeList } from '../../components/LineBadgeList';
 import { ListRow } from '../../components/ListRow';
 import { formatDistance } from '../../components/search/formatDistance';
+import { useFittingLineCount } from '../../components/search/useFittingLineCount';
 import { formatReportHeadline, formatReportLocation } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
 
-/** The row's width without its line badges, and the width of a wide badge. */
 const RESERVED_WIDTH = 150;
-const LINE_BADGE_WIDTH = 42;
 
 interface ReportGroupRowProps {
   group: ReportGroup;
@@ -24,7 +23,7 @@ interface ReportGroupRowProps {
 export function ReportGroupRow({ group, onPress }: ReportGroupRowProps): ReactElement {
   const { t, locale } = useTranslation();
   const index = useTimetable();
-  const { width } = useWindowDimensions();
+  const maxLineCount = useFittingLineCount(RESERVED_WIDTH);
   const { id, station, position, reports } = group;
   const topReport = getElement(reports, 0);
   const name = station?.name ?? formatReportLocation(topReport, index, t);
@@ -56,7 +55,7 @@ export function ReportGroupRow({ group, onPress }: ReportGroupRowProps): ReactEl
       {station && (
         <LineBadgeList
           lines={index.getStationLines(station.id)}
-          maxCount={Math.floor((width - RESERVED_WIDTH) / LINE_BADGE_WIDTH)}
+          maxCount={maxLineCount}
           markedLineIds={reports.flatMap(({ lineId }) => lineId ?? [])}
           style={styles.lines}
         />

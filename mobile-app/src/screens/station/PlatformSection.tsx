@@ -17,10 +17,12 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { LineBadge } from '../../components/LineBadge';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { formatDirection } from '../../i18n/formatTransit';
+import { formatDirection, formatLineName } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
 
+/** A longer list starts collapsed to `INITIAL_PLATFORM_COUNT` platforms. */
+const MAX_UNCOLLAPSED_COUNT = 10;
 const INITIAL_PLATFORM_COUNT = 8;
 
 interface PlatformSectionProps {
@@ -34,7 +36,8 @@ interface PlatformSectionProps {
 export function PlatformSection({ platforms, ...rowProps }: PlatformSectionProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visiblePlatforms = isExpanded ? platforms : platforms.slice(0, INITIAL_PLATFORM_COUNT);
+  const showsAll = isExpanded || platforms.length <= MAX_UNCOLLAPSED_COUNT;
+  const visiblePlatforms = showsAll ? platforms : platforms.slice(0, INITIAL_PLATFORM_COUNT);
   const hiddenCount = platforms.length - visiblePlatforms.length;
 
   return (
@@ -77,19 +80,20 @@ function ServiceRow({ service, reports, onSelectService }: ServiceRowProps): Rea
   const serviceReports = reports.filter((report) => isReportOnService(report, service));
   const count = serviceReports.length;
   const type = getMostSevereType(serviceReports);
+  const title = label ? formatDirection(label, t) : service.line.shortName;
+  const name = `${formatLineName(service.line, t)} ${title}`;
 
   return (
     <ListRow
       testID={`platform-row-${service.line.id}-${service.direction}`}
       leading={<LineBadge line={service.line} />}
-      title={label ? formatDirection(label, t) : service.line.shortName}
+      title={title}
+      aria-label={count === 0 ? name : `${name}, ${t('common.reportCount', { count })}`}
       accessibilityHint={t('station.boardingHint')}
       onPress={() => onSelectService(service)}
       trailing={
         <View style={styles.trailing}>
-          {type && (
-            <CountBadge count={count} type={type} aria-label={t('common.reportCount', { count })} />
-          )}
+          {type && <CountBadge count={count} type={type} />}
           <Icon name="navigate" size={18} color="accent" />
         </View>
       }

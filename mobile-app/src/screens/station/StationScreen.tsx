@@ -8,10 +8,12 @@ import { LineBadgeList } from '../../components/LineBadgeList';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { StationRow } from '../../components/search/StationRow';
+import { useFittingLineCount } from '../../components/search/useFittingLineCount';
 import { Section } from '../../components/Section';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { useAppStore, useTimetable } from '../../store/hooks';
+import { SCREEN_MARGIN } from '../../theme';
 import { NoticeBanners } from '../notices/NoticeBanners';
 import { FollowButton } from '../saved/FollowButton';
 import { NotInTimetableScreen } from './NotInTimetableScreen';
@@ -19,12 +21,11 @@ import { PlatformSection } from './PlatformSection';
 import { ReportSection } from './ReportSection';
 import { StationLines } from './StationLines';
 
-const MAX_HEADER_LINE_COUNT = 8;
-
 export function StationScreen({ navigation, route }: ScreenProps<'Station'>): ReactElement {
   const { stationId } = route.params;
   const { t } = useTranslation();
   const index = useTimetable();
+  const maxLineCount = useFittingLineCount(2 * SCREEN_MARGIN);
   const allReports = useAppStore('reports', (state) => state.reports);
   const reports = useMemo(
     () => allReports.filter((report) => report.resolvedStationId === stationId),
@@ -66,7 +67,7 @@ export function StationScreen({ navigation, route }: ScreenProps<'Station'>): Re
       trailing={<FollowButton targetType="station" targetId={stationId} />}
       footer={footer}
     >
-      <LineBadgeList lines={lines} maxCount={MAX_HEADER_LINE_COUNT} />
+      <LineBadgeList lines={lines} maxCount={maxLineCount} />
       <NoticeBanners stationIds={stationIds} />
       <ReportSection reports={reports} subject={{ stationId }} />
       <Card isList>
