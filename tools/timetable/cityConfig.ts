@@ -32,8 +32,15 @@ const cityConfigSchema = z.strictObject({
   timeZone: z.string().check(z.refine(isTimeZone, 'Expected an IANA time zone')),
   attribution: z.omit(attribution, { isModified: true }),
   /** Only lines with a stop inside are kept. Default: the extent of all stations. */
-  bounds: z.optional(bounds),
-  /** Default: the station with the most lines. */
+  bounds: z.optional(
+    bounds.check(
+      z.refine(
+        ({ south, west, north, east }) => south < north && west < east,
+        'Expected south < north and west < east',
+      ),
+    ),
+  ),
+  /** Default: the station at which the most directions stop. */
   center: z.optional(center),
   /** Selects lines more exactly than `bounds` if the stop ids encode the municipality. */
   stopIdPrefix: z.optional(z.string()),

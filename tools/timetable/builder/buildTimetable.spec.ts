@@ -4,14 +4,30 @@ const getIds = (items) => items.map(({ id }) => id);
 
 describe('stations', () => {
   it('groups stops by national id', () => {
-    const { stations } = buildTestTimetable([
-      { patterns: { 'de:1:7::1 B': 1, 'B de:1:7:2:52': 1 } },
-    ]);
+    const { stations } = buildTestTimetable(
+      [{ patterns: { 'de:1:7::1 B': 1, 'B de:1:7:2:52': 1 } }],
+      { stops: { 'de:1:7:2:52': { lat: 50.001 } } },
+    );
 
     expect(stations).toMatchObject([
       { id: 'B' },
       { id: 'de:1:7', platformIds: ['de:1:7:2:52', 'de:1:7::1'] },
     ]);
+  });
+
+  it('does not take the common prefix of Swiss ids for a national id', () => {
+    const path = 'ch:1:sloid:3000 ch:1:sloid:7000';
+    const stops = { 'ch:1:sloid:7000': { lat: 50.005 } };
+
+    expect(getPaths(buildTestTimetable([{ patterns: { [path]: 1 } }], { stops }))).toEqual([path]);
+  });
+
+  it('keeps a number in parentheses that is part of a name', () => {
+    const stops = { A: { name: 'Terminal (2)' } };
+
+    const { stations } = buildTestTimetable([{ patterns: { 'A B': 1 } }], { stops });
+
+    expect(stations[0].name).toBe('Terminal (2)');
   });
 
   it('gives a merged station the id of its rail stop', () => {

@@ -96,6 +96,9 @@ export function buildTimetable(network: SourceNetwork, city: CityConfig): BuildR
         lines.flatMap(({ patterns }) => patterns).length - stopSequences.length,
       'stations that only omitted routes and patterns serve':
         new Set(stationsByStopId.values()).size - stations.length,
+      'lineColors of the city config that match no line id': Object.keys(
+        city.lineColors ?? {},
+      ).filter((lineId) => !lines.some(({ line }) => line.id === lineId)).length,
     },
   };
 }

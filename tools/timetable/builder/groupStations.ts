@@ -11,12 +11,13 @@ import {
 import type { CityConfig } from '../cityConfig';
 import { findComponents, sumBy } from './aggregates';
 import { compareIds, createIdPart, getNationalId } from './ids';
-import type { SourceNetwork, SourceStop } from './sourceNetwork';
+import { hasPosition, type SourceNetwork, type SourceStop } from './sourceNetwork';
 
 const MAX_MERGE_DISTANCE_METERS = 400;
+const MAX_STATION_RADIUS_METERS = 2000;
 
 /** Planning systems add a counter, as in "Barmbek(2)", where a line visits a station twice. */
-const COUNTER_SUFFIX_PATTERN = /\(\d\)$/;
+const COUNTER_SUFFIX_PATTERN = /(?<=\S)\(\d\)$/;
 
 export type DraftStation = TimetableDraft['stations'][number];
 
@@ -43,6 +44,10 @@ function getCentroid(points: Coordinates[]): Coordinates {
   };
 }
 
+function getParent({ parentId }: SourceStop, network: SourceNetwork): SourceStop | undefined {
+  return parentId === null ? undefined : network.stops.get(parentId);
+}
+
 function getModeRanksByStopId({ routes }: SourceNetwork): Map<string, number> {
   const modeRanks = new Map<string, number>();
   for (const { mode, patterns } of routes) {
@@ -54,6 +59,21 @@ function getModeRanksByStopId({ routes }: SourceNetwork): Map<string, number> {
   return modeRanks;
 }
 
+/**
+ * Returns the stops by parent or national id. If that joins distant stops, as a `parent_station` of
+ * "NULL" does, only the parents that have a row count.
+ */
+function groupStops(stops: SourceStop[], network: SourceNetwork): [string, SourceStop[]][] {
+  const groups = groupByKey(stops, ({ id, parentId }) => getNationalId(parentId ?? id));
+  return [...groups].flatMap(([groupId, members]): [string, SourceStop[]][] => {
+    const mainStop = getElement(members, 0);
+    if (members.every((stop) => getDistanceMeters(mainStop, stop) <= MAX_STATION_RADIUS_METERS)) {
+      return [[groupId, members]];
+    }
+    return [...groupByKey(members, (stop) => (getParent(stop, network) ?? stop).id)];
+  });
+}
+
 function createStopGroups(network: SourceNetwork, city: CityConfig): StopGroup[] {
   const modeRanks = getModeRanksByStopId(network);
   const getModeRank = ({ id }: SourceStop) => getMapValue(modeRanks, id);
@@ -61,13 +81,10 @@ function createStopGroups(network: SourceNetwork, city: CityConfig): StopGroup[]
     .map((stopId) => getMapValue(network.stops, stopId))
     .sort((a, b) => getModeRank(a) - getModeRank(b) || compareIds(a.id, b.id));
 
-  const stopsByGroupId = groupByKey(servedStops, ({ id, parentId }) =>
-    getNationalId(parentId ?? id),
-  );
-  return [...stopsByGroupId].map(([groupId, stops]) => {
+  return groupStops(servedStops, network).map(([groupId, stops]) => {
     const mainStop = getElement(stops, 0);
-    const parent = mainStop.parentId === null ? undefined : network.stops.get(mainStop.parentId);
-    const { lat, lon } = parent ?? getCentroid(stops);
+    const parent = getParent(mainStop, network);
+    const { lat, lon } = parent && hasPosition(parent) ? parent : getCentroid(stops);
     const name = applyNameRules((parent ?? mainStop).name, city);
     const station = { id: createIdPart(groupId), name, lat, lon };
     return { station, stops, modeRank: getModeRank(mainStop) };

@@ -5,7 +5,7 @@ const MAX_PART_LENGTH = 44;
 const HASH_LENGTH = 12;
 
 /** Country, municipality and stop number of an IFOPT id such as `de:11000:900100003::1`. */
-const NATIONAL_ID_PATTERN = /^[a-z]{2}:[^:]+:[^:]+/i;
+const NATIONAL_ID_PATTERN = /^[a-z]{2}:[^:]+:[^:]*\d[^:]*/i;
 
 export function getNationalId(stopId: string): string {
   return NATIONAL_ID_PATTERN.exec(stopId)?.[0] ?? stopId;

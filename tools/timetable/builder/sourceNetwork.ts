@@ -8,6 +8,11 @@ export interface SourceStop extends Coordinates {
   platformCode: string;
 }
 
+/** Feeds write 0, 0 for an unknown position, because GTFS requires a value. */
+export function hasPosition({ lat, lon }: Coordinates): boolean {
+  return lat !== 0 || lon !== 0;
+}
+
 /** All trips of a route that serve the same stops in the same order. */
 export interface SourcePattern {
   stopIds: string[];

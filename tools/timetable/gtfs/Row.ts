@@ -21,6 +21,13 @@ export function createFeedError(
   return new InputError(`${fileName}, line ${lineNumber}, column ${column}: ${reason}`);
 }
 
+export const SPACE_BEFORE_QUOTE_REASON = 'GTFS allows no space before an opening quote';
+
+/** The CSV parser takes the quotes of such a value as part of its text. */
+export function hasSpaceBeforeQuote(value: string): boolean {
+  return /^\s+"/.test(value);
+}
+
 /** Allocates no substring, since a feed has millions of times. */
 function parseDigitPair(text: string, index: number): number {
   return (text.charCodeAt(index) - ZERO_CODE) * 10 + text.charCodeAt(index + 1) - ZERO_CODE;
@@ -48,7 +55,12 @@ export class Row {
   /** Returns an empty string for a blank value and for an absent column. */
   getOptionalText(column: string): string {
     const index = this.columnIndexes[column];
-    return index === undefined ? '' : (this.values[index]?.trim() ?? '');
+    const value = index === undefined ? '' : (this.values[index] ?? '');
+    const text = value.trim();
+    if (text.length < value.length && hasSpaceBeforeQuote(value)) {
+      throw createFeedError(this.fileName, this.lineNumber, column, SPACE_BEFORE_QUOTE_REASON);
+    }
+    return text;
   }
 
   getText(column: string): string {
@@ -127,7 +139,7 @@ export class Row {
     if (!TIME_PATTERN.test(text)) {
       throw this.createError(column, 'a time as HH:MM:SS');
     }
-    const hours = parseInt(text, 10);
+    const hours = text.length === 'HH:MM:SS'.length ? parseDigitPair(text, 0) : parseInt(text, 10);
     return (
       hours * 3600 +
       parseDigitPair(text, text.length - 5) * 60 +

@@ -1,3 +1,4 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { BASE_FEED, writeFeedDirectory, writeFeedZip } from '../testing/testFeed';
@@ -33,6 +34,8 @@ it.each([
     'stop_lat',
     'line 1, column stop_lat: the header has this column twice',
   ],
+  ['stops.txt', 'Börse', ' "Börse"', 'line 3, column stop_name: GTFS allows no space before'],
+  ['stops.txt', 'stop_name', ' "stop_name"', 'line 1, column 2: GTFS allows no space before'],
   ['stops.txt', ',', ';', 'line 1, column 1: found ";"'],
   ['agency.txt', 'Europe/Lisbon', 'Lisbon', 'line 2, column agency_timezone'],
   ['routes.txt', 'U1,1', 'U1,metro', 'line 2, column route_type'],
@@ -79,6 +82,16 @@ it('rejects a file that is not a zip', async () => {
   await expect(importGtfs(join(await writeFeedDirectory(), 'stops.txt'))).rejects.toThrow(
     'as a zip or directory',
   );
+});
+
+it('rejects a zip whose content does not match its checksum', async () => {
+  const path = await writeFeedZip('');
+  const zip = await readFile(path);
+  // In the central directory, the CRC-32 of an entry is 30 bytes before its name.
+  zip[zip.lastIndexOf('stops.txt') - 30] ^= 1;
+  await writeFile(path, zip);
+
+  await expect(importGtfs(path)).rejects.toThrow('stops.txt fails its CRC-32 check');
 });
 
 it('rejects a zip with two feeds', async () => {

@@ -38,9 +38,9 @@ function collectRoutePatterns(
   { stopTimeTable, stops, reader }: Schedule,
 ): SourcePattern[] {
   const totalsByKey = new Map<string, PatternTotals>();
-  for (const { lastRowIndex, serviceDayCount, frequencyDepartureCount } of trips) {
+  for (const { lastRowIndex, service, frequencyDepartureCount } of trips) {
     const stopTimes = sortStopTimes(stopTimeTable.getRows(lastRowIndex));
-    if (serviceDayCount <= 0) {
+    if (service.dayCount <= 0) {
       reader.countOmission('trips without a service day');
       continue;
     }
@@ -54,17 +54,17 @@ function collectRoutePatterns(
       stopIds: stopTimes.map(({ stopIndex }) => getElement(stops, stopIndex).id),
       weight: 0,
       timedWeight: 0,
-      offsetSums: stopTimes.map(() => 0),
+      offsetSums: [],
     };
     totalsByKey.set(key, totals);
 
-    const weight = serviceDayCount * Math.max(frequencyDepartureCount, 1);
+    const weight = service.dayCount * Math.max(frequencyDepartureCount, 1);
     totals.weight += weight;
     const offsets = getTripOffsets(stopTimes, stops);
     if (offsets) {
       totals.timedWeight += weight;
-      totals.offsetSums = totals.offsetSums.map(
-        (sum, index) => sum + getElement(offsets, index) * weight,
+      totals.offsetSums = offsets.map(
+        (offset, index) => (totals.offsetSums[index] ?? 0) + offset * weight,
       );
     } else {
       reader.countOmission('run times of trips whose times decrease or are blank at either end');

@@ -42,17 +42,12 @@ export function createFeedReader(
     omissions,
     countOmission: (description) => addToTotal(omissions, description, 1),
     async readRows(fileName, requiredColumns, onRow) {
-      const stream = await feed.files
-        .get(fileName)
-        ?.openStream()
-        .catch((error: unknown) => {
-          throw new InputError(`Cannot open ${fileName}: ${String(error)}`, { cause: error });
-        });
-      if (!stream) {
+      const file = feed.files.get(fileName);
+      if (!file) {
         return;
       }
       const isSchedule = fileName === 'stop_times.txt' || fileName === 'calendar_dates.txt';
-      const rowCount = await readCsv(stream, {
+      const rowCount = await readCsv(file.readBytes(), {
         fileName,
         requiredColumns,
         maxRowCount: isSchedule ? limits.maxScheduleRowCount : limits.maxRowCount,

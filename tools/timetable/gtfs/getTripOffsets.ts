@@ -51,8 +51,6 @@ export function getTripOffsets(stopTimes: StopTime[], stops: Coordinates[]): num
         stopTimes.map(({ stopIndex }) => getElement(stops, stopIndex)),
       )
     : sourceTimes;
-  const isOrdered = times.every(
-    (time, index) => index === 0 || time >= getElement(times, index - 1),
-  );
+  const isOrdered = times.every((time, index) => time >= (times[index - 1] ?? time));
   return isOrdered ? times.map((time) => time - startTime) : null;
 }

@@ -12,28 +12,36 @@ import { readServices } from './readServices';
 import { readStops } from './readStops';
 import { readStopTimes } from './readStopTimes';
 import { readTransfers } from './readTransfers';
-import { readTrips } from './readTrips';
+import { readTrips, type Trip } from './readTrips';
 
 export interface ImportOptions {
   /** Default: the whole feed, with its own time zone and attribution. */
   city?: CityConfig;
-  /** `YYYY-MM-DD`. Default: `feed_start_date`, or else the first date of the calendar. */
+  /** `YYYY-MM-DD`. Default: `feed_start_date`, or else the first date of a service that has trips. */
   dataDate?: string;
   limits?: ImportLimits;
   onProgress?(progress: ImportProgress): void;
 }
 
+/** Ignores unused and empty services, which often have a placeholder date such as 1970. */
+function getStartDate(trips: Trip[]): Date {
+  const runningTrips = trips.filter(({ service }) => service.dayCount > 0);
+  return new Date(
+    runningTrips.reduce((time, { service }) => Math.min(time, service.startTime), Infinity),
+  );
+}
+
 async function readNetwork(reader: FeedReader, feedStartDate: Date | null): Promise<SourceNetwork> {
   const stopsById = await readStops(reader);
   const routesById = await readRoutes(reader);
-  const { servicesById, startDate } = await readServices(reader);
+  const servicesById = await readServices(reader);
   const tripsById = await readTrips(reader, routesById, servicesById);
   const transfers = await readTransfers(reader);
   const stops = [...stopsById.values()];
   const stopTimeTable = await readStopTimes(reader, tripsById, stops);
 
   const routes = collectPatterns(tripsById.values(), { stopTimeTable, stops, reader });
-  if (routes.length === 0 || startDate === null) {
+  if (routes.length === 0) {
     throw new InputError(
       `None of the ${tripsById.size} trips in trips.txt has a supported route_type, a service day and two rows in stop_times.txt`,
     );
@@ -41,7 +49,8 @@ async function readNetwork(reader: FeedReader, feedStartDate: Date | null): Prom
   const supportedRouteCount = [...routesById.values()].filter((route) => route !== null).length;
   reader.omissions.set('routes without trips', supportedRouteCount - routes.length);
 
-  const dataDate = (feedStartDate ?? startDate).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  const startDate = feedStartDate ?? getStartDate([...tripsById.values()]);
+  const dataDate = startDate.toISOString().slice(0, 'YYYY-MM-DD'.length);
   return { stops: stopsById, routes, transfers, dataDate };
 }
 

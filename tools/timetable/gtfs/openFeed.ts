@@ -1,9 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import type { Readable } from 'node:stream';
+import { crc32 } from 'node:zlib';
 
-import { openPromise } from 'yauzl';
+import { openPromise, type Entry, type ZipFile } from 'yauzl';
 
 import { InputError } from '../InputError';
 
@@ -29,7 +29,7 @@ interface FeedFile {
   path: string;
   /** Unpacked. For a zip, yauzl fails the stream if the content exceeds this declared size. */
   byteCount: number;
-  openStream(): Promise<Readable>;
+  readBytes(): AsyncIterable<Buffer>;
 }
 
 interface Container {
@@ -52,9 +52,21 @@ async function openDirectory(directory: string): Promise<Container> {
   const files = paths.map(async (path) => ({
     path,
     byteCount: (await stat(join(directory, path))).size,
-    openStream: async () => createReadStream(join(directory, path)),
+    readBytes: () => createReadStream(join(directory, path)),
   }));
   return { files: await Promise.all(files), close: () => {} };
+}
+
+/** Verifies the CRC-32, which yauzl does not: a damaged entry can inflate to plausible values. */
+async function* readZipEntry(zip: ZipFile, entry: Entry): AsyncIterable<Buffer> {
+  let checksum = 0;
+  for await (const chunk of await zip.openReadStreamPromise(entry)) {
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.crc32) {
+    throw new InputError(`${entry.fileName} fails its CRC-32 check, so the zip is damaged`);
+  }
 }
 
 async function openZip(zipPath: string): Promise<Container> {
@@ -62,8 +74,8 @@ async function openZip(zipPath: string): Promise<Container> {
   const files: FeedFile[] = [];
   for await (const entry of zip.eachEntry()) {
     if (isFeedFile(entry.fileName)) {
-      const openStream = () => zip.openReadStreamPromise(entry);
-      files.push({ path: entry.fileName, byteCount: entry.uncompressedSize, openStream });
+      const readBytes = () => readZipEntry(zip, entry);
+      files.push({ path: entry.fileName, byteCount: entry.uncompressedSize, readBytes });
     }
   }
   return { files, close: () => zip.close() };

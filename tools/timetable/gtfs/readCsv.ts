@@ -3,7 +3,13 @@ import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 
 import { InputError } from '../InputError';
-import { createFeedError, Row, type ColumnIndexes } from './Row';
+import {
+  createFeedError,
+  hasSpaceBeforeQuote,
+  Row,
+  SPACE_BEFORE_QUOTE_REASON,
+  type ColumnIndexes,
+} from './Row';
 
 /** Bounds the text that an unclosed quote or a file without line breaks makes the parser buffer. */
 const MAX_ROW_LENGTH = 1_000_000;
@@ -21,6 +27,10 @@ function parseHeader(
   lineNumber: number,
   { fileName, requiredColumns }: CsvOptions,
 ): ColumnIndexes {
+  const paddedIndex = values.findIndex(hasSpaceBeforeQuote);
+  if (paddedIndex >= 0) {
+    throw createFeedError(fileName, lineNumber, paddedIndex + 1, SPACE_BEFORE_QUOTE_REASON);
+  }
   const columns = values.map((value) => value.trim());
   for (const [index, column] of columns.entries()) {
     const separator = /[;\t\r]/.exec(column)?.[0];
@@ -66,7 +76,6 @@ export function readCsv(bytes: AsyncIterable<Buffer>, options: CsvOptions): Prom
     const decoder = new TextDecoder('utf-8', { fatal: true });
     for await (const chunk of bytes) {
       onBytesRead(chunk.length);
-
       yield decoder.decode(chunk, { stream: true });
     }
     yield decoder.decode();

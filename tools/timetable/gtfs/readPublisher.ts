@@ -3,6 +3,9 @@ import { getElement } from '@gleisfunk/timetable';
 import { isTimeZone, type CityConfig } from '../cityConfig';
 import type { FeedReader } from './feedReader';
 
+/** The app opens the URL, which fails without a scheme. */
+const WEB_URL_PATTERN = /^https?:\/\//i;
+
 export interface Publisher {
   /** Selects the whole feed and changes no names. */
   defaultCity: CityConfig;
@@ -40,7 +43,12 @@ export async function readPublisher(reader: FeedReader): Promise<Publisher> {
     defaultCity: {
       cityName: name,
       timeZone: agency.timeZone,
-      attribution: { publisher: name, publisherUrl: url || null, license: null, licenseUrl: null },
+      attribution: {
+        publisher: name,
+        publisherUrl: WEB_URL_PATTERN.test(url) ? url : null,
+        license: null,
+        licenseUrl: null,
+      },
     },
   };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@gleisfunk/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { sumBy } from '../builder/aggregates';
 import type { FeedReader } from './feedReader';
@@ -27,12 +27,8 @@ interface WeeklySchedule {
 export interface Service {
   schedule: WeeklySchedule | null;
   dayCount: number;
-}
-
-export interface Services {
-  servicesById: Map<string, Service>;
-  /** The earliest start of a schedule or added day. `null` if there is neither. */
-  startDate: Date | null;
+  /** Epoch milliseconds of the schedule's start or the first added day. `Infinity` without both. */
+  startTime: number;
 }
 
 function parseSchedule(row: Row): WeeklySchedule {
@@ -48,7 +44,7 @@ function parseSchedule(row: Row): WeeklySchedule {
 }
 
 function countDays({ weekdays, start, end }: WeeklySchedule): number {
-  const periodDays = (end.getTime() - start.getTime()) / DAY_MS + 1;
+  const periodDays = (end.getTime() - start.getTime()) / millisecondsInDay + 1;
   return sumBy(weekdays, (weekday) => {
     const daysUntilFirst = (weekday - start.getUTCDay() + 7) % 7;
     return Math.ceil((periodDays - daysUntilFirst) / 7);
@@ -59,9 +55,9 @@ function includesDate({ weekdays, start, end }: WeeklySchedule, date: Date): boo
   return date >= start && date <= end && weekdays.includes(date.getUTCDay());
 }
 
-export async function readServices(reader: FeedReader): Promise<Services> {
+/** Returns the services by id. */
+export async function readServices(reader: FeedReader): Promise<Map<string, Service>> {
   const servicesById = new Map<string, Service>();
-  let startTime = Infinity;
 
   const calendarColumns = ['service_id', ...WEEKDAY_COLUMNS, 'start_date', 'end_date'];
   await reader.readRows('calendar.txt', calendarColumns, (row) => {
@@ -69,24 +65,24 @@ export async function readServices(reader: FeedReader): Promise<Services> {
     servicesById.set(row.getUniqueId('service_id', servicesById), {
       schedule,
       dayCount: countDays(schedule),
+      startTime: schedule.start.getTime(),
     });
-    startTime = Math.min(startTime, schedule.start.getTime());
   });
 
   await reader.readRows('calendar_dates.txt', ['service_id', 'date', 'exception_type'], (row) => {
     const id = row.getText('service_id');
     const date = row.getDate('date');
     const type = row.getInteger('exception_type', ADDED_EXCEPTION_TYPE, REMOVED_EXCEPTION_TYPE);
-    const service = servicesById.get(id) ?? { schedule: null, dayCount: 0 };
+    const service = servicesById.get(id) ?? { schedule: null, dayCount: 0, startTime: Infinity };
     const isScheduled = service.schedule !== null && includesDate(service.schedule, date);
     if (type === ADDED_EXCEPTION_TYPE && !isScheduled) {
       service.dayCount++;
-      startTime = Math.min(startTime, date.getTime());
+      service.startTime = Math.min(service.startTime, date.getTime());
     } else if (type === REMOVED_EXCEPTION_TYPE && isScheduled) {
       service.dayCount--;
     }
     servicesById.set(id, service);
   });
 
-  return { servicesById, startDate: startTime === Infinity ? null : new Date(startTime) };
+  return servicesById;
 }

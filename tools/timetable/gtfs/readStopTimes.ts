@@ -1,4 +1,4 @@
-import type { SourceStop } from '../builder/sourceNetwork';
+import { hasPosition, type SourceStop } from '../builder/sourceNetwork';
 import type { FeedReader } from './feedReader';
 import type { Trip } from './readTrips';
 import type { Row } from './Row';
@@ -29,9 +29,16 @@ export async function readStopTimes(
 ): Promise<StopTimeTable> {
   const table = new StopTimeTable();
   const stopIndexesById = new Map(stops.map(({ id }, index) => [id, index]));
+  const hasPositionByIndex = stops.map(hasPosition);
+  let previous: { tripId: string; trip: Trip } | undefined;
 
   await reader.readRows('stop_times.txt', ['trip_id', 'stop_id', 'stop_sequence'], (row) => {
-    const trip = row.getReference('trip_id', tripsById, 'trips.txt');
+    // The rows of a trip are usually adjacent, and comparing an id is faster than hashing it.
+    const tripId = row.getOptionalText('trip_id');
+    if (previous?.tripId !== tripId) {
+      previous = { tripId, trip: row.getReference('trip_id', tripsById, 'trips.txt') };
+    }
+    const { trip } = previous;
     if (isOnDemandArea(row)) {
       reader.countOmission('stop times of on-demand areas');
       return;
@@ -47,6 +54,8 @@ export async function readStopTimes(
     };
     if (isOnlyPassed(row)) {
       reader.countOmission('stop times without pickup and drop-off');
+    } else if (!hasPositionByIndex[stopTime.stopIndex]) {
+      reader.countOmission('stop times at stops with the position 0, 0');
     } else {
       trip.lastRowIndex = table.addRow(stopTime, trip.lastRowIndex);
     }

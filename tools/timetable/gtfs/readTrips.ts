@@ -6,7 +6,7 @@ import { NO_ROW } from './StopTimeTable';
 export interface Trip {
   /** `null` if the route's type is unsupported. */
   route: SourceRoute | null;
-  serviceDayCount: number;
+  service: Service;
   /** Departures a day according to `frequencies.txt`, or 0 if the trip is not listed there. */
   frequencyDepartureCount: number;
   /** The head of the trip's list in the `StopTimeTable`. */
@@ -28,7 +28,7 @@ export async function readTrips(
     );
     trips.set(row.getUniqueId('trip_id', trips), {
       route: row.getReference('route_id', routesById, 'routes.txt'),
-      serviceDayCount: service.dayCount,
+      service,
       frequencyDepartureCount: 0,
       lastRowIndex: NO_ROW,
     });
