@@ -87,6 +87,14 @@ describe('choice of the version', () => {
     expect(getChunkKeys()).toEqual([]);
   });
 
+  it('returns to the bundled snapshot after a rollback to an older version', async () => {
+    await createExpiredFebruaryCache();
+    await publish('2025-12-01');
+
+    expect(getDataDate(await startApp())).toBe(JANUARY);
+    expect(getChunkKeys()).toEqual([]);
+  });
+
   it('ignores a version in a format that this build cannot decode', async () => {
     await publish(FEBRUARY);
     await project.firestore.doc(MANIFEST_PATH).update({ formatVersion: 2 });

@@ -29,6 +29,10 @@ runCommand(
     .addOption(
       new Option('--project <id>', 'Firebase project').env('GCLOUD_PROJECT').makeOptionMandatory(),
     )
-    .option('--force', 'publish even if rail stops or many stations vanish', false)
+    .option(
+      '--force',
+      'publish even if rail stops or many stations vanish, or the city changes',
+      false,
+    )
     .action(runPublish),
 );

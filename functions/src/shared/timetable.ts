@@ -2,10 +2,9 @@ import {
   assembleTimetable,
   createTimetableIndex,
   decodeTimetable,
-  getChunkPaths,
+  downloadChunks,
   MANIFEST_PATH,
   supersedesBundled,
-  timetableChunkSchema,
   timetableManifestSchema,
   type TimetableIndex,
   type TimetableManifest,
@@ -41,9 +40,8 @@ async function downloadIndex(
   firestore: Firestore,
   manifest: TimetableManifest,
 ): Promise<TimetableIndex> {
-  const documents = await firestore.getAll(
-    ...getChunkPaths(manifest).map((path) => firestore.doc(path)),
+  const chunks = await downloadChunks(manifest, async (path) =>
+    (await firestore.doc(path).get()).data(),
   );
-  const chunks = documents.map((document) => timetableChunkSchema.parse(document.data()).content);
   return createTimetableIndex(assembleTimetable(manifest, chunks));
 }

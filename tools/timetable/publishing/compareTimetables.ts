@@ -5,6 +5,7 @@ import {
   type Mode,
   type Station,
   type Timetable,
+  type TimetableMetadata,
 } from '@gleisfunk/timetable';
 
 import { formatCount } from '../formatSummary';
@@ -13,9 +14,7 @@ const MAX_LISTED_NAME_COUNT = 10;
 const MAX_REMOVED_STATION_SHARE = 0.05;
 const MAX_LOST_LINE_STOP_SHARE = 0.5;
 
-/** A station of these modes rarely closes, so the loss of any suggests a broken feed. */
-const RAPID_TRANSIT_MODES: Mode[] = ['subway', 'suburban'];
-const RAIL_MODES: Mode[] = [...RAPID_TRANSIT_MODES, 'tram', 'regional'];
+const RAIL_MODES: Mode[] = ['subway', 'suburban', 'tram', 'regional'];
 
 interface LineChange {
   line: Line;
@@ -69,18 +68,39 @@ function findRailLineChanges(current: Timetable, next: Timetable): LineChange[] 
     .filter(({ lostStopCount, addedStopCount }) => lostStopCount + addedStopCount > 0);
 }
 
+function findRenamedStations(current: Timetable, next: Timetable): string[] {
+  const nextStationsById = indexById(next.stations);
+  return current.stations.flatMap(({ id, name }) => {
+    const nextName = nextStationsById.get(id)?.name ?? name;
+    return nextName === name ? [] : [`${name} to ${nextName}`];
+  });
+}
+
+/** Catches an import without its city config, which keeps the station ids. */
+function findMetadataObjections(current: TimetableMetadata, next: TimetableMetadata): string[] {
+  const objections = (['cityName', 'timeZone'] as const)
+    .filter((field) => next[field] !== current[field])
+    .map((field) => `${field} changes from "${current[field]}" to "${next[field]}"`);
+  if (current.attribution.license !== null && next.attribution.license === null) {
+    objections.push('the attribution loses its license');
+  }
+  if (next.dataDate < current.dataDate) {
+    objections.push(`the data date ${next.dataDate} is before ${current.dataDate}`);
+  }
+  return objections;
+}
+
 export function compareTimetables(current: Timetable, next: Timetable): Comparison {
   const formatStations = (stations: Station[]) => formatNames(stations.map(({ name }) => name));
   const formatLines = (lines: Line[]) => formatNames(lines.map(({ id }) => id));
   const removedStations = subtractById(current.stations, next.stations);
   const lineChanges = findRailLineChanges(current, next);
-  const currentDate = current.metadata.dataDate;
-  const nextDate = next.metadata.dataDate;
 
   const differences = [
-    `data date: ${currentDate} to ${nextDate}`,
+    `data date: ${current.metadata.dataDate} to ${next.metadata.dataDate}`,
     `added stations: ${formatStations(subtractById(next.stations, current.stations))}`,
     `removed stations: ${formatStations(removedStations)}`,
+    `renamed stations: ${formatNames(findRenamedStations(current, next))}`,
     `added lines: ${formatLines(subtractById(next.lines, current.lines))}`,
     `removed lines: ${formatLines(subtractById(current.lines, next.lines))}`,
     `rail lines with other stops: ${formatNames(
@@ -90,14 +110,11 @@ export function compareTimetables(current: Timetable, next: Timetable): Comparis
     )}`,
   ];
 
-  const objections: string[] = [];
-  if (nextDate < currentDate) {
-    objections.push(`the data date ${nextDate} is before ${currentDate}`);
-  }
+  const objections = findMetadataObjections(current.metadata, next.metadata);
   if (removedStations.length > current.stations.length * MAX_REMOVED_STATION_SHARE) {
     objections.push(`${removedStations.length} of ${current.stations.length} stations vanish`);
   }
-  for (const mode of RAPID_TRANSIT_MODES) {
+  for (const mode of RAIL_MODES) {
     const lostStations = subtractById(getModeStations(current, mode), getModeStations(next, mode));
     if (lostStations.length > 0) {
       objections.push(`${mode} stops vanish: ${formatStations(lostStations)}`);

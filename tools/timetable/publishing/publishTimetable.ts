@@ -1,12 +1,12 @@
 import {
   assembleTimetable,
+  downloadChunks,
   getChunkPaths,
   getElement,
   MANIFEST_PATH,
   MAX_CHUNK_COUNT,
   splitTimetable,
   supersedesBundled,
-  timetableChunkSchema,
   timetableManifestSchema,
   type Timetable,
   type TimetableChunk,
@@ -29,10 +29,9 @@ async function downloadTimetable(
   firestore: Firestore,
   manifest: TimetableManifest,
 ): Promise<Timetable> {
-  const documents = await firestore.getAll(
-    ...getChunkPaths(manifest).map((path) => firestore.doc(path)),
+  const chunks = await downloadChunks(manifest, async (path) =>
+    (await firestore.doc(path).get()).data(),
   );
-  const chunks = documents.map((document) => timetableChunkSchema.parse(document.data()).content);
   return assembleTimetable(manifest, chunks);
 }
 

@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { Timetable } from '../model';
 import { decodeTimetable, encodeTimetable, InvalidSnapshotError } from '../snapshot';
-import type { TimetableManifest } from './manifest';
+import { getChunkPaths, timetableChunkSchema, type TimetableManifest } from './manifest';
 
 /**
  * Matches whole code points of at most 4 bytes each, so a chunk is valid UTF-8 and fits both a
@@ -39,6 +39,22 @@ export function splitTimetable(timetable: Timetable): ChunkedTimetable {
       checksum,
     },
   };
+}
+
+/** `readDocument` resolves to the data of the Firestore document at `path`. */
+export function downloadChunks(
+  manifest: TimetableManifest,
+  readDocument: (path: string) => Promise<unknown>,
+): Promise<string[]> {
+  return Promise.all(
+    getChunkPaths(manifest).map(async (path) => {
+      const result = timetableChunkSchema.safeParse(await readDocument(path));
+      if (!result.success) {
+        throw new InvalidSnapshotError(`chunk ${path} is missing or malformed`);
+      }
+      return result.data.content;
+    }),
+  );
 }
 
 /** Throws an `InvalidSnapshotError` unless `chunks` match the checksum and hold a valid snapshot. */

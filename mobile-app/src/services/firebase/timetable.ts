@@ -1,7 +1,6 @@
 import {
-  getChunkPaths,
+  downloadChunks,
   MANIFEST_PATH,
-  timetableChunkSchema,
   timetableManifestSchema,
   type TimetableManifest,
 } from '@gleisfunk/timetable';
@@ -19,10 +18,7 @@ export function fetchTimetableChunks(
   firestore: Firestore,
   manifest: TimetableManifest,
 ): Promise<string[]> {
-  return Promise.all(
-    getChunkPaths(manifest).map(async (path) => {
-      const snapshot = await getDocFromServer(doc(firestore, path));
-      return timetableChunkSchema.parse(snapshot.data()).content;
-    }),
+  return downloadChunks(manifest, async (path) =>
+    (await getDocFromServer(doc(firestore, path))).data(),
   );
 }

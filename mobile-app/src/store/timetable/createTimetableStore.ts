@@ -4,6 +4,7 @@ import {
   createTimetableIndex,
   decodeTimetable,
   getSnapshotDataDate,
+  SNAPSHOT_FORMAT_VERSION,
   supersedesBundled,
   type TimetableIndex,
   type TimetableManifest,
@@ -63,14 +64,29 @@ export async function createTimetableStore(
     store.setState({ index: createTimetableIndex(timetable) });
   }
 
+  async function restoreBundledVersion(): Promise<void> {
+    await commitRecord(null);
+    store.setState({ index: createTimetableIndex(decodeTimetable(bundledTimetableSnapshot)) });
+  }
+
+  function applyManifest(manifest: TimetableManifest | null): Promise<void> {
+    if (
+      manifest?.formatVersion !== SNAPSHOT_FORMAT_VERSION ||
+      manifest.version === record.manifest?.version
+    ) {
+      return commitRecord(record.manifest);
+    }
+    if (supersedesBundled(manifest, bundledDataDate)) {
+      return installVersion(manifest);
+    }
+    // A rollback to a version older than the bundled one withdraws the cached version too.
+    return record.manifest ? restoreBundledVersion() : commitRecord(null);
+  }
+
   async function refresh(): Promise<void> {
     const manifest = await fetchTimetableManifest(firebase.firestore);
-    const isNewVersion =
-      manifest !== null &&
-      manifest.version !== record.manifest?.version &&
-      supersedesBundled(manifest, bundledDataDate);
     try {
-      await (isNewVersion ? installVersion(manifest) : commitRecord(record.manifest));
+      await applyManifest(manifest);
     } finally {
       await cache.removeOtherChunks(record.manifest);
     }
