@@ -86,6 +86,14 @@ it('leads to the system settings when notifications are blocked', async () => {
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
+it('says that alerts need the app open when location updates cannot start', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(rider.location, 'startTracking').mockRejectedValue(new Error('Services are off'));
+  await startTrip(rider);
+  await openTab('Trip');
+  expect(await screen.findByText(/Check that location services are on/)).toBeOnTheScreen();
+});
+
 it('opens the report of a notification that was tapped before the app had a screen', async () => {
   await startTrip(rider);
   const { id } = await receiveReport(project, rider, DELAY_AHEAD);

@@ -47,6 +47,15 @@ describe('starting a trip', () => {
     ).toBeOnTheScreen();
   });
 
+  it('works from the nearby stations', async () => {
+    rider.location.setPosition({ lat: 52.5037, lon: 13.4109 });
+    await pressButton(/Show nearby stations/);
+    await pressButton(/^Moritzplatz/);
+    await pressButton(/^U-Bahn U8 toward Hermannstr/);
+    await pressButton('Start trip');
+    await waitForNextStop('Kottbusser Tor');
+  });
+
   it('takes one tap from the recent trips', async () => {
     await startTrip(rider);
     rider.stores.trip.getState().endTrip();

@@ -1,4 +1,5 @@
 import { STATIONS, U8_SOUTHBOUND } from '@gleisfunk/dev/seed/berlin';
+import { timetableIndex } from '@gleisfunk/dev/seed/timetable';
 import { MINUTE_MS } from '@gleisfunk/domain';
 import { createTimetableIndex } from '@gleisfunk/timetable';
 import { createTestTimetable } from '@gleisfunk/timetable/src/testing/createTestTimetable';
@@ -15,6 +16,7 @@ import {
   receiveReport,
   startTrip,
 } from '../support/tripActions';
+import { TestMapSurface } from '../support/TestMapSurface';
 import { U1_PLAN, U8_PLAN } from '../support/tripData';
 import { waitUntil } from '../support/waitUntil';
 
@@ -200,6 +202,23 @@ it('shows the trip bar on another tab, and opens the trip from it', async () => 
     await screen.findByRole('button', { name: /^Your trip, U-Bahn U8, Next: Jannowitzbrücke/ }),
   );
   await waitFor(() => expect(screen.queryByTestId('trip-bar')).toBeNull());
+});
+
+it('highlights the route on the map, from boarding to exit', async () => {
+  const MapSurface = jest.fn(TestMapSurface);
+  await startTrip(rider);
+  await renderApp(rider, MapSurface);
+  const { points } = await waitUntil(() =>
+    MapSurface.mock.lastCall?.[0].polylines.find(({ id }) => id === 'trip'),
+  );
+  const findStationName = (point) =>
+    timetableIndex
+      .findNearbyStations(point, 300)
+      .find(({ station }) => station.lineIds.includes('subway:U8')).station.name;
+  expect([points[0], points.at(-1)].map(findStationName)).toEqual([
+    'Alexanderplatz',
+    'Kottbusser Tor',
+  ]);
 });
 
 it('shows a summary after End trip', async () => {

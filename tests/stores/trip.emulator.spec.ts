@@ -47,6 +47,14 @@ describe('location', () => {
     expect(getCurrentStopName()).toBe('Heinrich-Heine-Str.');
   });
 
+  it('updates the clock store in place of the timers that Android pauses', async () => {
+    await startTrip(rider);
+    const { now } = rider.stores.clock.getState();
+    rider.clock.advance(MINUTE_MS);
+    moveRider(rider, 1, 800);
+    expect(rider.stores.clock.getState().now - now).toBeGreaterThanOrEqual(MINUTE_MS);
+  });
+
   it('is ignored at 800 m accuracy, four stops ahead', async () => {
     await startTrip(rider);
     getActions().boardVehicle();

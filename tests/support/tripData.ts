@@ -1,13 +1,10 @@
 import { STATIONS, U8_SOUTHBOUND } from '@gleisfunk/dev/seed/berlin';
 import { timetableIndex } from '@gleisfunk/dev/seed/timetable';
-import { findLeg, type LegPlan, type TripLeg } from '@gleisfunk/domain';
+import type { LegPlan, TripLeg } from '@gleisfunk/domain';
+import { getLeg as getLegOfTimetable } from '@gleisfunk/domain/src/trip/testing/tripFixtures';
 
 export function getLeg(plan: LegPlan): TripLeg {
-  const leg = findLeg(plan, timetableIndex);
-  if (leg === null) {
-    throw new RangeError(`The timetable has no leg for the plan ${JSON.stringify(plan)}`);
-  }
-  return leg;
+  return getLegOfTimetable(plan, timetableIndex);
 }
 
 /** Alexanderplatz, Jannowitzbrücke, Heinrich-Heine-Str., Moritzplatz, Kottbusser Tor. */

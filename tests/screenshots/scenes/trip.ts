@@ -177,6 +177,18 @@ const RIDE_SCENES: Scene[] = [
     },
   },
   {
+    name: 'ride-bus',
+    async show(context) {
+      await openTrip(context, {
+        lineId: 'bus:M29',
+        direction: 'de:11000:900048109',
+        stationId: STATIONS.moritzplatz,
+      });
+      await passStops(context, 4);
+      await context.page.getByText('4 stops passed').waitFor();
+    },
+  },
+  {
     name: 'alert-banner',
     async show(context) {
       await startTrip(context, U8_PLAN);

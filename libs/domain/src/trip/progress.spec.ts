@@ -90,6 +90,10 @@ describe('a replacement bus', () => {
     expect(getMinutesToExit(trip, START_TIME)).toBe(8);
   });
 
+  it('keeps its timing after a double tap', () => {
+    expect(switchToReplacementBus(trip, 2, START_TIME)).toEqual(trip);
+  });
+
   it('is not offered a second time', () => {
     expect(canUseReplacementBus(trip.leg)).toBe(false);
   });

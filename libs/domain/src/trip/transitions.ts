@@ -65,9 +65,10 @@ export function changeExit(trip: Trip, exitIndex: number | null): Trip {
 
 /** Keeps the stops, the exit and a planned change. The rider waits for the bus at `stopIndex`. */
 export function switchToReplacementBus(trip: Trip, stopIndex: number, now: number): Trip {
+  const timeFactor = trip.leg.isReplacementBus ? 1 : REPLACEMENT_BUS_TIME_FACTOR;
   const stops = trip.leg.stops.map((stop) => ({
     ...stop,
-    offsetSeconds: stop.offsetSeconds * REPLACEMENT_BUS_TIME_FACTOR,
+    offsetSeconds: stop.offsetSeconds * timeFactor,
   }));
   return {
     ...trip,

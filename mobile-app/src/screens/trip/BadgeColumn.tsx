@@ -20,5 +20,5 @@ export function BadgeColumn({ line, isDimmed = false }: BadgeColumnProps): React
 
 const styles = StyleSheet.create({
   column: { minWidth: 52, alignItems: 'flex-start' },
-  dimmed: { opacity: 0.35 },
+  dimmed: { opacity: 0.6 },
 });

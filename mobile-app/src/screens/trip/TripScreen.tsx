@@ -6,5 +6,10 @@ import { TripHome } from './idle/TripHome';
 
 export function TripScreen(): ReactElement {
   const trip = useAppStore('trip', (state) => state.trip);
-  return trip === null ? <TripHome /> : <ActiveTrip key={trip.startedAt} trip={trip} />;
+  if (trip === null) {
+    return <TripHome />;
+  }
+  // The key resets the scroll position and open sheets for each new leg.
+  const { line, direction } = trip.leg;
+  return <ActiveTrip key={`${trip.startedAt} ${line.id} ${direction}`} trip={trip} />;
 }

@@ -53,7 +53,7 @@ export const trip: Messages['trip'] = {
   },
   plan: {
     platform: 'Steig %{code}',
-    impaired: 'Probleme auf der Linie',
+    impaired: 'Probleme gemeldet',
     editLine: 'Andere Linie wählen',
     exit: 'Ausstieg',
     exitHint: 'Wähle einen Halt für die Erinnerung',

@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { formatDirection } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useStores } from '../../../store/hooks';
+import { useHasLargeText } from '../../../theme';
 import { LegBadge } from '../LegBadge';
 
 interface ProgressPromptProps {
@@ -63,9 +64,10 @@ interface PromptCardProps {
 }
 
 function PromptCard({ leading, title, message, action }: PromptCardProps): ReactElement {
+  const isStacked = useHasLargeText() || leading !== undefined;
   return (
     <Card style={styles.card}>
-      <View style={[styles.header, leading !== undefined && styles.wideHeader]}>
+      <View style={[styles.header, isStacked && styles.fullWidth]}>
         {leading}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
@@ -83,7 +85,7 @@ function PromptCard({ leading, title, message, action }: PromptCardProps): React
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 12 },
   header: { flexGrow: 100, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  wideHeader: { flexBasis: 260 },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1, gap: 2 },
   button: { flexGrow: 1 },
 });

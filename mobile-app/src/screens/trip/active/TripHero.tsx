@@ -9,12 +9,15 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { formatDirection } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore } from '../../../store/hooks';
+import { useHasLargeText } from '../../../theme';
 import { LegBadge } from '../LegBadge';
 
+const LONG_NAME_LENGTH = 20;
 const NO_BREAK_SPACE = '\u00a0';
 
 export function TripHero({ trip, progress }: { trip: Trip; progress: TripProgress }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const endTrip = useAppStore('trip', (state) => state.endTrip);
   const [isEndSheetVisible, setIsEndSheetVisible] = useState(false);
@@ -22,12 +25,13 @@ export function TripHero({ trip, progress }: { trip: Trip; progress: TripProgres
   const stopCount = leg.exitIndex - progress.stopIndex;
   const exitKey = nextLeg === null ? 'exitHere' : 'changeHere';
   const caption = t(`trip.hero.${stopCount > 0 ? 'nextStop' : exitKey}`);
+  const stopName = getStop(leg, Math.min(progress.stopIndex + 1, leg.exitIndex)).name;
   const minutes = getMinutesToStop(trip, progress, leg.exitIndex);
 
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.line}>
+        <View style={[styles.line, hasLargeText && styles.fullWidth]}>
           <LegBadge leg={leg} size="large" isInverted />
           <View style={styles.direction}>
             {leg.isReplacementBus && (
@@ -52,8 +56,13 @@ export function TripHero({ trip, progress }: { trip: Trip; progress: TripProgres
         <AppText variant="callout" color="onHeroMuted">
           {progress.isEstimated ? `${caption} · ${t('trip.hero.estimated')}` : caption}
         </AppText>
-        <AppText testID="next-stop" role="heading" variant="largeTitle" color="onHero">
-          {getStop(leg, Math.min(progress.stopIndex + 1, leg.exitIndex)).name}
+        <AppText
+          testID="next-stop"
+          role="heading"
+          variant={stopName.length > LONG_NAME_LENGTH ? 'display' : 'largeTitle'}
+          color="onHero"
+        >
+          {stopName}
         </AppText>
       </View>
       <View style={styles.row}>
@@ -96,6 +105,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   line: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fullWidth: { flexBasis: '100%' },
   direction: { flex: 1 },
   remaining: { flexGrow: 1, flexBasis: 100, textAlign: 'right' },
 });

@@ -1,8 +1,8 @@
 import { getStop, type TripLeg } from '@gleisfunk/domain';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { StationSearch } from '../../../components/search/StationSearch';
 import { Sheet } from '../../../components/Sheet';
@@ -53,11 +53,11 @@ export function CurrentStationCard(props: CurrentStationCardProps): ReactElement
         title={station.name}
         subtitle={t(isEstimated ? 'trip.change.estimatedStation' : 'trip.change.currentStation')}
         trailing={
-          <Button
-            label={t('common.change')}
-            aria-label={t('trip.change.correctStation')}
-            variant="secondary"
-            isCompact
+          <IconButton
+            icon="pencil"
+            label={t('trip.change.correctStation')}
+            variant="plain"
+            color="accent"
             onPress={() => setIsSheetVisible(true)}
           />
         }

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '../../../components/AppPressable';
-import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { LineBadgeList } from '../../../components/LineBadgeList';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTimetable } from '../../../store/hooks';
-import { MIN_TARGET_SIZE, getLineStrokeColor, useTheme } from '../../../theme';
+import { getLineStrokeColor, useTheme } from '../../../theme';
+import { StopHeader } from '../timeline/StopHeader';
 import { Track } from '../timeline/Track';
 
 interface StopListProps {
@@ -58,17 +58,9 @@ export function StopList(props: StopListProps): ReactElement {
               marker={isSelected ? 'current' : unselectedMarker}
             />
             <View style={styles.content}>
-              <View style={styles.header}>
-                <AppText variant="bodyStrong" style={styles.name}>
-                  {name}
-                </AppText>
-                {showsMinutes && (
-                  <AppText variant="callout" color="textSubtle">
-                    {formatMinutes(stopIndex)}
-                  </AppText>
-                )}
+              <StopHeader title={name} time={showsMinutes ? formatMinutes(stopIndex) : null}>
                 {isSelected && <Icon name="checkmark-circle" color="accent" />}
-              </View>
+              </StopHeader>
               {lines.length > 0 && <LineBadgeList lines={lines} style={styles.lines} />}
             </View>
           </AppPressable>
@@ -82,13 +74,5 @@ const styles = StyleSheet.create({
   card: { paddingLeft: 8, paddingRight: 16 },
   row: { flexDirection: 'row', gap: 4 },
   content: { flex: 1 },
-  header: {
-    minHeight: MIN_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 12,
-  },
-  name: { flex: 1 },
   lines: { marginTop: -8, paddingBottom: 6 },
 });

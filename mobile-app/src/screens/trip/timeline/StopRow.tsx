@@ -7,9 +7,10 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTimetable } from '../../../store/hooks';
-import { MIN_TARGET_SIZE, getLineStrokeColor, useTheme } from '../../../theme';
+import { getLineStrokeColor, useTheme } from '../../../theme';
 import { MatchRow } from './MatchRow';
 import { selectVisibleTransfers } from './selectVisibleTransfers';
+import { StopHeader } from './StopHeader';
 import { Track, type MarkerStyle, type SegmentStyle } from './Track';
 import { TransferList } from './TransferList';
 
@@ -84,28 +85,22 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
           accessibilityHint={t('trip.timeline.stopHint')}
           haptic="action"
           onPress={() => props.onPress(stopIndex)}
-          style={styles.header}
         >
-          <AppText
+          <StopHeader
+            title={title}
+            time={isPassed ? null : time}
             variant={isExit ? 'headline' : 'bodyStrong'}
             color={isPassed ? 'textSubtle' : 'text'}
-            style={styles.name}
           >
-            {title}
-          </AppText>
-          {showsTransfers && visibleTransfers.foldedBusCount > 0 && (
-            <View style={styles.buses}>
-              <Icon name="bus" size={13} color="textSubtle" />
-              <AppText variant="caption" color="textSubtle">
-                +{visibleTransfers.foldedBusCount}
-              </AppText>
-            </View>
-          )}
-          {!isPassed && (
-            <AppText variant="callout" color="textSubtle" style={styles.time}>
-              {time}
-            </AppText>
-          )}
+            {showsTransfers && visibleTransfers.foldedBusCount > 0 && (
+              <View style={styles.buses}>
+                <Icon name="bus" size={13} color="textSubtle" />
+                <AppText variant="caption" color="textSubtle">
+                  +{visibleTransfers.foldedBusCount}
+                </AppText>
+              </View>
+            )}
+          </StopHeader>
         </AppPressable>
         {showsTransfers && (
           <TransferList transfers={visibleTransfers} impairedLineIds={impairedLineIds} />
@@ -129,16 +124,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 4 },
   content: { flex: 1 },
-  header: {
-    minHeight: MIN_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 12,
-  },
-  name: { flexShrink: 1 },
   buses: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  time: { marginLeft: 'auto' },
   lastContent: { paddingBottom: 6 },
   reports: { gap: 6, paddingTop: 2, paddingBottom: 6 },
 });

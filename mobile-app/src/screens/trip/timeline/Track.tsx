@@ -4,7 +4,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { MIN_TARGET_SIZE, createStyles, useTheme, withOpacity } from '../../../theme';
 
 const TRACK_WIDTH = 40;
-const DASH_COUNT = 24;
+const DASH_COUNT = 60;
 
 export type SegmentStyle = 'none' | 'passed' | 'ahead' | 'estimated';
 export type MarkerStyle = 'passed' | 'current' | 'stop' | 'interchange';
