@@ -4,11 +4,13 @@ import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRe
 import { setModeratorRole } from '@gleisfunk/tools/moderator/setModeratorRole';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createRegisteredRider } from '../support/accounts';
 import { signInAsModerator } from '../support/moderator';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
-import { launchApp } from '../support/renderApp';
+import { launchApp, renderApp } from '../support/renderApp';
 import { waitUntilOnline } from '../support/reportData';
 import { createRider } from '../support/rider';
+import { enterText, openTab, pressButton } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 
 const FLAGGED_REPORT = {
@@ -17,14 +19,10 @@ const FLAGGED_REPORT = {
   flagCount: 1,
 };
 
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openAdmin(project) {
   const moderator = await launchApp(project);
   const credentials = await signInAsModerator(project, moderator);
-  fireEvent.press(await screen.findByTestId('tab-Settings'));
+  await openTab('Settings');
   fireEvent.press(await screen.findByText('Moderation'));
   await screen.findByRole('radio', { name: 'Flagged' });
   return { moderator, credentials };
@@ -50,7 +48,7 @@ describe('the role', () => {
     const report = await seedReport(project.firestore, FLAGGED_REPORT);
     await waitUntilOnline(await launchApp(project));
 
-    fireEvent.press(await screen.findByTestId('tab-Settings'));
+    await openTab('Settings');
     await screen.findByText('Appearance');
     expect(screen.queryByText('Moderation')).not.toBeOnTheScreen();
 
@@ -67,6 +65,17 @@ describe('the role', () => {
     const failure = await rider.stores.moderation.getState().moderateReport(report.id, 'hide');
 
     expect(failure).toBe('admin.failures.moderatorRequired');
+  });
+
+  it('shows Moderation as soon as it is granted to a signed-in rider', async () => {
+    const project = await createPrivateProject();
+    const { rider, account } = await createRegisteredRider(project);
+    await renderApp(rider);
+    await openTab('Settings');
+
+    await setModeratorRole(project, account.email, true);
+
+    expect(await screen.findByText('Moderation')).toBeOnTheScreen();
   });
 
   it('closes Moderation and drops the queue when it is revoked', async () => {
@@ -133,7 +142,7 @@ describe('the queue', () => {
     const { moderator } = await openAdmin(project);
     moderator.network.disconnect();
 
-    await press('Keep');
+    await pressButton('Keep');
 
     expect(await screen.findByText(/The server can’t be reached/)).toBeOnTheScreen();
     expect(screen.getByTestId(`review-${id}`)).toBeOnTheScreen();
@@ -153,7 +162,7 @@ describe('a decision', () => {
     await openAdmin(project);
     await screen.findByText('Hidden after 5 flags');
 
-    await press('Keep');
+    await pressButton('Keep');
     await waitUntil(() => isListed(observer, id) && isListed(sixthRider, id));
     await flagReport(sixthRider);
     await waitUntil(async () => (await readReport(project, id)).flagCount === 6);
@@ -169,7 +178,7 @@ describe('a decision', () => {
     const { id } = await seedReport(project.firestore, hiddenReport);
     await openAdmin(project);
 
-    await press('Keep');
+    await pressButton('Keep');
 
     expect(await screen.findByText('Kept. The report had already ended.')).toBeOnTheScreen();
     expect(await readReport(project, id)).toMatchObject({ state: 'expired' });
@@ -181,11 +190,27 @@ describe('a decision', () => {
     const rider = await createOnlineRider(project);
     await openAdmin(project);
 
-    await press('Hide');
-    await press('Hide report');
+    await pressButton('Hide');
+    await pressButton('Hide report');
 
     expect(await screen.findByText('No flagged reports')).toBeOnTheScreen();
     await waitFor(() => expect(isListed(rider, id)).toBe(false));
+  });
+
+  it('says so when another moderator has hidden the report just before Keep', async () => {
+    const project = await acquireSharedProject();
+    const { id } = await seedReport(project.firestore, FLAGGED_REPORT);
+    const { moderator } = await openAdmin(project);
+    await project.firestore
+      .doc(`reports/${id}`)
+      .update({ state: 'hidden', reviewStatus: 'removed' });
+    await screen.findByText('No flagged reports');
+
+    await moderator.stores.moderation.getState().moderateReport(id, 'keep');
+
+    expect(
+      await screen.findByText('Another moderator has already hidden this report.'),
+    ).toBeOnTheScreen();
   });
 
   it('hides an unflagged report from its detail screen', async () => {
@@ -194,8 +219,8 @@ describe('a decision', () => {
     await openAdmin(project);
     navigationRef.navigate('ReportDetail', { reportId: id });
 
-    await press('Hide as moderator');
-    await press('Hide report');
+    await pressButton('Hide as moderator');
+    await pressButton('Hide report');
 
     expect(await screen.findByText('Report hidden')).toBeOnTheScreen();
     expect(await readReport(project, id)).toMatchObject({ state: 'hidden' });
@@ -206,9 +231,9 @@ it('check 12: sends no event from the moderator screens without consent', async 
   const { moderator } = await openAdmin(await createPrivateProject());
 
   fireEvent.press(screen.getByRole('radio', { name: 'Notices' }));
-  await press('New notice');
-  await press('Add a station');
-  fireEvent.changeText(await screen.findByLabelText('Search stations'), 'olympiastadion');
+  await pressButton('New notice');
+  await pressButton('Add a station');
+  await enterText('Search stations', 'olympiastadion');
   fireEvent.press((await screen.findAllByText('Olympiastadion'))[0]);
   await screen.findByRole('button', { name: 'Remove Olympiastadion' });
 

@@ -1,5 +1,4 @@
 import {
-  CALLABLES,
   COLLECTIONS,
   MAX_REVIEW_QUEUE_SIZE,
   REVIEW_QUEUE_STATES,
@@ -34,6 +33,6 @@ export async function moderateReport(
   functions: Functions,
   request: CallableRequest<'moderateReport'>,
 ): Promise<ReportState> {
-  const response = await callFunction(functions, 'moderateReport', request);
-  return CALLABLES.moderateReport.response.parse(response).state;
+  const { state } = await callFunction(functions, 'moderateReport', request);
+  return state;
 }

@@ -17,12 +17,16 @@ import type { StoreContext } from '../StoreContext';
 
 const REFUSAL_MESSAGE_KEYS: Partial<Record<RefusalReason, MessageKey>> = {
   moderatorRequired: 'admin.failures.moderatorRequired',
-  reportNotFound: 'admin.failures.reportNotFound',
-  alreadyReviewed: 'admin.failures.alreadyReviewed',
   invalidNotice: 'admin.failures.invalidNotice',
 };
 
-/** Each action shows a toast and resolves to `null`, or resolves to the key of a failure message. */
+/** After these refusals the report has left the queue, so only a toast can tell the moderator. */
+const REMOVED_REPORT_MESSAGE_KEYS: Partial<Record<RefusalReason, MessageKey>> = {
+  reportNotFound: 'admin.failures.reportNotFound',
+  alreadyReviewed: 'admin.failures.alreadyReviewed',
+};
+
+/** Each action resolves to `null` once a toast shows its outcome, or to the key of a failure message. */
 interface ModerationState {
   moderateReport(reportId: string, action: ModerationAction): Promise<MessageKey | null>;
   saveNotice(noticeId: string, draft: EventNoticeDraft): Promise<MessageKey | null>;
@@ -63,7 +67,13 @@ export function createModerationStore(
       toasts.getState().showToast({ messageKey, tone: 'success' });
       return null;
     } catch (error) {
-      return getFailureMessageKey(error);
+      const reason = getRefusalReason(error);
+      const messageKey = reason && REMOVED_REPORT_MESSAGE_KEYS[reason];
+      if (!messageKey) {
+        return getFailureMessageKey(error);
+      }
+      toasts.getState().showToast({ messageKey, tone: 'error' });
+      return null;
     }
   }
 
