@@ -15,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
+import { useHasLargeText } from '../../theme';
 import { PublisherSection } from './PublisherSection';
 
 const TOPIC_GROUPS = [
@@ -49,6 +50,7 @@ const RETENTION_PARAMETERS = {
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Screen largeTitle={t('about.privacy.title')} subtitle={t('about.privacy.introduction')}>
@@ -57,14 +59,14 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           {group.topics.map(({ name, icon }) => (
             <Card key={name}>
               <View style={styles.header}>
-                <IconTile icon={icon} />
+                {!hasLargeText && <IconTile icon={icon} />}
                 <AppText role="heading" variant="headline" style={styles.fill}>
                   {t(`about.privacy.topics.${name}.title`)}
                 </AppText>
               </View>
               <AppText color="textMuted">{t(`about.privacy.topics.${name}.body`)}</AppText>
               <View style={styles.retention}>
-                <Icon name="hourglass-outline" size={16} color="accent" />
+                <Icon name="hourglass-outline" size={16} color="accent" isInline />
                 <AppText variant="label" style={styles.fill}>
                   {t(`about.privacy.topics.${name}.retention`, RETENTION_PARAMETERS)}
                 </AppText>

@@ -50,22 +50,22 @@ export const about: Messages['about'] = {
       },
       localData: {
         title: 'Fahrten und Suchen',
-        body: 'Deine aktuelle und deine letzten Fahrten, letzte Stationen, Mitteilungen und Einstellungen bleiben hier. Ebenso ungesendete Meldungen und eine Kopie der neuesten Meldungen für den Tunnel.',
+        body: 'Deine aktuelle und deine letzten Fahrten, letzte Stationen, Mitteilungen und Fahrteinstellungen bleiben hier. Ebenso ungesendete Meldungen und eine Kopie der neuesten Meldungen für den Tunnel.',
         retention: 'Bis du deine Daten oder die App löschst',
       },
       reports: {
         title: 'Meldungen und Bewertungen',
-        body: 'Alle sehen Art, Ort, Linie, Zeit, Kommentar und Emoji einer Meldung. Welche Zufalls-ID sie geschrieben, bewertet oder beanstandet hat, wird getrennt gespeichert. Das sehen weder Fahrgäste noch die Moderation.',
+        body: 'Alle sehen Inhalt, Zeit und Stimmenzahl einer Meldung und dein Emoji, das bei all deinen Meldungen gleich ist. Welche Zufalls-ID sie geschrieben, bewertet oder beanstandet hat, wird getrennt gespeichert. Das sehen weder Fahrgäste noch die Moderation.',
         retention: 'Gelöscht %{reportDays} Tage nach Ablauf der Meldung',
       },
       profile: {
         title: 'Deine Zufalls-ID',
-        body: 'Auch ohne Konto bekommst du eine Zufalls-ID. Dazu gehören dein Emoji, deine Sprache, deine Auswahl zu Mitteilungen und Teilen, deine Punkte, deine letzte Anmeldung und für das Stundenlimit die Zeiten deiner letzten sechs Meldungen.',
+        body: 'Auch ohne Konto bekommst du eine Zufalls-ID. Dazu gehören dein Emoji, deine Sprache, deine Auswahl zu Mitteilungen und Teilen, deine Punkte, deine letzte Anmeldung und für das Stundenlimit die Zeiten deiner letzten sechs Meldungen. Wenn du nur die App entfernst, bleibt das gespeichert.',
         retention: 'Bis du deine Daten löschst; Wochenpunkte %{weeklyScoreDays} Tage',
       },
       account: {
         title: 'Wenn du ein Konto anlegst',
-        body: 'Deine E-Mail-Adresse, ein Hash deines Passworts, welchen Linien und Stationen du folgst, und eine Push-Adresse je Handy mit Push-Mitteilungen. Die Wochenliste zeigt Emoji und Punkte nur, wenn du mitmachst.',
+        body: 'Zu deiner Zufalls-ID kommen deine E-Mail-Adresse, Hashes deines Passworts und eines Anmeldecodes, welchen Linien und Stationen du folgst, und eine Push-Adresse je Handy mit Push-Mitteilungen. Die Wochenliste zeigt Emoji und Punkte nur, wenn du mitmachst.',
         retention: 'Bis du dein Konto löschst',
       },
       inspections: {
@@ -86,7 +86,7 @@ export const about: Messages['about'] = {
     },
     providers: {
       title: 'Wer noch beteiligt ist',
-      body: 'Anmeldung, Datenbank und Server laufen bei Google Firebase, das beim Verbinden deine IP-Adresse und Softwareversionen sieht. Die Karte kommt auf dem iPhone von Apple und auf Android von Google; sie sehen, welchen Ausschnitt du ansiehst.',
+      body: 'Anmeldung, Datenbank und Server laufen bei Google Firebase, das beim Verbinden deine IP-Adresse und Softwareversionen sieht und die IP-Adresse von Serveraufrufen 30 Tage protokolliert. Die Karte kommt auf dem iPhone von Apple und auf Android von Google; sie sehen, welchen Ausschnitt du ansiehst, nach dem Orten also auch deine Umgebung.',
     },
     deletion: {
       title: 'Deine Daten löschen',

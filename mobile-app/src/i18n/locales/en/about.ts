@@ -48,22 +48,22 @@ export const about = {
       },
       localData: {
         title: 'Trips and searches',
-        body: 'Your current and recent trips, recent stations, alerts and settings stay here. So do unsent reports and a copy of the latest reports for tunnels.',
+        body: 'Your current and recent trips, recent stations, alerts and trip settings stay here. So do unsent reports and a copy of the latest reports for tunnels.',
         retention: 'Until you delete your data or the app',
       },
       reports: {
         title: 'Reports and answers',
-        body: 'Everyone can see a report’s type, place, line, time, comment and emoji. Which random ID wrote, confirmed, denied or flagged it is stored separately, and neither riders nor moderators can see it.',
+        body: 'Everyone can see a report’s details, time and vote counts, and your emoji, which is the same on all your reports. Which random ID wrote, confirmed, denied or flagged it is stored separately, and neither riders nor moderators can see it.',
         retention: 'Deleted %{reportDays} days after the report ends',
       },
       profile: {
         title: 'Your random ID',
-        body: 'Even without an account you get a random ID. It holds your emoji, language, alert and sharing choices, points, last sign-in, and the times of your last six reports for the hourly limit.',
+        body: 'Even without an account you get a random ID. It holds your emoji, language, alert and sharing choices, points, last sign-in, and the times of your last six reports for the hourly limit. Removing the app doesn’t delete any of this.',
         retention: 'Until you delete your data; weekly scores for %{weeklyScoreDays} days',
       },
       account: {
         title: 'If you create an account',
-        body: 'Your e-mail address, a hash of your password, what you follow, and a push address for each phone that gets push alerts. The weekly list shows your emoji and score only if you join it.',
+        body: 'Added to your random ID: your e-mail address, hashes of your password and of a sign-in code, what you follow, and a push address for each phone that gets push alerts. The weekly list shows your emoji and score only if you join it.',
         retention: 'Until you delete your account',
       },
       inspections: {
@@ -84,7 +84,7 @@ export const about = {
     },
     providers: {
       title: 'Who else is involved',
-      body: 'Sign-in, database and server run on Google Firebase, which sees your IP address and software versions when the app connects. The map comes from Apple on iPhone and from Google on Android; they see which area you look at.',
+      body: 'Sign-in, database and server run on Google Firebase, which sees your IP address and software versions when the app connects, and logs the IP address of server calls for 30 days. The map comes from Apple on iPhone and from Google on Android; they see which area you look at, including the one around you after “Locate me”.',
     },
     deletion: {
       title: 'Deleting your data',

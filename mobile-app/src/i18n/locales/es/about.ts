@@ -50,22 +50,22 @@ export const about: Messages['about'] = {
       },
       localData: {
         title: 'Viajes y búsquedas',
-        body: 'Tu viaje actual y los recientes, las últimas estaciones, las alertas y los ajustes se quedan aquí. También los avisos sin enviar y una copia de los últimos avisos para los túneles.',
+        body: 'Tu viaje actual y los recientes, las últimas estaciones, las alertas y los ajustes de viaje se quedan aquí. También los avisos sin enviar y una copia de los últimos avisos para los túneles.',
         retention: 'Hasta que elimines tus datos o la app',
       },
       reports: {
         title: 'Avisos y valoraciones',
-        body: 'Cualquiera ve el tipo, lugar, línea, hora, comentario y emoji de un aviso. El ID aleatorio que lo escribió, valoró o denunció se guarda aparte y no lo ven ni los viajeros ni la moderación.',
+        body: 'Cualquiera ve el contenido, la hora y el número de votos de un aviso, y tu emoji, que es el mismo en todos tus avisos. El ID aleatorio que lo escribió, valoró o denunció se guarda aparte y no lo ven ni los viajeros ni la moderación.',
         retention: 'Se eliminan %{reportDays} días después de terminar el aviso',
       },
       profile: {
         title: 'Tu ID aleatorio',
-        body: 'Aun sin cuenta recibes un ID aleatorio. Guarda tu emoji, idioma, preferencias de alertas y datos, puntos, último acceso y la hora de tus últimos seis avisos para el límite por hora.',
+        body: 'Aun sin cuenta recibes un ID aleatorio. Guarda tu emoji, idioma, preferencias de alertas y datos, puntos, último acceso y la hora de tus últimos seis avisos para el límite por hora. Desinstalar la app no borra estos datos.',
         retention: 'Hasta que elimines tus datos; los puntos semanales, %{weeklyScoreDays} días',
       },
       account: {
         title: 'Si creas una cuenta',
-        body: 'Tu correo, un hash de tu contraseña, lo que sigues y una dirección push por cada móvil con alertas push. La lista semanal solo muestra tu emoji y tus puntos si te apuntas.',
+        body: 'A tu ID aleatorio se añaden tu correo, los hashes de tu contraseña y de un código de acceso, lo que sigues y una dirección push por cada móvil con alertas push. La lista semanal solo muestra tu emoji y tus puntos si te apuntas.',
         retention: 'Hasta que elimines tu cuenta',
       },
       inspections: {
@@ -86,7 +86,7 @@ export const about: Messages['about'] = {
     },
     providers: {
       title: 'Quién más interviene',
-      body: 'El acceso, la base de datos y el servidor funcionan en Google Firebase, que ve tu dirección IP y versiones de software cuando la app se conecta. El mapa es de Apple en iPhone y de Google en Android; ven qué zona consultas.',
+      body: 'El acceso, la base de datos y el servidor funcionan en Google Firebase, que ve tu dirección IP y versiones de software cuando la app se conecta y registra durante 30 días la IP de las llamadas al servidor. El mapa es de Apple en iPhone y de Google en Android; ven qué zona consultas, también la que te rodea si centras el mapa en ti.',
     },
     deletion: {
       title: 'Eliminar tus datos',

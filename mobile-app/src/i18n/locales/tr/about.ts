@@ -50,22 +50,22 @@ export const about: Messages['about'] = {
       },
       localData: {
         title: 'Yolculuklar ve aramalar',
-        body: 'Şimdiki ve son yolculukların, son istasyonların, uyarıların ve ayarların burada kalır. Gönderilmemiş bildirimler ve tüneller için son bildirimlerin bir kopyası da öyle.',
+        body: 'Şimdiki ve son yolculukların, son istasyonların, uyarıların ve yolculuk ayarların burada kalır. Gönderilmemiş bildirimler ve tüneller için son bildirimlerin bir kopyası da öyle.',
         retention: 'Verilerini ya da uygulamayı silene kadar',
       },
       reports: {
         title: 'Bildirimler ve yanıtlar',
-        body: 'Bildirimin türünü, yerini, hattını, saatini, yorumunu ve emojisini herkes görür. Hangi rastgele kimliğin yazdığı, değerlendirdiği ya da şikâyet ettiği ayrı saklanır; bunu ne yolcular ne de moderatörler görebilir.',
+        body: 'Bildirimin içeriğini, saatini, oy sayılarını ve tüm bildirimlerinde aynı olan emojini herkes görür. Hangi rastgele kimliğin yazdığı, değerlendirdiği ya da şikâyet ettiği ayrı saklanır; bunu ne yolcular ne de moderatörler görebilir.',
         retention: 'Bildirim bittikten %{reportDays} gün sonra silinir',
       },
       profile: {
         title: 'Rastgele kimliğin',
-        body: 'Hesabın olmasa da rastgele bir kimliğin olur. Emojin, dilin, uyarı ve paylaşım tercihlerin, puanların, son girişin ve saatlik sınır için son altı bildiriminin saatleri buna bağlıdır.',
+        body: 'Hesabın olmasa da rastgele bir kimliğin olur. Emojin, dilin, uyarı ve paylaşım tercihlerin, puanların, son girişin ve saatlik sınır için son altı bildiriminin saatleri buna bağlıdır. Uygulamayı kaldırmak bunları silmez.',
         retention: 'Verilerini silene kadar; haftalık puanlar %{weeklyScoreDays} gün',
       },
       account: {
         title: 'Hesap açarsan',
-        body: 'E-posta adresin, şifrenin özeti, takip ettiklerin ve anlık uyarı alan her telefon için bir adres. Haftalık liste emojini ve puanını yalnızca katılırsan gösterir.',
+        body: 'Rastgele kimliğine şunlar eklenir: e-posta adresin, şifrenin ve giriş kodunun özetleri, takip ettiklerin ve anlık uyarı alan her telefon için bir adres. Haftalık liste emojini ve puanını yalnızca katılırsan gösterir.',
         retention: 'Hesabını silene kadar',
       },
       inspections: {
@@ -86,7 +86,7 @@ export const about: Messages['about'] = {
     },
     providers: {
       title: 'Başka kimler var',
-      body: 'Giriş, veritabanı ve sunucu Google Firebase üzerinde çalışır; uygulama bağlanırken IP adresini ve yazılım sürümlerini görür. Harita iPhone’da Apple’dan, Android’de Google’dan gelir; hangi bölgeye baktığını görürler.',
+      body: 'Giriş, veritabanı ve sunucu Google Firebase üzerinde çalışır; uygulama bağlanırken IP adresini ve yazılım sürümlerini görür, sunucu çağrılarının IP adresini 30 gün kaydeder. Harita iPhone’da Apple’dan, Android’de Google’dan gelir; hangi bölgeye baktığını, haritayı konumuna getirdiğinde çevreni de görürler.',
     },
     deletion: {
       title: 'Verilerini silmek',
