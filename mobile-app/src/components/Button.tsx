@@ -76,7 +76,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[textColor]} />}
-      {!isLoading && icon && <Icon name={icon} size={isCompact ? 17 : 20} color={textColor} />}
+      {!isLoading && icon && (
+        <Icon name={icon} size={isCompact ? 17 : 20} color={textColor} isInline />
+      )}
       <AppText
         variant={isCompact ? 'bodyStrong' : 'headline'}
         color={textColor}

@@ -45,7 +45,7 @@ export function Chip({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon && <Icon name={icon} size={16} color={color} isInline />}
       <AppText variant="bodyStrong" color={color} isCentered style={styles.label}>
         {label}
       </AppText>

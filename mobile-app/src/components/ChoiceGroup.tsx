@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../theme';
+import { useHasLargeText, type IconName } from '../theme';
 import { Chip } from './Chip';
 
 interface ChoiceGroupProps<Value> {
@@ -21,6 +21,7 @@ export function ChoiceGroup<Value extends string | number>({
   onChange,
   isStretched = false,
 }: ChoiceGroupProps<Value>): ReactElement {
+  const stretchedStyle = useHasLargeText() ? styles.stretchedLarge : styles.stretched;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -30,7 +31,7 @@ export function ChoiceGroup<Value extends string | number>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={isStretched && styles.stretched}
+          style={isStretched && stretchedStyle}
         />
       ))}
     </View>
@@ -40,4 +41,5 @@ export function ChoiceGroup<Value extends string | number>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   stretched: { flexGrow: 1, paddingHorizontal: 4 },
+  stretchedLarge: { flexGrow: 1 },
 });

@@ -1,10 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import type { IconName, Tone } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { StopIllustration } from './StopIllustration';
+
+const MAX_TEXT_WIDTH = 320;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -28,10 +36,11 @@ export function EmptyState({
   isCompact = false,
   style,
 }: EmptyStateProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.container, !isCompact && styles.fullSize, style]}>
       <StopIllustration icon={icon} tone={tone} scale={isCompact ? 0.62 : 1} />
-      <View style={styles.text}>
+      <View style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <AppText role="heading" variant={isCompact ? 'headline' : 'title'} isCentered>
           {title}
         </AppText>
@@ -54,6 +63,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', gap: 12, padding: 12 },
   fullSize: { flexGrow: 1, gap: 20, paddingVertical: 32 },
-  text: { maxWidth: 320, gap: 6 },
+  text: { gap: 6 },
   actions: { minWidth: 180, maxWidth: '100%', gap: 4 },
 });

@@ -8,11 +8,29 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** For an icon beside a label: it grows with the system text size. */
+  isInline?: boolean;
   style?: StyleProp<TextStyle>;
 }
 
 /** Decorative: the enclosing control or the adjacent text carries the accessible name. */
-export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactElement {
+export function Icon({
+  name,
+  size = 20,
+  color = 'text',
+  isInline = false,
+  style,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling={isInline}
+      maxFontSizeMultiplier={1.5}
+      style={style}
+    />
+  );
 }

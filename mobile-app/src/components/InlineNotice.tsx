@@ -40,7 +40,7 @@ export function InlineNotice({
 
   return (
     <View style={[styles.notice, { backgroundColor: containerColor }, style]}>
-      <Icon name={icon} color={isOffline ? 'textMuted' : color} />
+      <Icon name={icon} color={isOffline ? 'textMuted' : color} isInline />
       <View style={styles.text}>
         {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
         <AppText

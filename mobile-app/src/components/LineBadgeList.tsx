@@ -41,6 +41,7 @@ export function LineBadgeList({
         <AppText
           variant="label"
           color="textMuted"
+          maxFontSizeMultiplier={1.5}
           aria-label={t('common.moreLines', { count: overflowCount })}
           style={styles.overflow}
         >

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -17,6 +17,8 @@ import { useBottomInset, useIsTabScreen } from './useBottomInset';
 
 /** Leaves room for the error text below a focused field. */
 const KEYBOARD_CLEARANCE = 32;
+/** With large text, a taller footer scrolls, so that it leaves room for the content. */
+const MAX_FOOTER_HEIGHT_RATIO = 0.45;
 
 interface ScreenProps {
   /** Shown in the header bar. */
@@ -62,6 +64,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isTabScreen = useIsTabScreen();
+  const maxFooterHeight = useWindowDimensions().height * MAX_FOOTER_HEIGHT_RATIO;
   const [footerHeight, setFooterHeight] = useState(0);
   const visibleFooterHeight = footer ? footerHeight : 0;
   useBottomBarRegistration(visibleFooterHeight);
@@ -114,12 +117,15 @@ export function Screen({
       {hero ? <HeroStatusBarFill color={heroColor} /> : null}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomInset + 12 }]}
+            style={[styles.footer, { maxHeight: maxFooterHeight }]}
+            contentContainerStyle={[styles.footerContent, { paddingBottom: bottomInset + 12 }]}
           >
             {footer}
-          </View>
+          </ScrollView>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -147,10 +153,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: SCREEN_MARGIN,
   },
   contentBelowHero: { paddingTop: SCREEN_MARGIN },
-  footer: {
-    gap: 8,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 12,
-    backgroundColor: colors.background,
-  },
+  footer: { flexGrow: 0, backgroundColor: colors.background },
+  footerContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
 }));

@@ -33,7 +33,7 @@ export function Tag({
 
   return (
     <View style={[styles.tag, isLarge && styles.large, { backgroundColor: containerColor }, style]}>
-      {icon && <Icon name={icon} size={isLarge ? 16 : 14} color={iconColor ?? color} />}
+      {icon && <Icon name={icon} size={isLarge ? 16 : 14} color={iconColor ?? color} isInline />}
       <AppText variant="label" color={color} style={isLarge ? styles.largeLabel : styles.label}>
         {label}
       </AppText>
