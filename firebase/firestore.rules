@@ -228,16 +228,23 @@ service cloud.firestore {
       allow update: if canWriteAs(userId)
         && isValidProfile(request.resource.data)
         && !request.resource.data.diff(resource.data).affectedKeys().hasAny(['emoji', 'isModerator']);
+    }
 
-      match /pushTokens/{tokenId} {
-        allow read, delete: if isUser(userId) && isRegistered();
-        allow create, update: if canWriteAs(userId)
-          && isRegistered()
-          && isDocument(request.resource.data, ['userId', 'token'])
-          && request.resource.data.userId == userId
-          && isText(request.resource.data.token, 1000)
-          && tokenId == escapeDocumentId(request.resource.data.token);
+    // The owner adds a device's token; the callable deletePushToken removes it.
+    match /pushTokens/{userId} {
+      // Rules have no loops, so a write adds at most one token and only that one is checked.
+      function isValidTokenList(tokens) {
+        let addedTokens = tokens.removeAll(resource == null ? [] : resource.data.tokens);
+        return tokens is list
+          && tokens.size() <= 100
+          && (addedTokens.size() == 0 || (addedTokens.size() == 1 && isText(addedTokens[0], 1000)));
       }
+
+      allow get: if isUser(userId) && isRegistered();
+      allow create, update: if canWriteAs(userId)
+        && isRegistered()
+        && isDocument(request.resource.data, ['tokens'])
+        && isValidTokenList(request.resource.data.tokens);
     }
 
     match /follows/{followId} {

@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { FOLLOW_TARGET_TYPES, getPushTokenId } from '@gleisfunk/domain';
-import { doc, setDoc } from 'firebase/firestore';
+import { FOLLOW_TARGET_TYPES, MAX_PUSH_TOKEN_LENGTH } from '@gleisfunk/domain';
+import { arrayUnion, doc, setDoc } from 'firebase/firestore';
 
 import { writeFollow } from './testing/clientWrites';
 import { setUpRulesProject, type Role } from './testing/rulesProject';
@@ -51,29 +51,39 @@ describe('follows', () => {
 });
 
 describe('push tokens', () => {
-  function writeToken(role: Role, token: string, fields = {}) {
-    const reference = doc(getClient(role), 'profiles', role, 'pushTokens', getPushTokenId(token));
-    return setDoc(reference, { schemaVersion: 1, userId: role, token, ...fields });
+  function addToken(role: Role, token: unknown, fields = {}) {
+    const data = { schemaVersion: 1, tokens: arrayUnion(token), ...fields };
+    return setDoc(doc(getClient(role), 'pushTokens', role), data, { merge: true });
   }
 
-  it.each(['device-1', 'a/b+c='])('allow a registered rider the token %s', async (token) => {
-    await assertSucceeds(writeToken('owner', token));
+  it('allow a registered rider a token of the maximum length', async () => {
+    await assertSucceeds(addToken('owner', 'x'.repeat(MAX_PUSH_TOKEN_LENGTH)));
+  });
+
+  it('allow a 100th device and deny a 101st', async () => {
+    const tokens = Array.from({ length: 99 }, (_, index) => `device-${index + 1}`);
+    await seedDocument('pushTokens/owner', { schemaVersion: 1, tokens });
+    await assertSucceeds(addToken('owner', 'device-100'));
+    await assertFails(addToken('owner', 'device-101'));
   });
 
   it('are denied to an anonymous rider', async () => {
-    await assertFails(writeToken('anonymous', 'device-1'));
+    await assertFails(addToken('anonymous', 'device-1'));
   });
 
   it.each([
-    ['an id of another token', { token: 'device-2' }],
-    ["another rider's uid", { userId: 'otherRider' }],
+    ['an empty token', { tokens: [''] }],
+    ['a token above the maximum length', { tokens: ['x'.repeat(MAX_PUSH_TOKEN_LENGTH + 1)] }],
+    ['a number as a token', { tokens: [1] }],
+    ['a number after a valid token', { tokens: ['device-1', 1] }],
+    ['a string as the list', { tokens: 'device-1' }],
     ['an extra field', { deviceName: 'Phone' }],
   ])('deny %s', async (_name, fields) => {
-    await assertFails(writeToken('owner', 'device-1', fields));
+    await assertFails(addToken('owner', 'device-1', fields));
   });
 
   it('are denied to a deleted account whose token is still valid', async () => {
     await seedDocument('deletionTombstones/owner', {});
-    await assertFails(writeToken('owner', 'device-1'));
+    await assertFails(addToken('owner', 'device-1'));
   });
 });

@@ -16,12 +16,14 @@ import * as z from 'zod/mini';
 
 import { createSignInCode } from './accounts/createSignInCode';
 import { deleteAccountData } from './accounts/deleteAccountData';
+import { deleteAnonymousUser } from './accounts/deleteAnonymousUser';
 import { redeemSignInCode } from './accounts/redeemSignInCode';
 import { getWeeklyRanking } from './badges/getWeeklyRanking';
 import { moderateReport } from './moderation/moderateReport';
 import { deleteEventNotice, saveEventNotice } from './notices/eventNotices';
 import { dispatchFollowAlerts } from './push/dispatchFollowAlerts';
 import type { PushSender } from './push/PushSender';
+import { deletePushToken } from './push/pushTokens';
 import { countVotes } from './reports/countVotes';
 import { deleteEndedReports } from './reports/deleteEndedReports';
 import { expireReports } from './reports/expireReports';
@@ -67,6 +69,12 @@ function createCallables(): Record<CallableName, object> {
       CALLABLES.redeemSignInCode.request,
       (context, request) => redeemSignInCode(context, getAuth(), request),
     ),
+    deleteAnonymousUser: createCallable(
+      'rider',
+      CALLABLES.deleteAnonymousUser.request,
+      (_context, request) => deleteAnonymousUser(getAuth(), request),
+    ),
+    deletePushToken: createCallable('rider', CALLABLES.deletePushToken.request, deletePushToken),
     moderateReport: createCallable('moderator', CALLABLES.moderateReport.request, moderateReport),
     saveEventNotice: createCallable(
       'moderator',

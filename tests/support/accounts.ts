@@ -1,4 +1,5 @@
-import type { FollowTarget } from '@gleisfunk/domain';
+import { pushTokensSchema, type FollowTarget } from '@gleisfunk/domain';
+import { findUserId } from '@gleisfunk/functions/src/testing/findUserId';
 import type { Credentials } from '@gleisfunk/mobile-app/src/services/firebase/account';
 import { randomUUID } from 'node:crypto';
 
@@ -68,9 +69,9 @@ export async function followTargets(rider: Rider, ...targets: FollowTarget[]): P
   await waitUntil(() => !follows.getState().hasPendingChanges);
 }
 
-export async function readPushTokens(project: TestProject, userId: string): Promise<unknown[]> {
-  const snapshot = await project.firestore.collection(`profiles/${userId}/pushTokens`).get();
-  return snapshot.docs.map((document): unknown => document.get('token'));
+export async function readPushTokens(project: TestProject, userId: string): Promise<string[]> {
+  const snapshot = await project.firestore.doc(`pushTokens/${userId}`).get();
+  return snapshot.exists ? pushTokensSchema.parse(snapshot.data()).tokens : [];
 }
 
 /** Returns the storage keys whose key or value contains one of `texts`. */
@@ -78,4 +79,20 @@ export function findStorageKeys(rider: Rider, texts: readonly string[]): string[
   return [...rider.storage.values]
     .filter(([key, value]) => texts.some((text) => key.includes(text) || value.includes(text)))
     .map(([key]) => key);
+}
+
+export function waitForPushToken(
+  project: TestProject,
+  { userId }: TestAccount,
+  { push }: Rider,
+): Promise<boolean> {
+  return waitUntil(async () => (await readPushTokens(project, userId)).includes(push.token));
+}
+
+/** Waits until only one document holds `userId`, and resolves to its path. */
+export function waitForCleanup({ firestore }: TestProject, userId: string): Promise<string> {
+  return waitUntil(async () => {
+    const paths = await findUserId(firestore, userId);
+    return paths.length === 1 && paths[0];
+  });
 }

@@ -9,7 +9,6 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { getReportReference } from '../reports/reportRecord';
 import type { HandlerContext } from '../shared/context';
 import { deleteQueryResults, readPages } from '../shared/paging';
-import { getProfileReference } from '../shared/profiles';
 import { getDeleteAt } from '../shared/timeToLive';
 import { getTombstoneReference } from '../shared/tombstone';
 
@@ -22,6 +21,7 @@ const COLLECTIONS_WITH_USER_ID_FIELD = [
 
 const COLLECTIONS_KEYED_BY_USER_ID = [
   COLLECTIONS.profiles,
+  COLLECTIONS.pushTokens,
   COLLECTIONS.badgeProgress,
   COLLECTIONS.reportQuotas,
   COLLECTIONS.usageQuotas,
@@ -40,9 +40,6 @@ export async function deleteAccountData(
   });
   // Owner records go before points: without them, a late vote trigger cannot credit this uid.
   await anonymizeReports(firestore, userId);
-  await deleteQueryResults(
-    getProfileReference(firestore, userId).collection(COLLECTIONS.pushTokens),
-  );
   for (const collection of COLLECTIONS_KEYED_BY_USER_ID) {
     await firestore.collection(collection).doc(userId).delete();
   }

@@ -1,10 +1,5 @@
 import { COLLECTIONS, DOCUMENT_SCHEMA_VERSION, RETENTION_DAYS } from '@gleisfunk/domain';
-import type {
-  DocumentData,
-  DocumentReference,
-  DocumentSnapshot,
-  Firestore,
-} from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
 import type { HandlerContext } from '../shared/context';
@@ -14,7 +9,7 @@ import type { FollowerPage } from './followerPages';
 /** Sorts before every uid. */
 const INITIAL_CURSOR = '';
 
-/** Returns the uid after which dispatch continues, or `null` once it is complete. */
+/** Returns the start of the next page, or `null` once dispatch is complete. */
 export async function readDispatchCursor(
   firestore: Firestore,
   reportId: string,
@@ -33,25 +28,13 @@ export function claimFollowerPage(
     if (parseCursor(dispatch) !== page.start) {
       return false;
     }
-    transaction.set(dispatch.ref, createDispatchDocument(page.end, now));
+    transaction.set(dispatch.ref, {
+      schemaVersion: DOCUMENT_SCHEMA_VERSION,
+      cursor: page.end,
+      deleteAt: getDeleteAt(now, RETENTION_DAYS.pushDispatch),
+    });
     return true;
   });
-}
-
-/** Marks the dispatch complete, which also clears the uid that an interrupted run left in it. */
-export async function cancelDispatch(
-  { firestore, now }: HandlerContext,
-  reportId: string,
-): Promise<void> {
-  await getDispatchReference(firestore, reportId).set(createDispatchDocument(null, now));
-}
-
-function createDispatchDocument(cursor: string | null, now: number): DocumentData {
-  return {
-    schemaVersion: DOCUMENT_SCHEMA_VERSION,
-    cursor,
-    deleteAt: getDeleteAt(now, RETENTION_DAYS.pushDispatch),
-  };
 }
 
 function getDispatchReference(firestore: Firestore, reportId: string): DocumentReference {

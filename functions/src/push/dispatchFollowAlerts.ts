@@ -1,4 +1,5 @@
 import { getCityTime, getFollowTargets, isReportActive, locateReport } from '@gleisfunk/domain';
+import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import {
@@ -10,10 +11,11 @@ import {
 import type { HandlerContext } from '../shared/context';
 import { loadTimetableIndex } from '../shared/timetable';
 import { composePushPayload } from './composePushPayload';
-import { cancelDispatch, claimFollowerPage, readDispatchCursor } from './dispatchCursor';
+import { claimFollowerPage, readDispatchCursor } from './dispatchCursor';
 import { readFollowerPage } from './followerPages';
 import type { PushPayload, PushSender } from './PushSender';
-import { hasAnyPushToken, readRecipients, type Recipient } from './readRecipients';
+import { hasAnyPushToken, removeAccountToken } from './pushTokens';
+import { readRecipients, type Recipient } from './readRecipients';
 
 /**
  * Sends a new report to the devices of its followers, at most once each: a page is claimed before
@@ -31,7 +33,7 @@ export async function dispatchFollowAlerts(
   }
   const storedReport = parseReportRecord(await getReportReference(firestore, reportId).get());
   if (storedReport === null || !isReportActive(storedReport, now)) {
-    return cancelDispatch(context, reportId);
+    return;
   }
   const timetableIndex = await loadTimetableIndex(context);
   const report = locateReport(storedReport, timetableIndex);
@@ -48,7 +50,7 @@ export async function dispatchFollowAlerts(
     const userIds = page.userIds.filter((userId) => userId !== authorId);
     const recipients = await readRecipients(firestore, userIds, report.type, hour);
     if (await claimFollowerPage(context, reportId, page)) {
-      await sendToRecipients(pushSender, recipients, ({ locale }) =>
+      await sendToRecipients(firestore, pushSender, recipients, ({ locale }) =>
         composePushPayload(report, locale, timetableIndex),
       );
     }
@@ -58,6 +60,7 @@ export async function dispatchFollowAlerts(
 
 /** A failed send is logged and not repeated, because it can have reached the device. */
 async function sendToRecipients(
+  firestore: Firestore,
   pushSender: PushSender,
   recipients: Recipient[],
   composePayload: (recipient: Recipient) => PushPayload,
@@ -66,7 +69,7 @@ async function sendToRecipients(
     recipients.map(async (recipient) => {
       const result = await pushSender.send(recipient.token, composePayload(recipient));
       if (result === 'invalidToken') {
-        await recipient.tokenReference.delete();
+        await removeAccountToken(firestore, recipient.userId, recipient.token);
       }
       return result;
     }),

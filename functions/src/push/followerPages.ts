@@ -2,10 +2,10 @@ import { COLLECTIONS, type FollowTarget } from '@gleisfunk/domain';
 import { Filter, type Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
-/** Also bounds the concurrent token queries, and the followers that a crash can skip. */
-const FOLLOWER_PAGE_SIZE = 100;
+/** Also bounds the concurrent sends, and the followers that a crash can skip. */
+export const FOLLOWER_PAGE_SIZE = 1000;
 
-/** Both ends of a page are uids. `start` is exclusive; `end` is `null` on the last page. */
+/** Holds the uids from `start` to `end`. `end` is exclusive, and `null` on the last page. */
 export interface FollowerPage {
   userIds: string[];
   start: string;
@@ -14,7 +14,7 @@ export interface FollowerPage {
 
 /**
  * Reads the followers of all `targets` in uid order. A rider who follows several of them is in
- * exactly one page, because the next page starts after that uid.
+ * exactly one page, because pages are ranges of uids.
  */
 export async function readFollowerPage(
   firestore: Firestore,
@@ -31,9 +31,27 @@ export async function readFollowerPage(
     .collection(COLLECTIONS.follows)
     .where(Filter.or(...targetFilters))
     .orderBy('userId')
-    .startAfter(start)
+    .startAt(start)
     .limit(FOLLOWER_PAGE_SIZE)
     .get();
-  const userIds = follows.docs.map((follow) => z.string().parse(follow.get('userId')));
-  return { userIds: [...new Set(userIds)], start, end: userIds[FOLLOWER_PAGE_SIZE - 1] ?? null };
+  const userIds = [
+    ...new Set(follows.docs.map((follow) => z.string().parse(follow.get('userId')))),
+  ];
+  if (follows.size < FOLLOWER_PAGE_SIZE) {
+    return { userIds, start, end: null };
+  }
+  // The limit can have cut off follows of the last uid, so that uid opens the next page.
+  const [lastUserId = '', nextUserId = ''] = userIds.slice(-2);
+  return { userIds: userIds.slice(0, -1), start, end: getSeparator(lastUserId, nextUserId) };
+}
+
+/**
+ * Returns the shortest prefix of `nextUserId` that sorts after `lastUserId`: a few characters for
+ * random uids. The stored cursor thus holds no uid that account deletion would have to remove.
+ */
+function getSeparator(lastUserId: string, nextUserId: string): string {
+  const differenceIndex = [...nextUserId].findIndex(
+    (character, index) => character !== lastUserId[index],
+  );
+  return nextUserId.slice(0, differenceIndex + 1);
 }

@@ -1,23 +1,14 @@
-import {
-  COLLECTIONS,
-  isFollowAlertAllowed,
-  pushTokenSchema,
-  type Locale,
-  type ReportType,
-} from '@gleisfunk/domain';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { isFollowAlertAllowed, type Locale, type ReportType } from '@gleisfunk/domain';
+import type { Firestore } from 'firebase-admin/firestore';
 
-import { getProfileReference, readProfiles } from '../shared/profiles';
+import { readProfiles } from '../shared/profiles';
+import { readPushTokens } from './pushTokens';
 
 /** One device of a follower. */
 export interface Recipient {
+  userId: string;
   token: string;
-  tokenReference: DocumentReference;
   locale: Locale;
-}
-
-export async function hasAnyPushToken(firestore: Firestore): Promise<boolean> {
-  return !(await firestore.collectionGroup(COLLECTIONS.pushTokens).limit(1).get()).empty;
 }
 
 /** Returns the devices of the `userIds` who accept a push of `type` in the city's `hour`. */
@@ -27,21 +18,13 @@ export async function readRecipients(
   type: ReportType,
   hour: number,
 ): Promise<Recipient[]> {
-  const profiles = [...(await readProfiles(firestore, userIds))].filter(
-    ([, { followAlerts }]) =>
-      followAlerts.isPushEnabled && isFollowAlertAllowed(followAlerts, type, hour),
-  );
-  const recipients = await Promise.all(
-    profiles.map(async ([userId, { locale }]) => {
-      const tokens = await getProfileReference(firestore, userId)
-        .collection(COLLECTIONS.pushTokens)
-        .get();
-      return tokens.docs.map((document) => ({
-        token: pushTokenSchema.parse(document.data()).token,
-        tokenReference: document.ref,
-        locale,
-      }));
-    }),
-  );
-  return recipients.flat();
+  const tokenLists = await readPushTokens(firestore, userIds);
+  const profiles = await readProfiles(firestore, [...tokenLists.keys()]);
+  return [...tokenLists].flatMap(([userId, { tokens }]) => {
+    const profile = profiles.get(userId);
+    return profile?.followAlerts.isPushEnabled &&
+      isFollowAlertAllowed(profile.followAlerts, type, hour)
+      ? [...new Set(tokens)].map((token) => ({ userId, token, locale: profile.locale }))
+      : [];
+  });
 }

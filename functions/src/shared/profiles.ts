@@ -1,24 +1,16 @@
 import { COLLECTIONS, profileSchema, type Profile } from '@gleisfunk/domain';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
+import { readDocumentsById } from './readDocumentsById';
+
 export function getProfileReference(firestore: Firestore, userId: string): DocumentReference {
   return firestore.collection(COLLECTIONS.profiles).doc(userId);
 }
 
 /** Returns the profiles that exist, by uid. */
-export async function readProfiles(
+export function readProfiles(
   firestore: Firestore,
   userIds: readonly string[],
 ): Promise<Map<string, Profile>> {
-  if (userIds.length === 0) {
-    return new Map();
-  }
-  const snapshots = await firestore.getAll(
-    ...userIds.map((userId) => getProfileReference(firestore, userId)),
-  );
-  return new Map(
-    snapshots
-      .filter((snapshot) => snapshot.exists)
-      .map((snapshot) => [snapshot.id, profileSchema.parse(snapshot.data())]),
-  );
+  return readDocumentsById(firestore.collection(COLLECTIONS.profiles), userIds, profileSchema);
 }

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_FOLLOW_ALERT_PREFERENCES,
   getFollowId,
-  getPushTokenId,
   getVoteId,
   type FollowTarget,
   type Profile,
@@ -74,9 +73,8 @@ function addFollowerWrites(firestore: Firestore, batch: WriteBatch, seed: Follow
     const follow = { schemaVersion: 1, userId, ...target, createdAt: Timestamp.fromMillis(NOW) };
     batch.set(firestore.doc(`follows/${getFollowId(userId, target)}`), follow);
   }
-  for (const token of tokens) {
-    const path = `profiles/${userId}/pushTokens/${getPushTokenId(token)}`;
-    batch.set(firestore.doc(path), { schemaVersion: 1, userId, token });
+  if (tokens.length > 0) {
+    batch.set(firestore.doc(`pushTokens/${userId}`), { schemaVersion: 1, tokens });
   }
 }
 

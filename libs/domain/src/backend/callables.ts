@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { weeklyRankingSchema } from '../badge/weeklyRanking';
+import { MAX_PUSH_TOKEN_LENGTH } from '../follow/pushToken';
 import { MODERATION_ACTIONS } from '../moderation/review';
 import { eventNoticeDraftSchema } from '../notice/eventNotice';
 import { REPORT_STATES } from '../report/report';
@@ -8,6 +9,7 @@ import { usageBatchSchema } from '../usage/batch';
 import { usageSummariesSchema } from '../usage/summarySchema';
 
 const MAX_TYPED_CODE_LENGTH = 64;
+const MAX_ID_TOKEN_LENGTH = 4096;
 
 const documentIdSchema = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,63}$/));
 /** A callable without arguments receives `null`. */
@@ -31,6 +33,14 @@ export const CALLABLES = {
   redeemSignInCode: {
     request: z.object({ code: z.string().check(z.maxLength(MAX_TYPED_CODE_LENGTH)) }),
     response: z.object({ customToken: z.string() }),
+  },
+  deleteAnonymousUser: {
+    request: z.object({ idToken: z.string().check(z.maxLength(MAX_ID_TOKEN_LENGTH)) }),
+    response: emptyResponseSchema,
+  },
+  deletePushToken: {
+    request: z.object({ token: z.string().check(z.maxLength(MAX_PUSH_TOKEN_LENGTH)) }),
+    response: emptyResponseSchema,
   },
   getWeeklyRanking: {
     request: emptyRequestSchema,

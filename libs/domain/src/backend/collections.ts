@@ -9,7 +9,6 @@ export const COLLECTIONS = {
   reportQuotas: 'reportQuotas',
   votes: 'votes',
   profiles: 'profiles',
-  /** Subcollection of a profile. */
   pushTokens: 'pushTokens',
   follows: 'follows',
   pushDispatches: 'pushDispatches',

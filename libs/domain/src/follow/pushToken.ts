@@ -1,10 +1,6 @@
 import * as z from 'zod/mini';
 
-import { escapeDocumentId } from '../backend/documentId';
+export const MAX_PUSH_TOKEN_LENGTH = 1000;
 
-/** The document `profiles/{uid}/pushTokens/{getPushTokenId(token)}`, without `schemaVersion`. */
-export const pushTokenSchema = z.object({ userId: z.string(), token: z.string() });
-
-export function getPushTokenId(token: string): string {
-  return escapeDocumentId(token);
-}
+/** The document `pushTokens/{uid}`, without `schemaVersion`. It has one token per device. */
+export const pushTokensSchema = z.object({ tokens: z.array(z.string()) });

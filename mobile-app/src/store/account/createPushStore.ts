@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createPersistedValue } from '../../services/createPersistedValue';
 import { isConnectionError } from '../../services/firebase/errors';
 import { deletePushToken, savePushToken } from '../../services/firebase/pushTokens';
 import { logError } from '../../services/logError';
@@ -8,7 +9,6 @@ import { subscribeToResume } from '../core/createConnectivityStore';
 import { runForEachUser } from '../core/createSessionStore';
 import type { BaseStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
-import { createAccountCache } from './createAccountCache';
 
 interface PushState {
   hasToken: boolean;
@@ -18,60 +18,74 @@ interface PushState {
 
 export type PushStore = StoreApi<PushState>;
 
-/** Keeps this device's push token in the profile of the registered rider. */
+const registrationSchema = z.object({ uid: z.string(), token: z.string() });
+type Registration = z.infer<typeof registrationSchema>;
+
+/**
+ * Keeps this device's push token on the server while a registered rider is signed in. The stored
+ * registration outlives a session that ends without a sign-out, so the next user can delete it.
+ */
 export async function createPushStore(
   context: StoreContext,
   { connectivity, session }: BaseStores,
 ): Promise<PushStore> {
-  const { firestore } = context.firebase;
-  const cache = await createAccountCache<{ token: string | null }>(context, session, {
+  const { firestore, functions } = context.firebase;
+  const persistedRegistration = createPersistedValue(context.storage, {
     key: 'pushToken',
     version: 1,
-    schema: z.object({ token: z.nullable(z.string()) }),
-    emptyValue: { token: null },
+    schema: registrationSchema,
   });
+  let registration = await persistedRegistration.load();
+  // Synchronizations run in sequence, and `removeToken` waits for them.
+  let synchronization: Promise<void> = Promise.resolve();
   const store = createStore<PushState>(() => ({
-    hasToken: cache.getState().token !== null,
-    removeToken: () => registration.then(deleteStoredToken),
+    hasToken: registration !== null,
+    removeToken: () => synchronization.then(deleteRegistration),
   }));
-  // Registrations run in sequence, and `removeToken` waits for them.
-  let registration: Promise<void> = Promise.resolve();
 
-  async function deleteStoredToken(): Promise<void> {
-    const { user } = session.getState();
-    const { token } = cache.getState();
-    if (user !== null && token !== null) {
-      await deletePushToken(firestore, user.uid, token);
-      cache.setState({ token: null });
+  function saveRegistration(value: Registration | null): Promise<void> {
+    registration = value;
+    store.setState({ hasToken: value !== null });
+    return value === null ? persistedRegistration.remove() : persistedRegistration.save(value);
+  }
+
+  async function deleteRegistration(): Promise<void> {
+    if (registration !== null) {
+      await deletePushToken(functions, registration.token);
+      await saveRegistration(null);
     }
   }
 
-  async function registerToken(): Promise<void> {
+  async function synchronizeToken(): Promise<void> {
     const { user } = session.getState();
-    if (!user?.isRegistered) {
+    if (user === null) {
       return;
     }
-    const token = await context.pushGateway.register();
-    if (token !== cache.getState().token) {
-      await deleteStoredToken();
+    if (registration?.uid !== user.uid) {
+      await deleteRegistration();
+    }
+    const token = user.isRegistered ? await context.pushGateway.register() : null;
+    if (registration?.token !== token) {
+      await deleteRegistration();
     }
     if (token !== null && session.getState().user === user) {
       // Stored first: if the acknowledgment is lost, sign-out must still delete the token.
-      cache.setState({ token });
+      await saveRegistration({ uid: user.uid, token });
       await savePushToken(firestore, user.uid, token);
     }
   }
 
-  function scheduleRegistration(): undefined {
-    registration = registration.then(registerToken).catch((error: unknown) => {
+  function scheduleSynchronization(): undefined {
+    synchronization = synchronization.then(synchronizeToken).catch((error: unknown) => {
       if (!isConnectionError(error)) {
-        logError('Registering for push messages', error);
+        logError('Synchronizing the push token', error);
       }
     });
   }
 
-  cache.subscribe(({ token }) => store.setState({ hasToken: token !== null }));
-  context.addCleanup(runForEachUser(session, scheduleRegistration));
-  context.addCleanup(subscribeToResume(connectivity, scheduleRegistration));
+  context.addCleanup(runForEachUser(session, scheduleSynchronization));
+  context.addCleanup(subscribeToResume(connectivity, scheduleSynchronization));
+  // Account deletion removes the tokens on the server.
+  context.addDataEraser(() => saveRegistration(null));
   return store;
 }
