@@ -1,19 +1,27 @@
 import { seedBadgeProgress } from '@gleisfunk/dev/seed/accounts';
 import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { seedReport } from '@gleisfunk/dev/seed/reports';
+import { deleteAccountData } from '@gleisfunk/functions/src/accounts/deleteAccountData';
 import { unconfiguredPushGateway } from '@gleisfunk/mobile-app/src/services/device/unconfiguredPushGateway';
+import { randomUUID } from 'node:crypto';
 
 import {
   createCredentials,
   createRegisteredRider,
   findStorageKeys,
   followTargets,
-  readPushTokens,
   registerRider,
   signInOnNewDevice,
+  waitForCleanup,
+  waitForPushToken,
 } from '../support/accounts';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
-import { readDocuments, waitUntilOnline } from '../support/reportData';
+import {
+  createReportContent,
+  readDocuments,
+  waitForEmptyOutbox,
+  waitUntilOnline,
+} from '../support/reportData';
 import { createRider } from '../support/rider';
 import { waitUntil } from '../support/waitUntil';
 
@@ -21,12 +29,8 @@ const U8 = { targetType: 'line', targetId: 'subway:U8' };
 
 const getAccount = (rider) => rider.stores.account.getState();
 const getUser = (rider) => rider.stores.session.getState().user;
-
-function waitForPushToken(project, account, rider) {
-  return waitUntil(async () =>
-    (await readPushTokens(project, account.userId)).includes(rider.push.token),
-  );
-}
+const getMessageKeys = (rider) =>
+  rider.stores.toasts.getState().toasts.map(({ messageKey }) => messageKey);
 
 describe('creating an account', () => {
   it('keeps the anonymous uid and marks the profile as registered', async () => {
@@ -64,6 +68,57 @@ describe('signing in', () => {
     expect(await getAccount(rider).signIn(credentials)).toBe('accountDisabled');
   });
 
+  it.each(['password', 'code'])(
+    'with a %s deletes the replaced anonymous identity',
+    async (method) => {
+      const project = await acquireSharedProject();
+      const { rider: firstDevice, account } = await createRegisteredRider(project);
+      const rider = await createRider(project);
+      const anonymousUserId = await rider.getUserId();
+      await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent());
+      await waitForEmptyOutbox(rider);
+
+      await (method === 'password'
+        ? getAccount(rider).signIn(account)
+        : getAccount(rider).signInWithCode(
+            (await getAccount(firstDevice).createSignInCode()).code,
+          ));
+
+      expect(await waitForCleanup(project, anonymousUserId)).toBe(
+        `deletionTombstones/${anonymousUserId}`,
+      );
+      expect(findStorageKeys(rider, [anonymousUserId])).toEqual([]);
+      expect(getUser(rider).uid).toBe(account.userId);
+    },
+  );
+
+  it('deletes the anonymous identity later if the functions are unreachable', async () => {
+    const project = await createPrivateProject();
+    const { account } = await createRegisteredRider(project);
+    const rider = await createRider(project);
+    const uid = await rider.getUserId();
+    await rider.stores.profile.getState().ensureProfile();
+    rider.network.proxies.functions.setMode('refuse');
+    await getAccount(rider).signIn(account);
+    await waitUntil(() => rider.stores.follows.getState().hasLoaded);
+
+    rider.network.proxies.functions.setMode('forward');
+
+    await waitUntil(async () => (await project.auth.getUsers([{ uid }])).users.length === 0);
+    expect(getUser(rider).uid).toBe(account.userId);
+  });
+
+  it('keeps the anonymous identity after a wrong password', async () => {
+    const project = await createPrivateProject();
+    const { account } = await createRegisteredRider(project);
+    const rider = await createRider(project);
+    const uid = await rider.getUserId();
+
+    await getAccount(rider).signIn({ ...account, password: 'wrong password' });
+
+    expect(await project.auth.getUser(getUser(rider).uid)).toMatchObject({ uid });
+  });
+
   it('takes over the emoji of the account', async () => {
     const project = await createPrivateProject();
     const { account } = await createRegisteredRider(project);
@@ -86,6 +141,14 @@ describe('signing out', () => {
     expect(user.uid).not.toBe(account.userId);
   });
 
+  it('does not report an expired session', async () => {
+    const { rider } = await createRegisteredRider(await createPrivateProject());
+
+    await getAccount(rider).signOut();
+
+    expect(getMessageKeys(rider)).not.toContain('account.failures.sessionExpired');
+  });
+
   it('leaves nothing of the account in storage', async () => {
     const project = await createPrivateProject();
     const { rider, account } = await createRegisteredRider(project);
@@ -105,27 +168,6 @@ describe('signing out', () => {
     await waitUntilOnline(rider);
 
     expect(findStorageKeys(rider, accountTexts)).toEqual([]);
-  });
-
-  it('deletes the push token of this device and keeps that of another', async () => {
-    const project = await createPrivateProject();
-    const { rider, account } = await createRegisteredRider(project);
-    const otherDevice = await signInOnNewDevice(project, account);
-    await waitForPushToken(project, account, otherDevice);
-
-    await getAccount(rider).signOut();
-
-    expect(await readPushTokens(project, account.userId)).toEqual([otherDevice.push.token]);
-  });
-
-  it('is refused offline while the server holds a push token', async () => {
-    const project = await createPrivateProject();
-    const { rider, account } = await createRegisteredRider(project);
-    await waitForPushToken(project, account, rider);
-    rider.network.disconnect();
-
-    expect(await getAccount(rider).signOut()).toBe('signOutOffline');
-    expect(getUser(rider).uid).toBe(account.userId);
   });
 
   it('works offline without a push token, and sends no queued follow afterwards', async () => {
@@ -154,57 +196,47 @@ describe('signing out', () => {
 
     const restartedRider = await createRider(project, { dependencies: { storage: rider.storage } });
     await waitUntil(() => getUser(restartedRider));
+    await waitUntil(() => !restartedRider.stores.push.getState().hasToken);
 
     expect(restartedRider.stores.follows.getState().follows).toEqual([]);
     expect(findStorageKeys(rider, [account.userId, '"follow"'])).toEqual([]);
   });
 });
 
-it('signs out on an attempt to delete an account that another device has deleted', async () => {
-  const project = await acquireSharedProject();
-  const { rider, account } = await createRegisteredRider(project);
-  await project.auth.deleteUser(account.userId);
+describe('an account that another device deletes', () => {
+  it('is signed out and erased on this device', async () => {
+    const project = await acquireSharedProject();
+    const { rider, account } = await createRegisteredRider(project);
+    await followTargets(rider, U8);
+    await waitForPushToken(project, account, rider);
+    const otherDevice = await signInOnNewDevice(project, account);
 
-  expect(await getAccount(rider).deleteAccount(account.password)).toBe('sessionExpired');
-  expect(await waitUntil(() => getUser(rider))).toMatchObject({ isRegistered: false });
-});
+    await getAccount(otherDevice).deleteAccount(account.password);
 
-describe('push registration', () => {
-  it('saves no token if the gateway has none', async () => {
-    const project = await createPrivateProject();
-    const { rider, account } = await createRegisteredRider(project, {
-      beforeStart: ({ push }) => push.setRegistrationOutcome('noToken'),
-    });
-
-    expect(rider.stores.push.getState().hasToken).toBe(false);
-    expect(await readPushTokens(project, account.userId)).toEqual([]);
+    await waitUntil(() => getUser(rider)?.isRegistered === false);
+    await waitUntil(() => !rider.stores.push.getState().hasToken);
+    const accountTexts = [account.userId, account.email, rider.push.token, 'subway:U8'];
+    expect(findStorageKeys(rider, accountTexts)).toEqual([]);
   });
 
-  it('saves no token if the registration fails, and tries again on resume', async () => {
-    const warn = jest.spyOn(console, 'warn').mockImplementation();
-    const project = await createPrivateProject();
-    const { rider, account } = await createRegisteredRider(project, {
-      beforeStart: ({ push }) => push.setRegistrationOutcome('failure'),
-    });
-    expect(await readPushTokens(project, account.userId)).toEqual([]);
-    warn.mockRestore();
-
-    rider.push.setRegistrationOutcome('token');
-    rider.lifecycle.setForeground(false);
-    rider.lifecycle.setForeground(true);
-
-    expect(await waitForPushToken(project, account, rider)).toBe(true);
-  });
-
-  it('replaces a rotated token', async () => {
+  it('ends with a message on this device', async () => {
     const project = await createPrivateProject();
     const { rider, account } = await createRegisteredRider(project);
-    await waitForPushToken(project, account, rider);
+    await project.auth.deleteUser(account.userId);
 
-    await rider.restart(() => (rider.push.token = 'rotated/token'));
+    await deleteAccountData({ firestore: project.firestore, now: Date.now() }, account.userId);
 
-    await waitForPushToken(project, account, rider);
-    expect(await readPushTokens(project, account.userId)).toEqual(['rotated/token']);
+    await waitUntil(() => getUser(rider)?.isRegistered === false);
+    expect(getMessageKeys(rider)).toContain('account.failures.sessionExpired');
+  });
+
+  it('is signed out by an attempt to delete it before the cleanup has run', async () => {
+    const project = await createPrivateProject();
+    const { rider, account } = await createRegisteredRider(project);
+    await project.auth.deleteUser(account.userId);
+
+    expect(await getAccount(rider).deleteAccount(account.password)).toBe('sessionExpired');
+    expect(await waitUntil(() => getUser(rider))).toMatchObject({ isRegistered: false });
   });
 });
 

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { Screen } from '../../components/Screen';
@@ -58,13 +59,17 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         </>
       )}
       {mode !== 'createAccount' && (
-        <Button
-          label={t(mode === 'code' ? 'account.form.useEmail' : 'account.form.useCode')}
-          icon={mode === 'code' ? 'mail-outline' : 'key-outline'}
-          variant="secondary"
-          onPress={() => selectMode(mode === 'code' ? 'signIn' : 'code')}
-          style={styles.alternative}
-        />
+        <View style={styles.alternative}>
+          <Button
+            label={t(mode === 'code' ? 'account.form.useEmail' : 'account.form.useCode')}
+            icon={mode === 'code' ? 'mail-outline' : 'key-outline'}
+            variant="secondary"
+            onPress={() => selectMode(mode === 'code' ? 'signIn' : 'code')}
+          />
+          <AppText variant="caption" color="textMuted" isCentered>
+            {t('account.form.anonymousPoints')}
+          </AppText>
+        </View>
       )}
     </Screen>
   );
@@ -72,5 +77,5 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 
 const styles = StyleSheet.create({
   modes: { marginVertical: 4 },
-  alternative: { marginTop: 'auto' },
+  alternative: { marginTop: 'auto', gap: 12 },
 });

@@ -46,16 +46,19 @@ export function fetchOrCreateProfile(
   return withTimeout(result, TIMEOUT_MS);
 }
 
+/** `listener` receives `null` if the server has no profile for `uid`. */
 export function subscribeToProfile(
   firestore: Firestore,
   uid: string,
-  listener: (profile: Profile) => void,
+  listener: (profile: Profile | null) => void,
 ): Unsubscribe {
   return onSnapshot(
     getProfileReference(firestore, uid),
     (snapshot) => {
       if (snapshot.exists()) {
         listener(profileSchema.parse(snapshot.data()));
+      } else if (!snapshot.metadata.fromCache) {
+        listener(null);
       }
     },
     (error) => logError('Listening to the profile', error),

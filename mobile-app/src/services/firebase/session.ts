@@ -1,6 +1,7 @@
-import { onIdTokenChanged, signInAnonymously, type Auth } from 'firebase/auth';
+import { onIdTokenChanged, reload, signInAnonymously, type Auth } from 'firebase/auth';
 
 import type { Unsubscribe } from '../../ports';
+import { getErrorCode } from './errors';
 
 export interface SessionUser {
   uid: string;
@@ -29,4 +30,18 @@ export async function fetchModeratorClaim(auth: Auth): Promise<boolean> {
 
 export async function refreshIdToken(auth: Auth): Promise<void> {
   await auth.currentUser?.getIdToken(true);
+}
+
+/** Ends the session if the server no longer has the current user. */
+export async function verifyCurrentUser(auth: Auth): Promise<void> {
+  try {
+    if (auth.currentUser !== null) {
+      await reload(auth.currentUser);
+    }
+  } catch (error) {
+    // The SDK signs out before it rejects with this code.
+    if (getErrorCode(error) !== 'auth/user-token-expired') {
+      throw error;
+    }
+  }
 }

@@ -23,6 +23,7 @@ import {
   validateEmail,
   validateNewPassword,
 } from './credentials';
+import { replaceAnonymousUser } from './replaceAnonymousUser';
 import { waitForSession } from './waitForSession';
 
 /** Resolves to `null` on success and never rejects. */
@@ -68,6 +69,7 @@ export function createAccountStore(
   { profile, push, session, settings, toasts, usage }: CoreStores & { push: PushStore },
 ): AccountStore {
   const { auth, functions } = context.firebase;
+  let isEndingSession = false;
 
   function getIsRegistered(): boolean {
     return session.getState().user?.isRegistered ?? !profile.getState().profile.isAnonymous;
@@ -83,9 +85,14 @@ export function createAccountStore(
     });
   }
 
+  async function endSession(end: () => Promise<void>): Promise<void> {
+    isEndingSession = true;
+    await end().finally(() => (isEndingSession = false));
+  }
+
   async function deleteAccount(password: string): Promise<null> {
     await waitForSession(session);
-    await deleteCurrentUser(auth, password);
+    await endSession(() => deleteCurrentUser(auth, password));
     await context.eraseLocalData();
     toasts.getState().showToast({ messageKey: 'account.results.deleted', tone: 'success' });
     return null;
@@ -103,12 +110,16 @@ export function createAccountStore(
       validateEmail(email) ??
       validateCurrentPassword(password) ??
       changeAccount('signedIn', () =>
-        signInWithEmail(auth, { email: normalizeEmail(email), password }),
+        replaceAnonymousUser(context, () =>
+          signInWithEmail(auth, { email: normalizeEmail(email), password }),
+        ),
       ),
     signInWithCode: async (code) =>
       isCompleteSignInCode(code)
         ? changeAccount('signedInWithCode', () =>
-            redeemSignInCode(context.firebase, normalizeSignInCode(code)),
+            replaceAnonymousUser(context, () =>
+              redeemSignInCode(context.firebase, normalizeSignInCode(code)),
+            ),
           )
         : 'codeIncomplete',
     resetPassword: async (email) =>
@@ -122,7 +133,7 @@ export function createAccountStore(
     async signOut() {
       const failure = await changeAccount('signedOut', async () => {
         await push.getState().removeToken();
-        await signOutUser(auth);
+        await endSession(() => signOutUser(auth));
       });
       return failure === 'offline' ? 'signOutOffline' : failure;
     },
@@ -137,5 +148,12 @@ export function createAccountStore(
   const updateIsRegistered = (): void => store.setState({ isRegistered: getIsRegistered() });
   session.subscribe(updateIsRegistered);
   profile.subscribe(updateIsRegistered);
+  // A password reset or a deletion on another device ends the session without the rider's action.
+  session.subscribe(({ user }, previous) => {
+    if (user === null && previous.user?.isRegistered && !isEndingSession) {
+      const messageKey = 'account.failures.sessionExpired';
+      toasts.getState().showToast({ messageKey, tone: 'error', isPersistent: true });
+    }
+  });
   return store;
 }

@@ -16,7 +16,11 @@ import {
   subscribeToProfile,
   updateProfilePreferences,
 } from '../../services/firebase/profile';
-import { refreshIdToken, type SessionUser } from '../../services/firebase/session';
+import {
+  refreshIdToken,
+  verifyCurrentUser,
+  type SessionUser,
+} from '../../services/firebase/session';
 import { logError, runInBackground } from '../../services/logError';
 import type { StoreContext } from '../StoreContext';
 import { subscribeToResume, type ConnectivityStore } from './createConnectivityStore';
@@ -145,6 +149,13 @@ export async function createProfileStore(
       synchronize();
     }
     return subscribeToProfile(firestore, uid, (serverProfile) => {
+      if (serverProfile === null) {
+        // After a deletion on another device, the ID token stays valid for up to an hour.
+        if (isRegistered) {
+          runInBackground('Verifying the user', verifyCurrentUser(auth));
+        }
+        return;
+      }
       applyServerProfile(uid, serverProfile);
       if (serverProfile.isModerator !== session.getState().isModerator) {
         runInBackground('Refreshing the ID token', refreshIdToken(auth));

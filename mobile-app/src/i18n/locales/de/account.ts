@@ -23,7 +23,7 @@ export const account: Messages['account'] = {
     },
     devices: {
       title: 'Auf jedem Handy dabei',
-      message: 'Deine Meldungen bleiben anonym.',
+      message: 'Gemerktes und Abzeichen kommen mit.',
     },
   },
   form: {
@@ -50,6 +50,7 @@ export const account: Messages['account'] = {
     codeLabel: 'Anmeldecode',
     useCode: 'Mit Code anmelden',
     useEmail: 'Mit E-Mail anmelden',
+    anonymousPoints: 'Punkte, die du hier ohne Konto gesammelt hast, verfallen beim Anmelden.',
     privacy: 'Deine E-Mail dient nur der Anmeldung. Andere sehen sie nie.',
   },
   reset: {

@@ -21,7 +21,7 @@ export const account = {
     },
     devices: {
       title: 'Keep it on any phone',
-      message: 'Your reports stay anonymous.',
+      message: 'Your saved items and badges come with you.',
     },
   },
   form: {
@@ -48,6 +48,7 @@ export const account = {
     codeLabel: 'Sign-in code',
     useCode: 'Sign in with a code',
     useEmail: 'Sign in with email',
+    anonymousPoints: 'Signing in deletes the points you earned here without an account.',
     privacy: 'Your email is only for signing in. No rider sees it.',
   },
   reset: {

@@ -23,7 +23,7 @@ export const account: Messages['account'] = {
     },
     devices: {
       title: 'Llévalo a cualquier móvil',
-      message: 'Tus avisos siguen siendo anónimos.',
+      message: 'Tus guardados e insignias van contigo.',
     },
   },
   form: {
@@ -50,6 +50,7 @@ export const account: Messages['account'] = {
     codeLabel: 'Código de acceso',
     useCode: 'Entrar con un código',
     useEmail: 'Entrar con el correo',
+    anonymousPoints: 'Al iniciar sesión se borran los puntos que ganaste aquí sin cuenta.',
     privacy: 'Tu correo solo sirve para iniciar sesión. Nadie más lo ve.',
   },
   reset: {

@@ -23,7 +23,7 @@ export const account: Messages['account'] = {
     },
     devices: {
       title: 'Her telefonda yanında',
-      message: 'Bildirimlerin anonim kalır.',
+      message: 'Kaydettiklerin ve rozetlerin seninle gelir.',
     },
   },
   form: {
@@ -50,6 +50,7 @@ export const account: Messages['account'] = {
     codeLabel: 'Giriş kodu',
     useCode: 'Kodla giriş yap',
     useEmail: 'E-postayla giriş yap',
+    anonymousPoints: 'Giriş yapınca burada hesapsız kazandığın puanlar silinir.',
     privacy: 'E-postanı yalnızca giriş için kullanırız. Başka yolcular göremez.',
   },
   reset: {
