@@ -40,7 +40,7 @@ export async function createStores(dependencies: AppDependencies): Promise<Store
     ...(await createAccountStores(context, { ...core, ...trip })),
     ...(await createMapStores(context, core)),
     ...(await createAdminStores(context, core)),
-    ...(await createDashboardStores(context, core)),
+    ...createDashboardStores(context, core),
     dispose: () => cleanups.forEach((cleanup) => cleanup()),
   };
 }

@@ -39,7 +39,7 @@ export function ReportTypePicker({ value, onChange }: ReportTypePickerProps): Re
           ]}
         >
           <ReportTypeTile type={type} size={44} />
-          <AppText variant="bodyStrong" style={styles.label}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.7} style={styles.label}>
             {t(`transit.reportTypes.${type}`)}
           </AppText>
         </AppPressable>

@@ -9,7 +9,7 @@ import { withTimeout } from '../../services/withTimeout';
 import type { ActivityStore } from '../core/createActivityStore';
 import { subscribeToResume } from '../core/createConnectivityStore';
 import type { FeedStore } from '../core/createFeedStore';
-import { runForEachUser } from '../core/createSessionStore';
+import { runForEachUser, subscribeToSignOut } from '../core/createSessionStore';
 import type { ToastStore } from '../core/createToastStore';
 import type { StoreContext } from '../StoreContext';
 import type { UsageStore } from '../usage/createUsageStore';
@@ -74,6 +74,10 @@ export async function createOutboxStore(
     persistedEntries.saveInBackground(entries);
   }
 
+  function isQueued(reportId: string): boolean {
+    return store.getState().entries.some((entry) => entry.reportId === reportId);
+  }
+
   function removeEntry({ reportId }: OutboxEntry): void {
     replaceEntries(store.getState().entries.filter((entry) => entry.reportId !== reportId));
   }
@@ -103,8 +107,7 @@ export async function createOutboxStore(
 
   async function submitReport(reportId: string, content: ReportContent): Promise<SubmitResult> {
     if (activity.getState().getAction(reportId) !== null) {
-      const isQueued = store.getState().entries.some((entry) => entry.reportId === reportId);
-      return isQueued ? 'queued' : 'sent';
+      return isQueued(reportId) ? 'queued' : 'sent';
     }
     // Listening starts first, because a running flush can send the entry while it is being saved.
     const outcome = new Promise<DeliveryOutcome>((resolve) =>
@@ -137,6 +140,10 @@ export async function createOutboxStore(
   }
 
   function completeEntry(entry: OutboxEntry, outcome: DeliveryOutcome): void {
+    // A sign-out can have dropped the entry during its attempt.
+    if (!isQueued(entry.reportId)) {
+      return;
+    }
     removeEntry(entry);
     trackOutcome(usage, entry, { outcome, isDelayed: !newEntries.has(entry) });
     if (outcome === 'ownReport') {
@@ -184,6 +191,9 @@ export async function createOutboxStore(
     }
     flushInBackground();
     return undefined;
+  });
+  subscribeToSignOut(session, () => {
+    store.getState().entries.forEach((entry) => completeEntry(entry, 'accountChanged'));
   });
   subscribeToResume(connectivity, flushInBackground);
   clock.subscribe(flushInBackground);
