@@ -169,6 +169,23 @@ it('shows a banner for a followed line, and opens the report from the recent ale
   expect(await screen.findByText('Still true?')).toBeOnTheScreen();
 });
 
+it('does not count a row of the recent alerts as an opened alert', async () => {
+  const { project, rider } = await launchFollower([U8]);
+  rider.stores.usage.getState().setConsent(true);
+  await seedReport(project.firestore, {
+    ...U8_SOUTHBOUND,
+    stationId: STATIONS.moritzplatz,
+    delayMin: 8,
+  });
+  await pressButton('Dismiss alert');
+  navigationRef.navigate('RecentAlerts');
+
+  await pressButton('8 min late on U8 toward Hermannstr.');
+  await screen.findByText('Still true?');
+
+  expect(rider.analytics.getCounts()).not.toHaveProperty('alertOpened:follow');
+});
+
 describe('the follow alert settings', () => {
   async function openSettings(options?) {
     const follower = await launchFollower([], options);

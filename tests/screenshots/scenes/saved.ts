@@ -25,7 +25,7 @@ function seedActiveReports({ firestore }: TestProject): Promise<unknown> {
       confirmCount: 2,
     },
     { type: 'disruption', stationId, lineId: 'subway:U5', ageMinutes: 4, confirmCount: 6 },
-    { type: 'crowding', stationId, ageMinutes: 9 },
+    { type: 'crowding', stationId, lineId: 'subway:U8', ageMinutes: 9 },
     { type: 'inspection', stationId, ageMinutes: 12, confirmCount: 1 },
   ]);
 }

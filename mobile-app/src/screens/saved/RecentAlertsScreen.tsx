@@ -1,4 +1,5 @@
 import type { LocatedReport } from '@gleisfunk/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
@@ -71,7 +72,8 @@ export function RecentAlertsScreen({ navigation }: ScreenProps<'RecentAlerts'>):
 /** `report` is absent once it has ended. */
 function AlertRow({ alert, report }: { alert: RecentAlert; report?: LocatedReport }): ReactElement {
   const { t, locale } = useTranslation();
-  const { alerts, clock } = useStores();
+  const navigation = useNavigation();
+  const { clock } = useStores();
   const { reportId, reportType, source, raisedAt } = alert;
 
   return (
@@ -80,7 +82,7 @@ function AlertRow({ alert, report }: { alert: RecentAlert; report?: LocatedRepor
       tone={report === undefined ? 'neutral' : reportType}
       title={alert.title}
       subtitle={alert.body}
-      onPress={() => alerts.getState().openTarget({ kind: 'report', reportId }, source)}
+      onPress={() => navigation.navigate('ReportDetail', { reportId })}
     >
       <AppText variant="caption" color="textSubtle">
         {report === undefined ? (

@@ -55,10 +55,12 @@ function LineHeader({ line, reportCount }: { line: Line; reportCount: number }):
       onPress={() => navigation.navigate('Line', { lineId: line.id })}
     >
       <LineBadge line={line} size="large" />
-      <AppText variant="headline" style={styles.lineRoute}>
-        {formatLineRoute(line, index, t)}
-      </AppText>
-      <ReportCountTag reportCount={reportCount} />
+      <View style={styles.titleRow}>
+        <AppText variant="headline" style={styles.title}>
+          {formatLineRoute(line, index, t)}
+        </AppText>
+        <ReportCountTag reportCount={reportCount} />
+      </View>
       {reportCount === 0 && <Icon name="chevron-forward" size={18} color="textSubtle" />}
     </AppPressable>
   );
@@ -75,16 +77,21 @@ function StationHeader({
   const index = useTimetable();
   return (
     <AppPressable
-      style={[styles.header, styles.stationHeader]}
+      style={styles.header}
       onPress={() => navigation.navigate('Station', { stationId: station.id })}
     >
-      <AppText variant="headline" style={styles.stationName}>
-        {station.name}
-      </AppText>
-      <ReportCountTag reportCount={reportCount} />
-      {reportCount === 0 && (
-        <LineBadgeList lines={index.getStationLines(station.id)} maxCount={MAX_LINE_BADGE_COUNT} />
-      )}
+      <View style={styles.titleRow}>
+        <AppText variant="headline" style={styles.title}>
+          {station.name}
+        </AppText>
+        <ReportCountTag reportCount={reportCount} />
+        {reportCount === 0 && (
+          <LineBadgeList
+            lines={index.getStationLines(station.id)}
+            maxCount={MAX_LINE_BADGE_COUNT}
+          />
+        )}
+      </View>
     </AppPressable>
   );
 }
@@ -101,13 +108,19 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    columnGap: 12,
-    rowGap: 6,
+    gap: 12,
     paddingHorizontal: 16,
     paddingVertical: 14,
   },
-  stationHeader: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  lineRoute: { flex: 1 },
-  stationName: { flexShrink: 1 },
+  titleRow: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 6,
+  },
+  title: { flexShrink: 1 },
   report: { marginTop: -4, paddingHorizontal: 16, paddingBottom: 16 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useFeedLoading } from '../../components/report/useFeedLoading';
 import { useRankedReports } from '../../components/report/useRankedReports';
@@ -59,11 +59,11 @@ function UnavailableItem({ follow }: { follow: NamedFollow }): ReactElement {
         title={name}
         subtitle={t('saved.unavailable.message')}
         trailing={
-          <Button
-            label={t('common.remove')}
-            aria-label={t('saved.unavailable.remove', { name })}
-            variant="destructiveSecondary"
-            isCompact
+          <IconButton
+            icon="trash-outline"
+            label={t('saved.unavailable.remove', { name })}
+            variant="plain"
+            color="statusError"
             onPress={() => follows.getState().setFollowed(follow, false)}
           />
         }

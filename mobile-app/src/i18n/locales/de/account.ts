@@ -50,7 +50,7 @@ export const account: Messages['account'] = {
     codeLabel: 'Anmeldecode',
     useCode: 'Mit Code anmelden',
     useEmail: 'Mit E-Mail anmelden',
-    anonymousPoints: 'Punkte, die du hier ohne Konto gesammelt hast, verfallen beim Anmelden.',
+    anonymousPoints: 'Punkte ohne Konto verfallen beim Anmelden.',
     privacy: 'Deine E-Mail dient nur der Anmeldung. Andere sehen sie nie.',
   },
   reset: {

@@ -48,7 +48,7 @@ export const account = {
     codeLabel: 'Sign-in code',
     useCode: 'Sign in with a code',
     useEmail: 'Sign in with email',
-    anonymousPoints: 'Signing in deletes the points you earned here without an account.',
+    anonymousPoints: 'Points earned without an account don’t carry over.',
     privacy: 'Your email is only for signing in. No rider sees it.',
   },
   reset: {

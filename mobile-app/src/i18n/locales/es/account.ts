@@ -50,7 +50,7 @@ export const account: Messages['account'] = {
     codeLabel: 'Código de acceso',
     useCode: 'Entrar con un código',
     useEmail: 'Entrar con el correo',
-    anonymousPoints: 'Al iniciar sesión se borran los puntos que ganaste aquí sin cuenta.',
+    anonymousPoints: 'Los puntos ganados sin cuenta se pierden.',
     privacy: 'Tu correo solo sirve para iniciar sesión. Nadie más lo ve.',
   },
   reset: {

@@ -14,7 +14,7 @@ export const account: Messages['account'] = {
   benefits: {
     title: 'Hesapla neler kazanırsın',
     follows: {
-      title: 'Hatları ve durakları takip et',
+      title: 'Hatları ve istasyonları takip et',
       message: 'Orada bir şey bildirilince uygulamada uyarı al.',
     },
     badges: {
@@ -50,7 +50,7 @@ export const account: Messages['account'] = {
     codeLabel: 'Giriş kodu',
     useCode: 'Kodla giriş yap',
     useEmail: 'E-postayla giriş yap',
-    anonymousPoints: 'Giriş yapınca burada hesapsız kazandığın puanlar silinir.',
+    anonymousPoints: 'Hesapsız kazanılan puanlar aktarılmaz.',
     privacy: 'E-postanı yalnızca giriş için kullanırız. Başka yolcular göremez.',
   },
   reset: {

@@ -6,14 +6,14 @@ export const saved: Messages['saved'] = {
     unavailable: 'Artık yok',
   },
   empty: {
-    title: 'Burada görmek için bir hattı veya durağı takip et.',
+    title: 'Burada görmek için bir hattı veya istasyonu takip et.',
     message: 'Orada bir şey bildirilince uyarı alırsın.',
     signedOut: 'Ücretsiz bir hesapla, orada bir şey bildirilince uyarı alırsın.',
-    search: 'Durak ara',
+    search: 'İstasyon ara',
   },
   notSynchronized: 'Diğer telefonlarındaki değişiklikler yüklenemedi.',
   unavailable: {
-    station: 'Takip ettiğin bir durak',
+    station: 'Takip ettiğin bir istasyon',
     line: 'Takip ettiğin bir hat',
     message: 'Güncel tarifede yok',
     remove: 'Kaldır: %{name}',
@@ -38,8 +38,8 @@ export const saved: Messages['saved'] = {
     },
   },
   alertSettings: {
-    title: 'Takip ettiğin hatlar ve duraklar',
-    signedOut: 'Hat ve durak takip etmek için giriş yap',
+    title: 'Takip ettiğin hatlar ve istasyonlar',
+    signedOut: 'Hat ve istasyon takip etmek için giriş yap',
     push: 'Anlık bildirimler',
     pushHint: 'Uygulama kapalıyken de',
     inAppOnly: 'Bu telefonda bu uyarılar uygulama açıkken görünür.',
