@@ -40,6 +40,19 @@ describe('getDirectionLabel', () => {
     expect(index.getDirectionLabel('U1', 'south')).toMatchObject({ viaName: 'S' });
   });
 
+  it('adds the origin, not a via station, where two branches merge', () => {
+    const index = createIndex({ north: ['N1', 'N2', 'B', 'C'], south: ['S1', 'B', 'C'] });
+
+    expect(index.getDirectionLabel('U1', 'north')).toMatchObject({
+      viaName: null,
+      originName: 'N1',
+    });
+    expect(index.getDirectionLabel('U1', 'south')).toMatchObject({
+      viaName: null,
+      originName: 'S1',
+    });
+  });
+
   it.each([
     [['North', 'East', 'West', 'North'], 'clockwise'],
     [['North', 'West', 'East', 'North'], 'counterclockwise'],

@@ -10,21 +10,21 @@ export function getRotation(points: Coordinates[]): 'clockwise' | 'counterclockw
   return signedArea > 0 ? 'clockwise' : 'counterclockwise';
 }
 
-/**
- * Of the stations that the fewest `alternatives` serve, returns the one with the most lines, and
- * the origin only if there is no other.
- */
+/** Returns the stations of `stations` that `alternative` bypasses after the two have met. */
+function findBypassedStations(stations: Station[], { stationIds }: StopSequence): Station[] {
+  const meetingIndex = stations.findIndex(({ id }) => stationIds.includes(id));
+  return stations.slice(meetingIndex, -1).filter(({ id }) => !stationIds.includes(id));
+}
+
+/** Of the stations that the most `alternatives` bypass, returns the one with the most lines. */
 function findViaStation(stations: Station[], alternatives: StopSequence[]): Station | undefined {
-  const countAlternatives = ({ id }: Station) =>
-    alternatives.filter(({ stationIds }) => stationIds.includes(id)).length;
-  return stations
-    .filter((station) => countAlternatives(station) < alternatives.length)
-    .sort(
-      (first, second) =>
-        countAlternatives(first) - countAlternatives(second) ||
-        Number(first === stations[0]) - Number(second === stations[0]) ||
-        second.lineIds.length - first.lineIds.length,
-    )[0];
+  const bypassedStations = alternatives.flatMap((other) => findBypassedStations(stations, other));
+  const countBypasses = (station: Station) =>
+    bypassedStations.filter((other) => other === station).length;
+  return [...bypassedStations].sort(
+    (first, second) =>
+      countBypasses(second) - countBypasses(first) || second.lineIds.length - first.lineIds.length,
+  )[0];
 }
 
 /** `lineSequences` holds all sequences of the line, including `sequence`. */
@@ -44,6 +44,18 @@ export function createDirectionLabel(
   const alternatives = lineSequences.filter(
     (other) => other !== sequence && !other.isLoop && getTerminusName(other) === terminusName,
   );
-  const viaName = findViaStation(stations.slice(0, -1), alternatives)?.name ?? null;
-  return { kind: 'terminus', terminusName, viaName };
+  const viaName = findViaStation(stations, alternatives)?.name ?? null;
+
+  // Branches that only merge have no via station: it would be behind the rider.
+  const origin = getElement(stations, 0);
+  const needsOrigin = alternatives.some(
+    (other) =>
+      other.stationIds[0] !== origin.id && findBypassedStations(stations, other).length === 0,
+  );
+  return {
+    kind: 'terminus',
+    terminusName,
+    viaName,
+    ...(needsOrigin && { originName: origin.name }),
+  };
 }

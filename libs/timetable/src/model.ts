@@ -111,8 +111,9 @@ export interface TimetableDraft {
   walkingTransfers: [string, string][];
 }
 
+/** `viaName` and `originName` tell apart directions of a line that have the same terminus. */
 export type DirectionLabel =
-  | { kind: 'terminus'; terminusName: string; viaName: string | null }
+  | { kind: 'terminus'; terminusName: string; viaName: string | null; originName?: string }
   | { kind: 'loop'; rotation: 'clockwise' | 'counterclockwise' };
 
 /** A stop of a sequence at which a rider can board, so never the last stop of a non-loop. */

@@ -7,8 +7,9 @@ export function formatDirectionName(label: DirectionLabel, t: Translate): string
   if (label.kind === 'loop') {
     return t(`transit.loop.${label.rotation}`);
   }
-  const { terminusName, viaName } = label;
-  return viaName === null ? terminusName : t('transit.via', { terminusName, viaName });
+  const { terminusName, viaName, originName } = label;
+  const name = viaName === null ? terminusName : t('transit.via', { terminusName, viaName });
+  return originName === undefined ? name : t('transit.from', { name, originName });
 }
 
 /** Returns the form that follows a line badge: "toward Hermannstr." or "Ring, clockwise". */

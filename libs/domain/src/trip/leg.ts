@@ -20,6 +20,7 @@ const directionLabelSchema = z.union([
     kind: z.literal('terminus'),
     terminusName: z.string(),
     viaName: z.nullable(z.string()),
+    originName: z.optional(z.string()),
   }),
   z.object({ kind: z.literal('loop'), rotation: z.enum(['clockwise', 'counterclockwise']) }),
 ]);

@@ -3,6 +3,7 @@ import type { Messages } from '../en';
 export const transit: Messages['transit'] = {
   toward: 'Richtung %{name}',
   via: '%{terminusName} über %{viaName}',
+  from: '%{name} (von %{originName})',
   loop: { clockwise: 'Ring, im Uhrzeigersinn', counterclockwise: 'Ring, gegen den Uhrzeigersinn' },
   modes: {
     subway: 'U-Bahn',

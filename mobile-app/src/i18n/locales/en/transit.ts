@@ -1,6 +1,7 @@
 export const transit = {
   toward: 'toward %{name}',
   via: '%{terminusName} via %{viaName}',
+  from: '%{name} (from %{originName})',
   loop: { clockwise: 'Ring, clockwise', counterclockwise: 'Ring, counterclockwise' },
   modes: {
     subway: 'U-Bahn',

@@ -3,6 +3,7 @@ import type { Messages } from '../en';
 export const transit: Messages['transit'] = {
   toward: 'hacia %{name}',
   via: '%{terminusName} por %{viaName}',
+  from: '%{name} (desde %{originName})',
   loop: {
     clockwise: 'Circular, sentido horario',
     counterclockwise: 'Circular, sentido antihorario',

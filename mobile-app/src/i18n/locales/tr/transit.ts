@@ -3,6 +3,7 @@ import type { Messages } from '../en';
 export const transit: Messages['transit'] = {
   toward: '%{name} yönü',
   via: '%{terminusName} (%{viaName} üzerinden)',
+  from: '%{name} (%{originName} çıkışlı)',
   loop: { clockwise: 'Ring, saat yönünde', counterclockwise: 'Ring, saat yönünün tersine' },
   modes: {
     subway: 'Metro',
