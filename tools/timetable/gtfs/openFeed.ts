@@ -60,7 +60,8 @@ async function openDirectory(directory: string): Promise<Container> {
 /** Verifies the CRC-32, which yauzl does not: a damaged entry can inflate to plausible values. */
 async function* readZipEntry(zip: ZipFile, entry: Entry): AsyncIterable<Buffer> {
   let checksum = 0;
-  for await (const chunk of await zip.openReadStreamPromise(entry)) {
+  const bytes: AsyncIterable<Buffer> = await zip.openReadStreamPromise(entry);
+  for await (const chunk of bytes) {
     checksum = crc32(chunk, checksum);
     yield chunk;
   }

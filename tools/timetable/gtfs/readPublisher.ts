@@ -29,11 +29,11 @@ export async function readPublisher(reader: FeedReader): Promise<Publisher> {
   const agency = getElement(agencies, 0);
 
   const agencyNames = [...new Set(agencies.map(({ name }) => name))];
-  let name = agencyNames.join(', ');
+  let publisherName: string | undefined;
   let url = agencyNames.length === 1 ? agency.url : '';
   let startDate: Date | null = null;
   await reader.readRows('feed_info.txt', ['feed_publisher_name'], (row) => {
-    name = row.getText('feed_publisher_name');
+    publisherName = row.getText('feed_publisher_name');
     url = row.getOptionalText('feed_publisher_url');
     startDate = row.getOptionalText('feed_start_date') ? row.getDate('feed_start_date') : null;
   });
@@ -41,10 +41,10 @@ export async function readPublisher(reader: FeedReader): Promise<Publisher> {
   return {
     startDate,
     defaultCity: {
-      cityName: name,
+      cityName: publisherName ?? agency.name,
       timeZone: agency.timeZone,
       attribution: {
-        publisher: name,
+        publisher: publisherName ?? agencyNames.join(', '),
         publisherUrl: WEB_URL_PATTERN.test(url) ? url : null,
         license: null,
         licenseUrl: null,

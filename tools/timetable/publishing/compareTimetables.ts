@@ -120,10 +120,13 @@ export function compareTimetables(current: Timetable, next: Timetable): Comparis
       objections.push(`${mode} stops vanish: ${formatStations(lostStations)}`);
     }
   }
-  for (const { line, stopCount, lostStopCount } of lineChanges) {
-    if (lostStopCount > stopCount * MAX_LOST_LINE_STOP_SHARE) {
-      objections.push(`${line.id} loses ${lostStopCount} of ${stopCount} stops`);
-    }
+  const lineLosses = lineChanges
+    .filter(({ stopCount, lostStopCount }) => lostStopCount > stopCount * MAX_LOST_LINE_STOP_SHARE)
+    .map(
+      ({ line, stopCount, lostStopCount }) => `${line.id} loses ${lostStopCount} of ${stopCount}`,
+    );
+  if (lineLosses.length > 0) {
+    objections.push(`rail lines that lose most of their stops: ${formatNames(lineLosses)}`);
   }
   return { differences, objections };
 }
