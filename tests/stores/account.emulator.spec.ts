@@ -186,6 +186,18 @@ describe('signing out', () => {
     expect(await readDocuments(project, 'follows')).toEqual([]);
   });
 
+  it('leaves no queued report in storage while offline', async () => {
+    const { rider, account } = await createRegisteredRider(await createPrivateProject(), {
+      dependencies: { pushGateway: unconfiguredPushGateway },
+    });
+    rider.network.disconnect();
+    await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent());
+
+    await getAccount(rider).signOut();
+
+    expect(findStorageKeys(rider, [account.userId])).toEqual([]);
+  });
+
   it('erases the cached account when the session has ended while the app was closed', async () => {
     const project = await createPrivateProject();
     const { rider, account } = await createRegisteredRider(project);
@@ -198,6 +210,7 @@ describe('signing out', () => {
     await waitUntil(() => getUser(restartedRider));
     await waitUntil(() => !restartedRider.stores.push.getState().hasToken);
 
+    expect(getMessageKeys(restartedRider)).toEqual(['account.failures.sessionExpired']);
     expect(restartedRider.stores.follows.getState().follows).toEqual([]);
     expect(findStorageKeys(rider, [account.userId, '"follow"'])).toEqual([]);
   });

@@ -90,7 +90,9 @@ export function waitForPushToken(
 }
 
 /** Waits until only one document holds `userId`, and resolves to its path. */
-export function waitForCleanup({ firestore }: TestProject, userId: string): Promise<string> {
+export async function waitForCleanup({ firestore }: TestProject, userId: string): Promise<string> {
+  // The scan is not atomic, so one that starts earlier can miss the tombstone's collection.
+  await waitUntil(async () => (await firestore.doc(`deletionTombstones/${userId}`).get()).exists);
   return waitUntil(async () => {
     const paths = await findUserId(firestore, userId);
     return paths.length === 1 && paths[0];

@@ -149,8 +149,8 @@ export function createAccountStore(
   session.subscribe(updateIsRegistered);
   profile.subscribe(updateIsRegistered);
   // A password reset or a deletion on another device ends the session without the rider's action.
-  session.subscribe(({ user }, previous) => {
-    if (user === null && previous.user?.isRegistered && !isEndingSession) {
+  store.subscribe(({ isRegistered }, previous) => {
+    if (previous.isRegistered && !isRegistered && !isEndingSession) {
       const messageKey = 'account.failures.sessionExpired';
       toasts.getState().showToast({ messageKey, tone: 'error', isPersistent: true });
     }
