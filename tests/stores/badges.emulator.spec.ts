@@ -8,6 +8,8 @@ const getBadges = (rider) => rider.stores.badges.getState();
 const getRanking = (rider) => rider.stores.weeklyRanking.getState();
 
 async function setPoints(project, rider, reliablePoints) {
+  // The emulator can stream concurrent writes out of order, and the SDK then drops one as outdated.
+  await waitUntil(() => Object.keys(rider.stores.profile.getState().pendingChanges).length === 0);
   await seedBadgeProgress(project.firestore, await rider.getUserId(), reliablePoints);
   await waitUntil(() => getBadges(rider).progress.reliablePoints === reliablePoints);
 }
