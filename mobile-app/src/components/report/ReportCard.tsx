@@ -13,6 +13,7 @@ import {
 } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
+import { useHasLargeText } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { EmojiAvatar } from '../EmojiAvatar';
@@ -36,10 +37,19 @@ export const ReportCard = memo(function ReportCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const index = useTimetable();
+  const hasLargeText = useHasLargeText();
   const ageMinutes = useAgeMinutes(report);
   const isMapPoint = report.stationId === null;
   const stationScope = t(`report.location.${isMapPoint ? 'nearTheStation' : 'wholeStation'}`);
   const headline = formatReportHeadline(report, showsLocation ? 'none' : 'station', index, t);
+  const age = (
+    <View style={hasLargeText ? styles.inlineAge : styles.age}>
+      {ageMinutes > 0 && <AppText variant="title">{ageMinutes}</AppText>}
+      <AppText variant="caption" color="textSubtle">
+        {t(ageMinutes > 0 ? 'report.age.unit' : 'report.age.justNow')}
+      </AppText>
+    </View>
+  );
 
   return (
     <Card
@@ -47,9 +57,10 @@ export const ReportCard = memo(function ReportCard({
       onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}
     >
       <View style={styles.header}>
-        <ReportTypeTile type={report.type} />
+        {!hasLargeText && <ReportTypeTile type={report.type} />}
         <View style={styles.summary}>
           <AppText variant="headline">{formatReportTitle(report, t)}</AppText>
+          {hasLargeText && age}
           {showsLocation && (
             <AppText variant="callout" color="textMuted">
               {formatReportLocation(report, index, t)}
@@ -57,12 +68,7 @@ export const ReportCard = memo(function ReportCard({
           )}
           <ReportLine report={report} fallbackText={showsLocation ? undefined : stationScope} />
         </View>
-        <View style={styles.age}>
-          {ageMinutes > 0 && <AppText variant="title">{ageMinutes}</AppText>}
-          <AppText variant="caption" color="textSubtle">
-            {t(ageMinutes > 0 ? 'report.age.unit' : 'report.age.justNow')}
-          </AppText>
-        </View>
+        {!hasLargeText && age}
       </View>
       <View style={styles.footer}>
         <View style={styles.tags}>
@@ -90,6 +96,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   summary: { flex: 1, gap: 4 },
   age: { alignItems: 'flex-end' },
+  inlineAge: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   freshness: { width: 32 },
