@@ -1,5 +1,3 @@
-import { getElement } from '@gleisfunk/timetable';
-
 export const NO_ROW = -1;
 export const NO_TIME = -1;
 
@@ -68,9 +66,10 @@ export class StopTimeTable {
   }
 
   private locateRow(rowIndex: number): { block: DataView; start: number } {
-    return {
-      block: getElement(this.blocks, Math.floor(rowIndex / ROWS_PER_BLOCK)),
-      start: (rowIndex % ROWS_PER_BLOCK) * ROW_BYTES,
-    };
+    const block = this.blocks[Math.floor(rowIndex / ROWS_PER_BLOCK)];
+    if (!block) {
+      throw new RangeError(`rowIndex ${rowIndex} is outside a table of ${this.rowCount} rows`);
+    }
+    return { block, start: (rowIndex % ROWS_PER_BLOCK) * ROW_BYTES };
   }
 }
