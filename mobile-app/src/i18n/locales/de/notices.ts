@@ -8,7 +8,7 @@ export const notices: Messages['notices'] = {
     other: '%{count} weitere Hinweise',
   },
   period: 'Ganztägig, für den Heimweg bis 4 Uhr',
-  ticketDetail: 'Gleisfunk ist kein Fahrschein.',
+  ticketDetail: 'Gleisfunk ist kein Ticket.',
   affectedStations: 'Betroffene Stationen',
   alsoToday: 'Außerdem heute',
   ended: {

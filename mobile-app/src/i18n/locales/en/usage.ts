@@ -18,7 +18,7 @@ export const usage = {
     lines: 'Lines',
     searchText: 'Search text',
     comments: 'Comments',
-    deviceId: 'Device id',
+    deviceId: 'Device ID',
   },
   pending: { title: 'Waiting on this phone', empty: 'Nothing is waiting to be sent.' },
   catalog: {

@@ -19,7 +19,7 @@ export const account: Messages['account'] = {
     },
     badges: {
       title: 'Rozet kazan',
-      message: 'Başkalarının doğruladığı bildirimler puan kazandırır.',
+      message: 'Başkalarının onayladığı bildirimler puan kazandırır.',
     },
     devices: {
       title: 'Her telefonda yanında',

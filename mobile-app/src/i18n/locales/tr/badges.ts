@@ -34,7 +34,7 @@ export const badges: Messages['badges'] = {
       message: 'Her bildirim türü aynı değerdedir.',
     },
     confirm: {
-      title: '%{confirmCount} yolcu doğrulasın',
+      title: '%{confirmCount} yolcu onaylasın',
       message: 'Başkaları artık geçerli değil demeden önce.',
     },
     point: {
@@ -44,8 +44,7 @@ export const badges: Messages['badges'] = {
   },
   celebration: {
     title: 'Yeni rozet!',
-    message:
-      '%{points} bildirimin diğer yolcular tarafından doğrulandı. Yardımın için teşekkürler!',
+    message: '%{points} bildirimin diğer yolcular tarafından onaylandı. Yardımın için teşekkürler!',
   },
   weekly: {
     title: 'Bu haftanın en yardımseverleri',
