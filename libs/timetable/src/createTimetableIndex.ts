@@ -1,12 +1,8 @@
 import { getElement, getMapValue, groupByKey, indexById } from './collections';
 import { createDirectionLabel } from './directionLabel';
+import { memoizeValue } from './memoizeValue';
 import type { BoardingOption, Line, StopSequence, Timetable, TimetableIndex } from './model';
 import { createSpatialIndex } from './spatialIndex';
-
-function memoizeValue<Value extends object>(createValue: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= createValue());
-}
 
 /** The platform and spatial indexes are built on first use, which keeps app start short. */
 export function createTimetableIndex(timetable: Timetable): TimetableIndex {

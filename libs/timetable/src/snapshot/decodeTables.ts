@@ -1,4 +1,5 @@
 import { getElement } from '../collections';
+import { memoizeValue } from '../memoizeValue';
 import type { Line, Platform, Station, StopSequence, Timetable } from '../model';
 import { COORDINATE_SCALE, type TimetableSnapshot } from './snapshotSchema';
 
@@ -14,22 +15,25 @@ function decodeStations({ ids, names, lats, lons }: TimetableSnapshot['stations'
   }));
 }
 
-/** Also fills `platformIds` of `stations`. */
-function decodePlatforms(
-  { ids, stationIndexes, codes, lats, lons }: TimetableSnapshot['platforms'],
-  stations: Station[],
-): Platform[] {
-  return ids.map((id, index) => {
-    const station = getElement(stations, getElement(stationIndexes, index));
-    station.platformIds.push(id);
-    return {
-      id,
-      stationId: station.id,
-      code: getElement(codes, index),
-      lat: getElement(lats, index) / COORDINATE_SCALE,
-      lon: getElement(lons, index) / COORDINATE_SCALE,
-    };
+/** Also checks the column lengths, so that `decodePlatforms` cannot fail later. */
+function addPlatformIds(platforms: TimetableSnapshot['platforms'], stations: Station[]): void {
+  const { ids, stationIndexes } = platforms;
+  if (Object.values(platforms).some((column) => column.length !== ids.length)) {
+    throw new RangeError(`each column of platforms must have ${ids.length} rows`);
+  }
+  stationIndexes.forEach((stationIndex, index) => {
+    getElement(stations, stationIndex).platformIds.push(getElement(ids, index));
   });
+}
+
+function decodePlatforms({ stations, platforms }: TimetableSnapshot): Platform[] {
+  return platforms.ids.map((id, index) => ({
+    id,
+    stationId: getElement(stations.ids, getElement(platforms.stationIndexes, index)),
+    code: getElement(platforms.codes, index),
+    lat: getElement(platforms.lats, index) / COORDINATE_SCALE,
+    lon: getElement(platforms.lons, index) / COORDINATE_SCALE,
+  }));
 }
 
 function decodeLines({ ids, shortNames, modes, colors }: TimetableSnapshot['lines']): Line[] {
@@ -117,9 +121,19 @@ function decodeStopSequences(
  */
 export function decodeTables(snapshot: TimetableSnapshot): Timetable {
   const stations = decodeStations(snapshot.stations);
-  const platforms = decodePlatforms(snapshot.platforms, stations);
   const lines = decodeLines(snapshot.lines);
+  addPlatformIds(snapshot.platforms, stations);
   addWalkingTransfers(snapshot.walkingTransfers, stations);
   const stopSequences = decodeStopSequences(snapshot, stations, lines);
-  return { metadata: snapshot.metadata, stations, platforms, lines, stopSequences };
+  const getPlatforms = memoizeValue(() => decodePlatforms(snapshot));
+  return {
+    metadata: snapshot.metadata,
+    stations,
+    lines,
+    stopSequences,
+    // The largest table, which the first screen does not need.
+    get platforms() {
+      return getPlatforms();
+    },
+  };
 }

@@ -31,6 +31,7 @@ it.each([
     'formatVersion is 2, expected 1',
   ],
   ['a column of the wrong type', (value) => (value.stations.lats[0] = '50'), 'stations.lats'],
+  ['a short platform column', (value) => value.platforms.lats.pop(), 'must have 6 rows'],
   ['a short column', (value) => value.stations.names.pop(), 'index 5 is outside'],
   [
     'a reference past a table',
