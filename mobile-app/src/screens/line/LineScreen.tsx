@@ -1,15 +1,16 @@
 import { isReportOnService } from '@gleisfunk/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { useFilteredReports } from '../../components/report/useFilteredReports';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { formatDirectionName } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { useAppStore, useTimetable } from '../../store/hooks';
+import { useTimetable } from '../../store/hooks';
 import { NotInTimetableScreen } from '../station/NotInTimetableScreen';
 import { ReportSection } from '../station/ReportSection';
 import { LineHero } from './LineHero';
@@ -20,10 +21,10 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
   const { t } = useTranslation();
   const index = useTimetable();
   const [chosenDirection, setChosenDirection] = useState<string | null>(null);
-  const allReports = useAppStore('reports', (state) => state.reports);
-  const reports = useMemo(
-    () => allReports.filter((report) => report.lineId === lineId),
-    [allReports, lineId],
+  const reports = useFilteredReports((report) => report.lineId === lineId);
+  const openStation = useCallback(
+    (stationId: string) => navigation.push('Station', { stationId }),
+    [navigation],
   );
 
   const line = index.getLine(lineId);
@@ -78,7 +79,7 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
               reports={directionReports.filter((report) => report.resolvedStationId === station.id)}
               isFirst={stopIndex === 0}
               isLast={stopIndex === stations.length - 1}
-              onPress={() => navigation.push('Station', { stationId: station.id })}
+              onPress={openStation}
             />
           ))}
         </Card>

@@ -1,12 +1,13 @@
 import { getMostSevereType, type LocatedReport } from '@gleisfunk/domain';
 import type { Line, Station } from '@gleisfunk/timetable';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { CountBadge } from '../../components/CountBadge';
 import { LineBadgeList } from '../../components/LineBadgeList';
+import { areRowPropsEqual } from '../../components/report/areRowPropsEqual';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
 import { createStyles, getLineStrokeColor, MIN_TARGET_SIZE, useTheme } from '../../theme';
@@ -22,10 +23,10 @@ interface LineStopRowProps {
   reports: readonly LocatedReport[];
   isFirst: boolean;
   isLast: boolean;
-  onPress(): void;
+  onPress(stationId: string): void;
 }
 
-export function LineStopRow({
+export const LineStopRow = memo(function LineStopRow({
   line,
   station,
   reports,
@@ -44,7 +45,11 @@ export function LineStopRow({
   const count = reports.length;
 
   return (
-    <AppPressable testID={`line-stop-${station.id}`} onPress={onPress} style={styles.row}>
+    <AppPressable
+      testID={`line-stop-${station.id}`}
+      onPress={() => onPress(station.id)}
+      style={styles.row}
+    >
       <View style={styles.gutter}>
         {!isFirst && <View style={[styles.track, styles.trackAbove, { backgroundColor: color }]} />}
         {!isLast && <View style={[styles.track, styles.trackBelow, { backgroundColor: color }]} />}
@@ -72,7 +77,7 @@ export function LineStopRow({
       )}
     </AppPressable>
   );
-}
+}, areRowPropsEqual);
 
 const useStyles = createStyles(({ colors, radii }) => ({
   row: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', gap: 14, paddingHorizontal: 18 },

@@ -27,6 +27,7 @@ interface HappeningNowSheetProps {
   collapsedHeight: number;
   topInset: number;
   onChangeTypeFilter(type: ReportType | null): void;
+  /** Must keep its identity between renders. */
   onSelectGroup(group: ReportGroup): void;
 }
 
@@ -86,7 +87,7 @@ export function HappeningNowSheet({
           data={groups}
           keyExtractor={(group: ReportGroup) => group.id}
           renderItem={({ item }: { item: ReportGroup }) => (
-            <ReportGroupRow group={item} onPress={onSelectGroup} />
+            <ReportGroupRow {...item} onPress={onSelectGroup} />
           )}
           windowSize={5}
           ListHeaderComponent={

@@ -1,12 +1,13 @@
 import type { ReportGroup, ReportType, SelectedMarker } from '@gleisfunk/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFilteredReports } from '../../components/report/useFilteredReports';
 import { useLocationRequest } from '../../components/search/useLocationRequest';
 import type { MapSurfaceHandle } from '../../ports';
-import { useAppStore, useStores, useTimetable } from '../../store/hooks';
+import { useStores, useTimetable } from '../../store/hooks';
 import { createStyles, useTheme, withOpacity } from '../../theme';
 import { getClusterBounds, getNeighborhoodBounds, getOverviewBounds } from './cameraBounds';
 import { HappeningNowSheet } from './HappeningNowSheet';
@@ -28,11 +29,7 @@ export function MapScreen(): ReactElement {
   const mapRef = useRef<MapSurfaceHandle>(null);
   const [typeFilter, setTypeFilter] = useState<ReportType | null>(null);
   const [openGroupId, setOpenGroupId] = useState<string | null>(null);
-  const allReports = useAppStore('reports', (state) => state.reports);
-  const reports = useMemo(
-    () => allReports.filter(({ type }) => typeFilter === null || type === typeFilter),
-    [allReports, typeFilter],
-  );
+  const reports = useFilteredReports(({ type }) => typeFilter === null || type === typeFilter);
   const locationRequest = useLocationRequest((position) =>
     mapRef.current?.fitBounds(getNeighborhoodBounds(position)),
   );
@@ -41,19 +38,18 @@ export function MapScreen(): ReactElement {
     Math.round(useWindowDimensions().height * MAX_COLLAPSED_SHEET_FRACTION),
   );
 
-  function openLocation({
-    id,
-    station,
-    reports: [report, ...otherReports],
-  }: ReportGroup | SelectedMarker): void {
-    if (station) {
-      navigation.navigate('Station', { stationId: station.id });
-    } else if (report && otherReports.length === 0) {
-      navigation.navigate('ReportDetail', { reportId: report.id });
-    } else {
-      setOpenGroupId(id);
-    }
-  }
+  const openLocation = useCallback(
+    ({ id, station, reports: [report, ...otherReports] }: ReportGroup | SelectedMarker) => {
+      if (station) {
+        navigation.navigate('Station', { stationId: station.id });
+      } else if (report && otherReports.length === 0) {
+        navigation.navigate('ReportDetail', { reportId: report.id });
+      } else {
+        setOpenGroupId(id);
+      }
+    },
+    [navigation],
+  );
 
   function handleMarkerPress(marker: SelectedMarker): void {
     if (marker.memberPositions) {

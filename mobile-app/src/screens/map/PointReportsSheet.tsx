@@ -1,13 +1,13 @@
 import { getReportGroupId } from '@gleisfunk/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { ReportRow } from '../../components/report/ReportRow';
+import { useFilteredReports } from '../../components/report/useFilteredReports';
 import { useRankedReports } from '../../components/report/useRankedReports';
 import { Sheet } from '../../components/Sheet';
 import { useTranslation } from '../../i18n/useTranslation';
-import { useAppStore } from '../../store/hooks';
 
 interface PointReportsSheetProps {
   /** `null` hides the sheet. */
@@ -19,12 +19,8 @@ interface PointReportsSheetProps {
 export function PointReportsSheet({ groupId, onClose }: PointReportsSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const allReports = useAppStore('reports', (state) => state.reports);
   const reports = useRankedReports(
-    useMemo(
-      () => allReports.filter((report) => getReportGroupId(report) === groupId),
-      [allReports, groupId],
-    ),
+    useFilteredReports((report) => getReportGroupId(report) === groupId),
   );
 
   // A row opens the report's screen, which the sheet would cover.

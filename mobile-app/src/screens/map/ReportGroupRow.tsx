@@ -1,12 +1,13 @@
 import { findNearestStations, getMostSevereType, type ReportGroup } from '@gleisfunk/domain';
 import { getElement } from '@gleisfunk/timetable';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '../../components/CountBadge';
 import { Icon } from '../../components/Icon';
 import { LineBadgeList } from '../../components/LineBadgeList';
 import { ListRow } from '../../components/ListRow';
+import { areRowPropsEqual } from '../../components/report/areRowPropsEqual';
 import { formatDistance } from '../../components/search/formatDistance';
 import { useFittingLineCount } from '../../components/search/useFittingLineCount';
 import { formatReportHeadline, formatReportLocation } from '../../i18n/formatReport';
@@ -15,12 +16,14 @@ import { useTimetable } from '../../store/hooks';
 
 const RESERVED_WIDTH = 150;
 
-interface ReportGroupRowProps {
-  group: ReportGroup;
+interface ReportGroupRowProps extends ReportGroup {
   onPress(group: ReportGroup): void;
 }
 
-export function ReportGroupRow({ group, onPress }: ReportGroupRowProps): ReactElement {
+export const ReportGroupRow = memo(function ReportGroupRow({
+  onPress,
+  ...group
+}: ReportGroupRowProps): ReactElement {
   const { t, locale } = useTranslation();
   const index = useTimetable();
   const maxLineCount = useFittingLineCount(RESERVED_WIDTH);
@@ -62,7 +65,7 @@ export function ReportGroupRow({ group, onPress }: ReportGroupRowProps): ReactEl
       )}
     </ListRow>
   );
-}
+}, areRowPropsEqual);
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 8 },

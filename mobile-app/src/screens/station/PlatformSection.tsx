@@ -5,7 +5,7 @@ import {
   type PlatformService,
   type ServedPlatform,
 } from '@gleisfunk/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -16,6 +16,7 @@ import { Icon } from '../../components/Icon';
 import { InlineNotice } from '../../components/InlineNotice';
 import { LineBadge } from '../../components/LineBadge';
 import { ListRow } from '../../components/ListRow';
+import { areRowPropsEqual } from '../../components/report/areRowPropsEqual';
 import { Section } from '../../components/Section';
 import { formatDirection, formatLineName } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -29,11 +30,16 @@ interface PlatformSectionProps {
   /** Only with the services that can be boarded. */
   platforms: readonly ServedPlatform[];
   reports: readonly LocatedReport[];
+  /** Must keep its identity between renders. */
   onSelectService(service: PlatformService): void;
 }
 
 /** One card per platform, with one row per line and direction. */
-export function PlatformSection({ platforms, ...rowProps }: PlatformSectionProps): ReactElement {
+export function PlatformSection({
+  platforms,
+  reports,
+  onSelectService,
+}: PlatformSectionProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const showsAll = isExpanded || platforms.length <= MAX_UNCOLLAPSED_COUNT;
@@ -54,7 +60,8 @@ export function PlatformSection({ platforms, ...rowProps }: PlatformSectionProps
             <ServiceRow
               key={`${service.line.id} ${service.direction}`}
               service={service}
-              {...rowProps}
+              reports={reports.filter((report) => isReportOnService(report, service))}
+              onSelectService={onSelectService}
             />
           ))}
         </Card>
@@ -74,12 +81,15 @@ interface ServiceRowProps extends Omit<PlatformSectionProps, 'platforms'> {
   service: PlatformService;
 }
 
-function ServiceRow({ service, reports, onSelectService }: ServiceRowProps): ReactElement {
+const ServiceRow = memo(function ServiceRow({
+  service,
+  reports,
+  onSelectService,
+}: ServiceRowProps): ReactElement {
   const { t } = useTranslation();
   const label = useTimetable().getDirectionLabel(service.line.id, service.direction);
-  const serviceReports = reports.filter((report) => isReportOnService(report, service));
-  const count = serviceReports.length;
-  const type = getMostSevereType(serviceReports);
+  const count = reports.length;
+  const type = getMostSevereType(reports);
   const title = label ? formatDirection(label, t) : service.line.shortName;
   const name = `${formatLineName(service.line, t)} ${title}`;
 
@@ -99,7 +109,7 @@ function ServiceRow({ service, reports, onSelectService }: ServiceRowProps): Rea
       }
     />
   );
-}
+}, areRowPropsEqual);
 
 const styles = StyleSheet.create({
   code: { paddingHorizontal: 16, paddingTop: 10 },

@@ -1,18 +1,19 @@
-import { getBoardingPlatforms } from '@gleisfunk/domain';
-import { useMemo, type ReactElement } from 'react';
+import { getBoardingPlatforms, type PlatformService } from '@gleisfunk/domain';
+import { useCallback, useMemo, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { LineBadgeList } from '../../components/LineBadgeList';
 import { ListRow } from '../../components/ListRow';
+import { useFilteredReports } from '../../components/report/useFilteredReports';
 import { Screen } from '../../components/Screen';
 import { StationRow } from '../../components/search/StationRow';
 import { useFittingLineCount } from '../../components/search/useFittingLineCount';
 import { Section } from '../../components/Section';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { useAppStore, useTimetable } from '../../store/hooks';
+import { useTimetable } from '../../store/hooks';
 import { SCREEN_MARGIN } from '../../theme';
 import { NoticeBanners } from '../notices/NoticeBanners';
 import { FollowButton } from '../saved/FollowButton';
@@ -26,13 +27,14 @@ export function StationScreen({ navigation, route }: ScreenProps<'Station'>): Re
   const { t } = useTranslation();
   const index = useTimetable();
   const maxLineCount = useFittingLineCount(2 * SCREEN_MARGIN);
-  const allReports = useAppStore('reports', (state) => state.reports);
-  const reports = useMemo(
-    () => allReports.filter((report) => report.resolvedStationId === stationId),
-    [allReports, stationId],
-  );
+  const reports = useFilteredReports((report) => report.resolvedStationId === stationId);
   const platforms = useMemo(() => getBoardingPlatforms(stationId, index), [index, stationId]);
   const stationIds = useMemo(() => [stationId], [stationId]);
+  const planTrip = useCallback(
+    ({ line, direction }: PlatformService) =>
+      navigation.navigate('StartTrip', { stationId, lineId: line.id, direction }),
+    [navigation, stationId],
+  );
 
   const station = index.getStation(stationId);
   if (!station) {
@@ -77,13 +79,7 @@ export function StationScreen({ navigation, route }: ScreenProps<'Station'>): Re
           onPress={() => navigation.navigate('InspectionHistory', { stationId })}
         />
       </Card>
-      <PlatformSection
-        platforms={platforms}
-        reports={reports}
-        onSelectService={({ line, direction }) =>
-          navigation.navigate('StartTrip', { stationId, lineId: line.id, direction })
-        }
-      />
+      <PlatformSection platforms={platforms} reports={reports} onSelectService={planTrip} />
       <StationLines
         lines={lines}
         onSelectLine={({ id }) => navigation.push('Line', { lineId: id })}
