@@ -1,7 +1,7 @@
 import { getMostSevereType } from '@gleisfunk/domain';
 import type { Line, Station } from '@gleisfunk/timetable';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '../../components/AppPressable';
@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LineBadge } from '../../components/LineBadge';
 import { LineBadgeList } from '../../components/LineBadgeList';
+import { areRowPropsEqual } from '../../components/report/areRowPropsEqual';
 import { ReportRow } from '../../components/report/ReportRow';
 import { formatLineRoute } from '../../components/search/formatLineRoute';
 import { Tag } from '../../components/Tag';
@@ -21,8 +22,11 @@ import { MIN_TARGET_SIZE } from '../../theme';
 const MAX_LINE_BADGE_COUNT = 3;
 
 /** A followed line or station. Reports outline it in the color of the most severe one. */
-export function SavedItemCard({ item }: { item: SavedItem }): ReactElement {
-  const { target, follow, reports } = item;
+export const SavedItemCard = memo(function SavedItemCard({
+  target,
+  follow,
+  reports,
+}: SavedItem): ReactElement {
   const [topReport] = reports;
 
   return (
@@ -43,7 +47,7 @@ export function SavedItemCard({ item }: { item: SavedItem }): ReactElement {
       )}
     </Card>
   );
-}
+}, areRowPropsEqual);
 
 function LineHeader({ line, reportCount }: { line: Line; reportCount: number }): ReactElement {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ function getFollowKey({ targetType, targetId }: NamedFollow): string {
 }
 
 function renderItem(item: SavedItem): ReactElement {
-  return <SavedItemCard key={getFollowKey(item.follow)} item={item} />;
+  return <SavedItemCard key={getFollowKey(item.follow)} {...item} />;
 }
 
 export function SavedItemList({ follows }: { follows: readonly NamedFollow[] }): ReactElement {
