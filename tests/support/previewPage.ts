@@ -1,6 +1,6 @@
 import type { PreviewHandle } from '@gleisfunk/dev/browser-preview/PreviewHandle';
 import { formatOrigin, getEmulatorAddresses } from '@gleisfunk/dev/emulators/config';
-import type { Browser, JSHandle, Page } from 'playwright-core';
+import type { Browser, BrowserContext, JSHandle, Page } from 'playwright-core';
 
 import { addCleanup } from './cleanup';
 import type { TestProject } from './projects';
@@ -35,6 +35,18 @@ export interface PreviewPage {
   goOffline: () => Promise<void>;
 }
 
+/**
+ * The Firestore emulator closes a connection after each listener response without announcing it.
+ * If Chromium has already reused that connection for a commit, it sends the commit again and logs
+ * the refusal of the duplicate. Playwright's own HTTP client shares no connection with listeners.
+ */
+async function isolateCommitConnections(context: BrowserContext): Promise<void> {
+  await context.route(/\/documents:commit/, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+  addCleanup(() => context.unrouteAll({ behavior: 'ignoreErrors' }));
+}
+
 /** Opens the browser preview as a fresh installation, and waits for its first screen. */
 export async function openPreviewPage(
   browser: Browser,
@@ -55,6 +67,7 @@ export async function openPreviewPage(
   await context.addInitScript('window.__name = (target) => target');
   // Keeps Metro from reloading the page when a source file changes.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  await isolateCommitConnections(context);
 
   const page = await context.newPage();
   const errors: string[] = [];

@@ -17,6 +17,7 @@ import {
 import type { Unsubscribe } from '../../ports';
 import { logError } from '../logError';
 import { withTimeout } from '../withTimeout';
+import { getErrorCode } from './errors';
 
 const TIMEOUT_MS = 10_000;
 
@@ -31,8 +32,19 @@ export function fetchOrCreateProfile(
   initialProfile: Profile,
 ): Promise<Profile> {
   const reference = getProfileReference(firestore, uid);
-  const result = runTransaction(
-    firestore,
+  const result = commitProfile(reference, initialProfile).catch((error: unknown) => {
+    // An HTTP client resends a commit when its connection closes before the response.
+    if (getErrorCode(error) !== 'already-exists') {
+      throw error;
+    }
+    return commitProfile(reference, initialProfile);
+  });
+  return withTimeout(result, TIMEOUT_MS);
+}
+
+function commitProfile(reference: DocumentReference, initialProfile: Profile): Promise<Profile> {
+  return runTransaction(
+    reference.firestore,
     async (transaction) => {
       const snapshot = await transaction.get(reference);
       if (snapshot.exists()) {
@@ -43,7 +55,6 @@ export function fetchOrCreateProfile(
     },
     { maxAttempts: 1 },
   );
-  return withTimeout(result, TIMEOUT_MS);
 }
 
 /** `listener` receives `null` if the server has no profile for `uid`. */
