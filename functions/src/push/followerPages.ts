@@ -21,15 +21,18 @@ export async function readFollowerPage(
   targets: readonly FollowTarget[],
   start: string,
 ): Promise<FollowerPage> {
-  const targetFilters = targets.map(({ targetType, targetId }) =>
-    Filter.and(
-      Filter.where('targetType', '==', targetType),
-      Filter.where('targetId', '==', targetId),
-    ),
-  );
   const follows = await firestore
     .collection(COLLECTIONS.follows)
-    .where(Filter.or(...targetFilters))
+    .where(
+      Filter.or(
+        ...targets.map(({ targetType, targetId }) =>
+          Filter.and(
+            Filter.where('targetType', '==', targetType),
+            Filter.where('targetId', '==', targetId),
+          ),
+        ),
+      ),
+    )
     .orderBy('userId')
     .startAt(start)
     .limit(FOLLOWER_PAGE_SIZE)
