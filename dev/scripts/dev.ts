@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@gleisfunk/domain';
 import { program } from 'commander';
 import path from 'node:path';
-import { setInterval } from 'node:timers/promises';
 
 import { createAdminClients, runSchedule } from '../emulators/admin';
 import { formatOrigin, LOOPBACK_HOST, PROJECT_ID } from '../emulators/config';
@@ -12,6 +11,7 @@ import { startEmulators } from './emulators';
 import { formatInstructions } from './instructions';
 import { getLanHost, writeLanConfig } from './lan';
 import { assertPortsAreFree } from './prerequisites';
+import { repeatTask } from './repeatTask';
 import { runScript } from './runScript';
 
 const PHONE_PORT = 8081;
@@ -22,6 +22,9 @@ const SIMULATION_INTERVAL_MS = 20_000;
 const FUNCTION_OUTPUT_PATTERN =
   /^(?!.*(Callable request verification passed|drop support for Java))(>|⚠|⬢|Error)/;
 
+/** Offline, Expo skips the config schema download, which it needs only for its launcher's icon. */
+const OFFLINE_MANIFEST_WARNING = /Unable to resolve manifest assets.*operation was aborted/;
+
 function startMetro(name: string, directory: string, host: string, args: string[]): Promise<void> {
   return startService({
     name: `Metro (${name})`,
@@ -30,15 +33,12 @@ function startMetro(name: string, directory: string, host: string, args: string[
     directory: path.join(ROOT_DIRECTORY, directory),
     environment: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
     readyPattern: /Logs for your project will appear below/,
-    onOutput: (line) => console.log(`[${name}] ${line}`),
+    onOutput(line) {
+      if (!OFFLINE_MANIFEST_WARNING.test(line)) {
+        console.log(`[${name}] ${line}`);
+      }
+    },
   });
-}
-
-/** Never resolves. A failed run is logged, since the functions may only be reloading. */
-async function repeatTask(name: string, intervalMs: number, task: () => Promise<void>) {
-  for await (const runTask of setInterval(intervalMs, task)) {
-    await runTask().catch((error: unknown) => console.error(`[${name}] ${String(error)}`));
-  }
 }
 
 async function runDevelopmentServers({ lan: isLan = false }: { lan?: boolean }): Promise<void> {

@@ -7,7 +7,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
 import { readDocuments } from '../support/reportData';
-import { pressButton } from '../support/screenActions';
+import { pressButton, selectRadio } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 
 const stationId = STATIONS.alexanderplatz;
@@ -18,7 +18,7 @@ async function openAlexanderplatz() {
 }
 
 async function sendCrowdingReport() {
-  fireEvent.press(await screen.findByRole('radio', { name: 'Crowding' }));
+  await selectRadio('Crowding');
   await pressButton('Send report');
 }
 
@@ -77,7 +77,7 @@ it('check 4: expires an unconfirmed inspection report that is 21 minutes old', a
   const project = await acquireSharedProject();
   await seedReport(project.firestore, { stationId, type: 'inspection', ageMinutes: 21 });
 
-  await runSchedule('expireReports');
+  await runSchedule();
 
   expect(await readDocuments(project, 'reports')).toMatchObject([{ state: 'expired' }]);
 });

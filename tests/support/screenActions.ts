@@ -7,6 +7,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(getElement(buttons, buttons.length - 1));
 }
 
+export async function selectRadio(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
 export async function enterText(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
