@@ -11,12 +11,14 @@ import {
   systemClock,
 } from '@gleisfunk/mobile-app/src/services/device/deviceAdapters';
 import { NativeMapSurface } from '@gleisfunk/mobile-app/src/services/device/NativeMapSurface';
+import { runInBackground } from '@gleisfunk/mobile-app/src/services/logError';
 import { createUsageAnalytics } from '@gleisfunk/mobile-app/src/services/usage/createUsageAnalytics';
 import { createStores } from '@gleisfunk/mobile-app/src/store/createStores';
 import bundledTimetableSnapshot from '@gleisfunk/timetable/data/berlin.json';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import { getEmulatorAddresses, PROJECT_ID, USAGE_SEND_INTERVAL_MS } from './emulators/config';
@@ -25,6 +27,8 @@ import { createFakeAnalytics } from './fakeAnalytics';
 import { connectToFakeSender, createFakePushGateway } from './fakePush';
 import { postAsOtherRider } from './simulation/postAsOtherRider';
 import { TripSimulator } from './tripSimulator/TripSimulator';
+
+runInBackground('Keeping the splash screen', preventAutoHideAsync());
 
 // The emulators run on the computer that serves this bundle.
 const [metroHost] = Constants.expoConfig?.hostUri?.split(':') ?? [];
