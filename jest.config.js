@@ -1,4 +1,5 @@
-const EMULATOR_TEST_TIMEOUT_MS = 240_000;
+/** Includes the wait for the shared project, which every other worker can hold first. */
+const EMULATOR_TEST_TIMEOUT_MS = 360_000;
 
 /** Dependencies that ship only as ES modules, which Jest's CommonJS runtime cannot load. */
 const ES_MODULE_PACKAGES = ['@noble/hashes', 'kdbush', 'uuid'];
@@ -56,8 +57,10 @@ function createNativeProject(platform) {
       '\\.[jt]sx?$': [
         'babel-jest',
         {
-          presets: ['expo/internal/babel-preset'],
-          caller: { name: 'metro', bundler: 'jest', platform },
+          // Worklets are mocked, so their plugin would only slow down the transform.
+          presets: [['expo/internal/babel-preset', { worklets: false, reanimated: false }]],
+          // As on a phone. Without `engine`, Babel also compiles classes and async functions.
+          caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
         },
       ],
     },

@@ -18,8 +18,10 @@ const PROJECT_LOCK_PATH = path.join(tmpdir(), PROJECT_ID);
 const QUEUE_LOCK_PATH = `${PROJECT_LOCK_PATH}-queue`;
 const LOCK_OPTIONS = {
   realpath: false,
-  stale: 45_000,
-  retries: { retries: 6_000, factor: 1, minTimeout: 20, randomize: true },
+  // A holder refreshes its lock from a timer, which a synchronous Babel run delays.
+  stale: 120_000,
+  update: 5_000,
+  retries: { retries: 10_000, factor: 1, minTimeout: 20, randomize: true },
 };
 
 export type TestProject = Omit<AdminClients, 'close'>;

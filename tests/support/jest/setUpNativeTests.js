@@ -33,4 +33,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
 
-configure({ asyncUtilTimeout: 30_000 });
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
+// With a cold cache, Babel compiles React Native's lazy imports in the middle of a test.
+configure({ asyncUtilTimeout: 90_000 });
