@@ -104,6 +104,16 @@ describe.each(ALL_SCALES)('with 500 reports at %s scale', (_name, metersPerPoint
     );
   });
 
+  it('lets no label cross the edge of the screen', () => {
+    const cutLabels = markers
+      .flatMap((marker) =>
+        marker.labelPlacement ? getLabelBox(marker, marker.labelPlacement) : [],
+      )
+      .filter(({ x, width }) => x < width / 2 || x > viewport.width - width / 2);
+
+    expect(cutLabels).toEqual([]);
+  });
+
   it('lets no label or badge overlap another', () => {
     const labelBoxes = markers.flatMap((marker) =>
       marker.labelPlacement ? [getLabelBox(marker, marker.labelPlacement)] : [],

@@ -2,7 +2,6 @@ import {
   isInBounds,
   rankStations,
   type Bounds,
-  type Mode,
   type Station,
   type TimetableIndex,
 } from '@gleisfunk/timetable';
@@ -11,6 +10,7 @@ import type { LocatedReport } from '../report';
 import { getDotLabelPlacements, VERTICAL_PLACEMENTS } from './labelPlacements';
 import { MAX_MARKER_COUNT, type DotSymbol, type SelectedMarker } from './marker';
 import { placeLabels, removeCoveredMarkers } from './placeLabels';
+import { getRailLines } from './railLines';
 import { groupReportsByLocation, type ReportGroup } from './reportGroups';
 import { selectBadges } from './selectBadges';
 import { selectDots } from './selectDots';
@@ -22,7 +22,6 @@ import { getZoomTier, type ZoomTier } from './zoomTiers';
 const VIEWPORT_MARGIN = 40;
 const MAX_DOT_LABEL_OVERLAP = 5;
 const MAX_PLATFORM_OFFSET_METERS = 400;
-const RAIL_MODES = new Set<Mode | undefined>(['subway', 'suburban', 'regional']);
 
 export type MarkerSelector = (
   viewport: Viewport,
@@ -44,19 +43,15 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
     rankedStations.map((entry) => [entry.station, entry.importance]),
   );
   const stations = rankedStations.map(({ station }) => station);
-  const railStations = stations.filter((station) => countRailLines(station) > 0);
+  const railStations = stations.filter((station) => getRailLines(station, index).length > 0);
   const railFirstStations = [...new Set([...railStations, ...stations])];
-
-  function countRailLines({ lineIds }: Station): number {
-    return lineIds.filter((lineId) => RAIL_MODES.has(index.getLine(lineId)?.mode)).length;
-  }
 
   function getImportance(station: Station | null): number {
     return (station && importanceByStation.get(station)) ?? 0;
   }
 
   function getDotSymbol(station: Station, { railDots }: ZoomTier): DotSymbol {
-    const railLineCount = countRailLines(station);
+    const railLineCount = getRailLines(station, index).length;
     if (railLineCount === 0) {
       return 'stop';
     }
@@ -66,13 +61,12 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
   function selectLabeledDots(tier: ZoomTier, bounds: Bounds, viewport: Viewport): SelectedMarker[] {
     const candidates = tier.detail === 'rail' ? railStations : railFirstStations;
     const dots = selectDots(candidates, bounds, viewport, (station) => getDotSymbol(station, tier));
-    return placeLabels(dots, {
+    return placeLabels(dots, viewport, {
       getPlacements: (station) =>
         getImportance(station) >= (tier.minLabelImportance ?? Infinity)
           ? getDotLabelPlacements(station, index)
           : [],
       maxOverlap: MAX_DOT_LABEL_OVERLAP,
-      maxX: viewport.width,
     });
   }
 
@@ -93,14 +87,15 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
     const showsPlatforms = tier.detail === 'platforms';
 
     const badgeGroups = showsPlatforms ? groups.filter(({ station }) => !station) : groups;
-    const badges = placeLabels(selectBadges(badgeGroups, bounds, viewport, getImportance), {
-      getPlacements: (_station, { x }) =>
-        tier.minLabelImportance !== null && x >= 0 && x <= viewport.width
-          ? VERTICAL_PLACEMENTS
-          : [],
-    });
+    const badges = placeLabels(
+      selectBadges(badgeGroups, bounds, viewport, getImportance),
+      viewport,
+      {
+        getPlacements: () => (tier.minLabelImportance === null ? [] : VERTICAL_PLACEMENTS),
+      },
+    );
     const symbols = showsPlatforms
-      ? placeLabels(selectPins(groups, bounds, viewport), {
+      ? placeLabels(selectPins(groups, bounds, viewport), viewport, {
           getPlacements: () => VERTICAL_PLACEMENTS,
         })
       : selectLabeledDots(tier, bounds, viewport);

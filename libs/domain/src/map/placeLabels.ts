@@ -8,26 +8,34 @@ import {
   type LabelPlacement,
   type SelectedMarker,
 } from './marker';
-import type { ScreenPoint } from './viewport';
+import type { Viewport } from './viewport';
 
 const MIN_LABEL_DISTANCE = 4;
 
 interface LabelRules {
   /** In order of preference. An empty list leaves the station without a label. */
-  getPlacements(station: Station, point: ScreenPoint): readonly LabelPlacement[];
+  getPlacements(station: Station): readonly LabelPlacement[];
   /** How many points the margin of a label may overlap a symbol. */
   maxOverlap?: number;
-  /** If given, a label must lie between 0 and this x coordinate. */
-  maxX?: number;
+}
+
+function isBoxInViewport({ x, y, width, height }: Box, viewport: Viewport): boolean {
+  return (
+    x - width / 2 >= 0 &&
+    y - height / 2 >= 0 &&
+    x + width / 2 <= viewport.width &&
+    y + height / 2 <= viewport.height
+  );
 }
 
 /**
- * Gives each station one label, where it covers neither a symbol of `markers` nor another label.
- * Earlier markers take precedence.
+ * Gives each station one label that is wholly inside `viewport` and covers neither a symbol of
+ * `markers` nor another label. Earlier markers take precedence.
  */
 export function placeLabels(
   markers: readonly SelectedMarker[],
-  { getPlacements, maxOverlap = 0, maxX }: LabelRules,
+  viewport: Viewport,
+  { getPlacements, maxOverlap = 0 }: LabelRules,
 ): SelectedMarker[] {
   const symbolBoxes = markers.map(getSymbolBox);
   const labelBoxes: Box[] = [];
@@ -35,18 +43,18 @@ export function placeLabels(
 
   function isFree(box: Box): boolean {
     return (
-      (maxX === undefined || (box.x >= box.width / 2 && box.x + box.width / 2 <= maxX)) &&
+      isBoxInViewport(box, viewport) &&
       !labelBoxes.some((other) => areBoxesColliding(box, other, MIN_LABEL_DISTANCE)) &&
       !symbolBoxes.some((other) => areBoxesColliding(box, other, -maxOverlap))
     );
   }
 
   return markers.map((marker) => {
-    const { station, point } = marker;
+    const { station } = marker;
     if (!station || labeledStations.has(station)) {
       return marker;
     }
-    const labelPlacement = getPlacements(station, point).find((placement) =>
+    const labelPlacement = getPlacements(station).find((placement) =>
       isFree(getLabelBox(marker, placement)),
     );
     if (!labelPlacement) {

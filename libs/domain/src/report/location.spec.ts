@@ -25,6 +25,13 @@ describe('rounding', () => {
 
 describe('resolveStationId', () => {
   const getLatitude = (northMeters: number) => 50 + northMeters / METERS_PER_DEGREE_LATITUDE;
+  const createPoint = (northMeters: number) =>
+    createTestReport({
+      stationId: null,
+      pointLat: getLatitude(northMeters),
+      pointLon: 10,
+      lineId: null,
+    });
   const index = createTimetableIndex(
     createTestTimetable({
       lines: [{ id: 'U1', directions: { north: ['A', 'B'] } }],
@@ -42,7 +49,31 @@ describe('resolveStationId', () => {
     [-295, 'A'],
     [-305, null],
   ])('resolves a point %d m north of A to %s', (northMeters, expected) => {
-    const point = { stationId: null, pointLat: getLatitude(northMeters), pointLon: 10 };
-    expect(resolveStationId(point, index)).toBe(expected);
+    expect(resolveStationId(createPoint(northMeters), index)).toBe(expected);
+  });
+
+  describe('with a bus stop 120 m north of a rail station', () => {
+    const hubIndex = createTimetableIndex(
+      createTestTimetable({
+        lines: [
+          { id: 'U1', mode: 'subway', directions: { north: ['Hub', 'X'] } },
+          { id: '100', mode: 'bus', directions: { north: ['Stop', 'Y'] } },
+        ],
+        positions: {
+          Hub: { lat: getLatitude(0), lon: 10 },
+          Stop: { lat: getLatitude(120), lon: 10 },
+        },
+      }),
+    );
+
+    it.each([
+      ['a point at the end of the rail platform', 75, null, 'Hub'],
+      ['a point at the bus stop', 120, null, 'Stop'],
+      ['a point at the bus stop with the rail line', 120, 'U1', 'Hub'],
+      ['a point at the rail station with the bus line', 0, '100', 'Stop'],
+      ['a point with a line that is out of range', 350, 'U1', 'Stop'],
+    ])('resolves %s', (_title, northMeters, lineId, expected) => {
+      expect(resolveStationId({ ...createPoint(northMeters), lineId }, hubIndex)).toBe(expected);
+    });
   });
 });

@@ -1,9 +1,12 @@
-import type { Coordinates, TimetableIndex } from '@gleisfunk/timetable';
+import type { Coordinates, NearbyStation, TimetableIndex } from '@gleisfunk/timetable';
 
+import { getRailLines } from '../map/railLines';
 import type { Report, ReportContent } from './report';
 
 const POINT_ROUNDING_FACTOR = 1000;
-const MAX_STATION_DISTANCE_METERS = 300;
+export const MAX_STATION_DISTANCE_METERS = 300;
+/** Half the length of a rail platform. A rail station extends this far from its position. */
+const RAIL_STATION_RADIUS_METERS = 75;
 
 export type ReportLocationFields = Pick<ReportContent, 'stationId' | 'pointLat' | 'pointLon'>;
 
@@ -33,17 +36,26 @@ export function getReportPoint({ pointLat, pointLon }: ReportLocationFields): Co
   return pointLat === null || pointLon === null ? null : { lat: pointLat, lon: pointLon };
 }
 
-/** Returns the tagged station, or for a map point the nearest station within 300 m. */
+/**
+ * Returns the tagged station, or for a map point the nearest station within 300 m. A station of
+ * `location.lineId` takes precedence over nearer ones.
+ */
 export function resolveStationId(
-  location: ReportLocationFields,
+  location: ReportLocationFields & Pick<ReportContent, 'lineId'>,
   index: TimetableIndex,
 ): string | null {
   const point = getReportPoint(location);
   if (point === null) {
     return location.stationId;
   }
-  const [nearest] = index.findNearbyStations(point, MAX_STATION_DISTANCE_METERS);
-  return nearest?.station.id ?? null;
+  const getEdgeDistance = ({ station, distanceMeters }: NearbyStation): number =>
+    distanceMeters - (getRailLines(station, index).length > 0 ? RAIL_STATION_RADIUS_METERS : 0);
+  const stations = index
+    .findNearbyStations(point, MAX_STATION_DISTANCE_METERS)
+    .sort((first, second) => getEdgeDistance(first) - getEdgeDistance(second))
+    .map(({ station }) => station);
+  const lineStation = stations.find(({ lineIds }) => lineIds.some((id) => id === location.lineId));
+  return (lineStation ?? stations[0])?.id ?? null;
 }
 
 export function locateReport(report: Report, index: TimetableIndex): LocatedReport {

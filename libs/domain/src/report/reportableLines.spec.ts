@@ -24,6 +24,23 @@ it.each([
   expect(getReportableLines(location, index).map(({ id }) => id)).toEqual(expected);
 });
 
+it('offers a rail line that passes a point at a bus stop between its stations', () => {
+  const cityIndex = createTimetableIndex(
+    createTestTimetable({
+      lines: [
+        { id: 'U1', mode: 'subway', directions: { main: ['A', 'B'] } },
+        { id: '100', mode: 'bus', directions: { main: ['Stop', 'X'] } },
+        { id: '200', mode: 'bus', directions: { main: ['A', 'X'] } },
+      ],
+      positions: { Stop: { lat: 50.005, lon: 10 } },
+    }),
+  );
+
+  const lines = getReportableLines(createPoint(50.005), cityIndex);
+
+  expect(lines.map(({ id }) => id)).toEqual(['U1', '100']);
+});
+
 it.each([
   ['B', ['main']],
   ['A', ['main', 'branch']],

@@ -1,19 +1,28 @@
 import type { Line, TimetableIndex } from '@gleisfunk/timetable';
 
-import { getReportPoint, resolveStationId, type ReportLocationFields } from './location';
+import { getRailLines } from '../map/railLines';
+import { getReportPoint, MAX_STATION_DISTANCE_METERS, type ReportLocationFields } from './location';
 
 /** Covers half the distance between two rail stations, for a report from between them. */
 const LINE_SEARCH_RADIUS_METERS = 1000;
 
-/** Returns the lines of the station, or for a point away from stations those of the nearby ones. */
+/**
+ * Returns the lines of the tagged station. For a map point, returns the lines of the stations that
+ * it can count for, and those that can pass it between two stops.
+ */
 export function getReportableLines(location: ReportLocationFields, index: TimetableIndex): Line[] {
-  const stationId = resolveStationId(location, index);
-  if (stationId !== null) {
-    return index.getStationLines(stationId);
-  }
   const point = getReportPoint(location);
-  const nearby = point === null ? [] : index.findNearbyStations(point, LINE_SEARCH_RADIUS_METERS);
-  const lineIds = new Set(nearby.flatMap(({ station }) => station.lineIds));
+  if (point === null) {
+    return location.stationId === null ? [] : index.getStationLines(location.stationId);
+  }
+  const nearby = index.findNearbyStations(point, LINE_SEARCH_RADIUS_METERS);
+  const stops = nearby.filter(
+    ({ distanceMeters }) => distanceMeters <= MAX_STATION_DISTANCE_METERS,
+  );
+  const lineIds = new Set([
+    ...(stops.length > 0 ? stops : nearby).flatMap(({ station }) => station.lineIds),
+    ...nearby.flatMap(({ station }) => getRailLines(station, index).map(({ id }) => id)),
+  ]);
   return index.timetable.lines.filter((line) => lineIds.has(line.id));
 }
 

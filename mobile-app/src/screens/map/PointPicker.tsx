@@ -42,7 +42,7 @@ export function PointPicker({ onPick, onBack }: PointPickerProps): ReactElement 
   const point = roundPoint(center);
   const isValid = isNearNetwork(point, index);
   const location = { stationId: null, pointLat: point.lat, pointLon: point.lon };
-  const resolvedStationId = resolveStationId(location, index);
+  const resolvedStationId = resolveStationId({ ...location, lineId: null }, index);
 
   const footer = (
     <>

@@ -58,12 +58,13 @@ export function useReportForm(params: ReportParamList['NewReport']): ReportForm 
   });
 
   const locationFields = params.location === undefined ? null : toLocationFields(params.location);
-  const resolvedStationId = locationFields && resolveStationId(locationFields, index);
   const lineOptions =
     locationFields === null
       ? index.timetable.lines.filter((line) => line.id === params.lineId)
       : getReportableLines(locationFields, index);
   const lineId = lineOptions.find((line) => line.id === input.lineId)?.id ?? null;
+  const resolvedStationId =
+    locationFields && resolveStationId({ ...locationFields, lineId }, index);
   const directionOptions =
     lineId === null ? [] : getReportableDirections(lineId, resolvedStationId, index);
   const direction = directionOptions.find((option) => option === input.direction) ?? null;
