@@ -9,37 +9,22 @@ import {
   createReportContent,
   readDocuments,
   waitForEmptyOutbox,
-  waitUntilOnline,
 } from '../support/reportData';
 import { createRider } from '../support/rider';
 import { waitUntil } from '../support/waitUntil';
-
-const TIME_TOLERANCE_MS = 30_000;
+import {
+  TIME_TOLERANCE_MS,
+  createOnlineRider,
+  getToastKeys,
+  readReportAgeMs,
+  submitReport,
+} from './testing/outboxSteps';
 
 let project;
 
 beforeEach(async () => {
   project = await createPrivateProject();
 });
-
-async function createOnlineRider(options?) {
-  const rider = await createRider(project, options);
-  await waitUntilOnline(rider);
-  return rider;
-}
-
-function submitReport(rider, reportId = randomUUID()) {
-  return rider.stores.outbox.getState().submitReport(reportId, createReportContent());
-}
-
-function getToastKeys(rider) {
-  return rider.stores.toasts.getState().toasts.map((toast) => toast.messageKey);
-}
-
-async function readReportAgeMs() {
-  const [report] = await readDocuments(project, 'reports');
-  return Date.now() - report.createdAt.toMillis();
-}
 
 async function countUsedQuotaSlots() {
   const [quota] = await readDocuments(project, 'reportQuotas');
@@ -48,7 +33,7 @@ async function countUsedQuotaSlots() {
 
 describe('reports', () => {
   it('publishes one report for a double submission', async () => {
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     const reportId = randomUUID();
 
     await Promise.all([submitReport(rider, reportId), submitReport(rider, reportId)]);
@@ -59,7 +44,7 @@ describe('reports', () => {
   });
 
   it('uses one quota slot if the app is killed before the acknowledgment', async () => {
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     rider.network.disconnect();
     await submitReport(rider);
     const unacknowledgedOutbox = rider.storage.values.get('gleisfunk.outbox');
@@ -74,7 +59,7 @@ describe('reports', () => {
   });
 
   it('publishes a report with its original time after a kill and 14 minutes offline', async () => {
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     rider.network.disconnect();
     await submitReport(rider);
 
@@ -82,11 +67,13 @@ describe('reports', () => {
     rider.network.connect();
     await waitForEmptyOutbox(rider);
 
-    expect(Math.abs((await readReportAgeMs()) - 14 * MINUTE_MS)).toBeLessThan(TIME_TOLERANCE_MS);
+    expect(Math.abs((await readReportAgeMs(project)) - 14 * MINUTE_MS)).toBeLessThan(
+      TIME_TOLERANCE_MS,
+    );
   });
 
   it('drops a report after a kill and 16 minutes offline, and tells the rider', async () => {
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     rider.network.disconnect();
     await submitReport(rider);
 
@@ -103,19 +90,19 @@ describe('reports', () => {
   it.each([4, -20])(
     'stores the server time with a device clock off by %i minutes',
     async (minutes) => {
-      const rider = await createOnlineRider({
+      const rider = await createOnlineRider(project, {
         beforeStart: ({ clock }) => clock.advance(minutes * MINUTE_MS),
       });
 
       await submitReport(rider);
       await waitForEmptyOutbox(rider);
 
-      expect(Math.abs(await readReportAgeMs())).toBeLessThan(TIME_TOLERANCE_MS);
+      expect(Math.abs(await readReportAgeMs(project))).toBeLessThan(TIME_TOLERANCE_MS);
     },
   );
 
   it('rounds a map point before it reaches the device storage', async () => {
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     rider.network.disconnect();
     const content = createReportContent({
       stationId: null,
@@ -131,7 +118,7 @@ describe('reports', () => {
   });
 
   it('queues nothing if the device storage rejects the write', async () => {
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     jest.spyOn(rider.storage, 'setItem').mockRejectedValue(new Error('database or disk is full'));
     const warn = jest.spyOn(console, 'warn').mockImplementation();
 
@@ -157,7 +144,7 @@ describe('identity', () => {
   });
 
   it('does not send a report under another uid', async () => {
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     rider.network.disconnect();
     await submitReport(rider);
 
@@ -174,7 +161,7 @@ describe('connection faults', () => {
   it.each(['refuse', 'stall', 'dropResponses'])(
     'publishes each report once after a connection in mode %s',
     async (mode) => {
-      const rider = await createOnlineRider();
+      const rider = await createOnlineRider(project);
       rider.network.proxies.firestore.setMode(mode);
       await Promise.all([submitReport(rider), submitReport(rider)]);
 
@@ -188,7 +175,7 @@ describe('connection faults', () => {
 
   it('reports no refusal for a vote whose acknowledgment was lost', async () => {
     const report = await seedReport(project.firestore, { stationId: ALEXANDERPLATZ_ID });
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     await submitReport(rider);
     await waitForEmptyOutbox(rider);
     rider.network.proxies.firestore.setMode('dropResponses');
@@ -210,7 +197,7 @@ describe('votes', () => {
 
   it('sends a queued vote after a restart', async () => {
     const report = await seedReport(project.firestore, { stationId: ALEXANDERPLATZ_ID });
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     rider.network.disconnect();
     await rider.stores.outbox.getState().submitVote(report.id, 'deny');
 
@@ -225,7 +212,7 @@ describe('votes', () => {
   it('names the refusal of a vote on an ended report', async () => {
     const seed = { stationId: ALEXANDERPLATZ_ID, state: 'resolved' };
     const report = await seedReport(project.firestore, seed);
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
 
     await castVote(rider, report.id);
 
@@ -233,7 +220,7 @@ describe('votes', () => {
   });
 
   it('names the refusal of a vote on an own report that the device does not know', async () => {
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     const seed = { stationId: ALEXANDERPLATZ_ID, authorId: await rider.getUserId() };
     const report = await seedReport(project.firestore, seed);
 
@@ -244,7 +231,7 @@ describe('votes', () => {
 
   it('names the refusal of a second vote that the device does not know', async () => {
     const report = await seedReport(project.firestore, { stationId: ALEXANDERPLATZ_ID });
-    const rider = await createOnlineRider();
+    const rider = await createOnlineRider(project);
     await castVote(rider, report.id, 'confirm');
     rider.stores.activity.getState().removeAction(report.id);
 

@@ -32,16 +32,6 @@ interface ReportSubmission {
  */
 export async function sendReport(
   firestore: Firestore,
-  submission: ReportSubmission,
-): Promise<'sent' | ReportRefusal> {
-  // A lost acknowledgment and a concurrent report from another device both appear as
-  // `permission-denied`. The reads of a second attempt tell them apart.
-  const outcome = await commitReport(firestore, submission);
-  return outcome === 'rejected' ? commitReport(firestore, submission) : outcome;
-}
-
-async function commitReport(
-  firestore: Firestore,
   { uid, report, now }: ReportSubmission,
 ): Promise<'sent' | ReportRefusal> {
   const { id, ...fields } = report;

@@ -21,6 +21,8 @@ interface ClockState {
   tick(): void;
   /** Resolves when `offsetMs` is current, or when an attempt to update it has failed. */
   waitForSynchronization(): Promise<void>;
+  /** Updates `offsetMs` now. Rejects if the server cannot be reached. */
+  synchronize(): Promise<void>;
 }
 
 export type ClockStore = StoreApi<ClockState>;
@@ -44,17 +46,22 @@ export async function createClockStore(
     offsetMs: initialOffsetMs,
     getNow: () => deviceClock.getNow() + get().offsetMs,
     tick: () => set({ now: get().getNow() }),
-    waitForSynchronization: () => (synchronization ??= synchronize()),
+    waitForSynchronization: () => (synchronization ??= attemptSynchronization()),
+    synchronize,
   }));
 
   async function synchronize(): Promise<void> {
+    const now = await fetchServerTime(firebase.functions);
+    // Ignoring the response's transit time keeps the corrected clock from running ahead of the
+    // server, which would refuse a `createdAt` in the future.
+    const offsetMs = now - deviceClock.getNow();
+    store.setState({ now, offsetMs });
+    persistedOffset.saveInBackground(offsetMs);
+  }
+
+  async function attemptSynchronization(): Promise<void> {
     try {
-      const now = await fetchServerTime(firebase.functions);
-      // Ignoring the response's transit time keeps the corrected clock from running ahead of the
-      // server, which would refuse a `createdAt` in the future.
-      const offsetMs = now - deviceClock.getNow();
-      store.setState({ now, offsetMs });
-      persistedOffset.saveInBackground(offsetMs);
+      await synchronize();
     } catch (error) {
       synchronization = null;
       if (!isConnectionError(error)) {
@@ -63,14 +70,20 @@ export async function createClockStore(
     }
   }
 
-  const timer = setInterval(store.getState().tick, TICK_INTERVAL_MS);
+  const timer = setInterval(() => {
+    store.getState().tick();
+    const { isConnected, isForeground } = connectivity.getState();
+    if (isConnected && isForeground) {
+      synchronization ??= attemptSynchronization();
+    }
+  }, TICK_INTERVAL_MS);
   addCleanup(() => clearInterval(timer));
   addCleanup(connectivity.subscribe(store.getState().tick));
   addCleanup(
     subscribeToResume(connectivity, () => {
-      synchronization = synchronize();
+      synchronization = attemptSynchronization();
     }),
   );
-  synchronization = synchronize();
+  synchronization = attemptSynchronization();
   return store;
 }

@@ -16,6 +16,7 @@ import type { UsageStore } from '../usage/createUsageStore';
 import { deliverEntry, type DeliverySources } from './deliverEntry';
 import { getRefusalMessageKey } from './getRefusalMessageKey';
 import { outboxEntrySchema, type DeliveryOutcome, type OutboxEntry } from './outboxEntry';
+import { persistRefusalToasts } from './persistRefusalToasts';
 import { trackOutcome } from './trackOutcome';
 
 /** How long the report form waits for the server before it leaves the report as pending. */
@@ -56,6 +57,7 @@ export async function createOutboxStore(
     version: 1,
     schema: z.array(outboxEntrySchema),
   });
+  await persistRefusalToasts(context, toasts);
   const initialEntries = (await persistedEntries.load()) ?? [];
   const store = createStore<OutboxState>(() => ({
     entries: initialEntries,
@@ -140,7 +142,7 @@ export async function createOutboxStore(
   }
 
   function completeEntry(entry: OutboxEntry, outcome: DeliveryOutcome): void {
-    // A sign-out can have dropped the entry during its attempt.
+    // A sign-out or the feed can have completed the entry during its attempt.
     if (!isQueued(entry.reportId)) {
       return;
     }
@@ -158,6 +160,16 @@ export async function createOutboxStore(
     } else if (outcome !== 'sent') {
       const messageKey = getRefusalMessageKey(entry.kind, outcome);
       toasts.getState().showToast({ messageKey, tone: 'error', isPersistent: true });
+    }
+  }
+
+  /** The feed can list a report whose acknowledgment is late or lost. */
+  function completeListedReports(): void {
+    const { serverReports } = feed.getState();
+    for (const entry of store.getState().entries) {
+      if (entry.kind === 'report' && serverReports.some(({ id }) => id === entry.reportId)) {
+        completeEntry(entry, 'sent');
+      }
     }
   }
 
@@ -184,6 +196,7 @@ export async function createOutboxStore(
     }
   }
 
+  completeListedReports();
   runForEachUser(session, ({ uid }) => {
     const { entries } = store.getState();
     if (entries.some((entry) => entry.uid === null)) {
@@ -197,6 +210,7 @@ export async function createOutboxStore(
   });
   subscribeToResume(connectivity, flushInBackground);
   clock.subscribe(flushInBackground);
+  feed.subscribe(completeListedReports);
   feed.subscribe(flushInBackground);
   context.addDataEraser(() => replaceEntries([]));
   context.addCleanup(() => {

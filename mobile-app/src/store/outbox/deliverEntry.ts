@@ -61,11 +61,22 @@ async function sendEntry(
     profile.getState().ensureProfile(),
     clock.getState().waitForSynchronization(),
   ]);
-  const now = clock.getState().getNow();
-  const report = createReport(entry.content, {
-    id: entry.reportId,
-    authorEmoji: emoji,
-    createdAt: now - getEntryAgeMs(entry, deviceClock.getNow()),
-  });
-  return withTimeout(sendReport(firebase.firestore, { uid, report, now }), SEND_TIMEOUT_MS);
+  const publishReport = (): Promise<DeliveryOutcome> => {
+    const now = clock.getState().getNow();
+    const report = createReport(entry.content, {
+      id: entry.reportId,
+      authorEmoji: emoji,
+      createdAt: now - getEntryAgeMs(entry, deviceClock.getNow()),
+    });
+    return withTimeout(sendReport(firebase.firestore, { uid, report, now }), SEND_TIMEOUT_MS);
+  };
+
+  const outcome = await publishReport();
+  if (outcome !== 'rejected') {
+    return outcome;
+  }
+  // The rules also reject a `createdAt` from a wrong clock, a repeat after a lost acknowledgment,
+  // and a quota slot that another device has just taken. A second attempt rules these out.
+  await clock.getState().synchronize();
+  return publishReport();
 }

@@ -1,0 +1,32 @@
+import type { SubmitResult } from '@gleisfunk/mobile-app/src/store/outbox/createOutboxStore';
+import { getElement } from '@gleisfunk/timetable';
+import type { Timestamp } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+
+import type { TestProject } from '../../support/projects';
+import { createReportContent, readDocuments, waitUntilOnline } from '../../support/reportData';
+import { createRider, type Rider, type RiderOptions } from '../../support/rider';
+
+export const TIME_TOLERANCE_MS = 30_000;
+
+export async function createOnlineRider(
+  project: TestProject,
+  options?: RiderOptions,
+): Promise<Rider> {
+  const rider = await createRider(project, options);
+  await waitUntilOnline(rider);
+  return rider;
+}
+
+export function submitReport(rider: Rider, reportId: string = randomUUID()): Promise<SubmitResult> {
+  return rider.stores.outbox.getState().submitReport(reportId, createReportContent());
+}
+
+export function getToastKeys(rider: Rider): string[] {
+  return rider.stores.toasts.getState().toasts.map((toast) => toast.messageKey);
+}
+
+export async function readReportAgeMs(project: TestProject): Promise<number> {
+  const report = getElement(await readDocuments(project, 'reports'), 0);
+  return Date.now() - (report.createdAt as Timestamp).toMillis();
+}
