@@ -1,3 +1,4 @@
+import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { seedReport } from '@gleisfunk/dev/seed/reports';
 import { MINUTE_MS } from '@gleisfunk/domain';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
@@ -106,6 +107,34 @@ it('keeps the form and asks the rider to wait at the 7th report in an hour', asy
 
   expect(await screen.findByText('Please wait before reporting again')).toBeOnTheScreen();
   expect(await readDocuments(project, 'reports')).toHaveLength(6);
+});
+
+it('shows the refusal of a report whose form was closed while sending', async () => {
+  for (let reportCount = 0; reportCount < 6; reportCount++) {
+    await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent());
+  }
+  await waitForEmptyOutbox(rider);
+  await press('radio', 'Crowding');
+  const closeButton = screen.getByRole('button', { name: 'Close' });
+
+  await press('button', 'Send report');
+  fireEvent.press(closeButton);
+
+  await waitForStationScreen();
+  expect(await screen.findByText('Please wait before reporting again')).toBeOnTheScreen();
+});
+
+it('shows the pending report at its station after the location was changed', async () => {
+  rider.network.disconnect();
+  await press('radio', 'Crowding');
+  await press('button', /Change/);
+  fireEvent.changeText(await screen.findByLabelText('Search stations'), 'stadtmitte');
+  fireEvent.press(await screen.findByTestId(`station-row-${STATIONS.stadtmitte}`));
+
+  await press('button', 'Send report');
+
+  await waitForStationScreen();
+  expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
 });
 
 it('offers to confirm an equal report instead of sending a second one', async () => {

@@ -1,6 +1,6 @@
 import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { getEnclosingBounds } from '@gleisfunk/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
@@ -128,6 +128,17 @@ describe('the Report button', () => {
 
     await waitForReportForm();
     expect(screen.getByText('Kottbusser Tor')).toBeOnTheScreen();
+  });
+
+  it('leads to the station of the sent report', async () => {
+    await launchAndPress('Report');
+    await openKottbusserTor();
+    fireEvent.press(await screen.findByRole('radio', { name: 'Crowding' }));
+
+    await pressButton('Send report');
+
+    const station = within(await screen.findByTestId('station-screen'));
+    expect(await station.findByRole('button', { name: /^Crowding/ })).toBeOnTheScreen();
   });
 
   it('offers the nearest station first', async () => {

@@ -1,4 +1,5 @@
 import { MAX_COMMENT_LENGTH } from '@gleisfunk/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -14,6 +15,7 @@ import { ReportFormFooter } from './ReportFormFooter';
 import { ReportTypePicker } from './ReportTypePicker';
 import { useReportForm } from './useReportForm';
 
+/** Ends on a screen that lists the report: the one that opened the form, or else its station. */
 export function NewReportScreen({ navigation, route }: ScreenProps<'NewReport'>): ReactElement {
   const { t } = useTranslation();
   const { usage } = useStores();
@@ -21,15 +23,31 @@ export function NewReportScreen({ navigation, route }: ScreenProps<'NewReport'>)
   const [isFinished, setIsFinished] = useState(false);
   const { values } = form;
   const { source } = route.params;
+  const isFocused = useIsFocused();
+  const stationId = form.location?.resolvedStationId ?? null;
+  const [initialStationId] = useState(stationId);
+  const isListedAtSource = {
+    map: false,
+    station: stationId === initialStationId,
+    line: values.lineId === route.params.lineId,
+    trip: true,
+  }[source];
+  const nextStationId = isListedAtSource ? null : stationId;
 
   useEffect(() => usage.getState().track({ name: 'reportStarted', source }), [usage, source]);
 
-  // Closing in an effect lets the discard guard see `isFinished` first.
+  // Closing in an effect lets the discard guard see `isFinished` first. Without the focus, it
+  // would close the screen above the form instead.
   useEffect(() => {
-    if (isFinished) {
-      navigation.goBack();
+    if (!isFinished || !isFocused) {
+      return;
     }
-  }, [isFinished, navigation]);
+    if (nextStationId === null) {
+      navigation.goBack();
+    } else {
+      navigation.replace('Station', { stationId: nextStationId });
+    }
+  }, [isFinished, isFocused, navigation, nextStationId]);
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import type { ReportContent } from '@gleisfunk/domain';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import type { MessageKey } from '../../i18n/translator';
@@ -13,7 +13,10 @@ interface ReportSubmission {
   submit(content: ReportContent): Promise<void>;
 }
 
-/** Calls `onAccepted` once the report is sent or queued. After a refusal the form stays. */
+/**
+ * Calls `onAccepted` once the report is sent or queued. A refusal is shown in the form, or as a
+ * toast if the rider has closed the form meanwhile.
+ */
 export function useReportSubmission(onAccepted: () => void): ReportSubmission {
   const { outbox, toasts } = useStores();
   const [reportId] = useState(() => createUuid());
@@ -21,6 +24,13 @@ export function useReportSubmission(onAccepted: () => void): ReportSubmission {
   const [errorKey, setErrorKey] = useState<MessageKey | null>(null);
   // A second tap can arrive before the render that disables the button.
   const isLocked = useRef(false);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function submit(content: ReportContent): Promise<void> {
     if (isLocked.current) {
@@ -36,11 +46,16 @@ export function useReportSubmission(onAccepted: () => void): ReportSubmission {
       const tone = result === 'sent' ? 'success' : 'info';
       toasts.getState().showToast({ messageKey: `report.form.${result}`, tone });
       onAccepted();
-    } else {
+      return;
+    }
+    const messageKey = getRefusalMessageKey('report', result);
+    if (isMounted.current) {
       playHaptic('error');
-      setErrorKey(getRefusalMessageKey('report', result));
+      setErrorKey(messageKey);
       setIsSubmitting(false);
       isLocked.current = false;
+    } else {
+      toasts.getState().showToast({ messageKey, tone: 'error', isPersistent: true });
     }
   }
 
