@@ -2,7 +2,7 @@ import type { Timetable } from '../model';
 import { foldText, splitWords } from './splitWords';
 
 /** All words are in the folded spelling of `splitWords`. */
-interface NameRules {
+export interface NameRules {
   /** Expands an abbreviation that is the whole word ("hbf") or its end ("kantstr"). */
   expandWord(word: string): string;
   /** Expands only what a period marks as abbreviated, because "Buch" also ends in "ch". */

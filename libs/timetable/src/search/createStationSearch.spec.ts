@@ -1,7 +1,7 @@
 import snapshot from '../../data/berlin.json';
 import { decodeTimetable } from '../snapshot';
 import { createTestTimetable } from '../testing/createTestTimetable';
-import { createStationSearch } from './createStationSearch';
+import { createIncrementalStationSearch, createStationSearch } from './createStationSearch';
 
 const timetable = decodeTimetable(snapshot);
 const search = createStationSearch(timetable);
@@ -38,6 +38,13 @@ describe('createStationSearch', () => {
     ['a line name', 'U8 Boddinstraße', 'Boddinstr.'],
     ['swapped letters', 'Wittenua', 'Wittenau'],
     ['a typo in an unfinished word', 'gesundv', 'Gesundbrunnen'],
+    ['an ignored word that is part of the name', 'ost bahnhof', 'Ostbahnhof'],
+    ['a name among unknown words', 'nach hermannplatz bitte', 'Hermannplatz'],
+    ['a nickname with an apostrophe', 'Ku’damm', 'Kurfürstendamm'],
+    ['a translated name', 'central station', 'Berlin Hauptbahnhof'],
+    ['a translated word', 'friedrich street', 'Friedrichstr.'],
+    ['a translated word in another order', 'BER airport', 'Flughafen BER'],
+    ['a mode of transport', 'tram hackescher markt', 'Hackescher Markt'],
     ['an unfinished ignored word', 'anhalter bahnh', 'Anhalter Bahnhof'],
   ])('handles %s', (_title, query, expectedName) => {
     expect(search(query)[0]?.name).toBe(expectedName);
@@ -79,5 +86,20 @@ describe('createStationSearch', () => {
     );
 
     expect(searchOtherCity('metro union pk').map(({ name }) => name)).toEqual(['Union Park']);
+  });
+});
+
+describe('createIncrementalStationSearch', () => {
+  it('is complete once it has indexed every station', () => {
+    const { indexStations } = createIncrementalStationSearch(timetable);
+
+    expect([indexStations(timetable.stations.length - 1), indexStations(1)]).toEqual([false, true]);
+  });
+
+  it('finds a station that has not been indexed yet', () => {
+    const { indexStations, searchStations } = createIncrementalStationSearch(timetable);
+    indexStations(1);
+
+    expect(searchStations('Waldeckpark')[0]?.name).toBe('Waldeckpark');
   });
 });

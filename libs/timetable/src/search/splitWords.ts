@@ -1,13 +1,13 @@
 /**
  * Returns the words of `text` in a folded spelling, for comparison only. It equates upper and
  * lower case, ö with oe and o, ß with ss, the Turkish İ and ı with i, and a doubled letter with a
- * single one.
+ * single one. Apostrophes are dropped.
  */
 export function splitWords(text: string): string[] {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/ı/g, 'i')
     .replace(/ß/g, 's')
     .replace(/([aou])e+/g, '$1')

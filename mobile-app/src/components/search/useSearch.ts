@@ -6,8 +6,6 @@ import { useAppStore, useTimetable } from '../../store/hooks';
 
 /** A search counts as completed once its text has not changed for this long. */
 const SETTLE_DELAY_MS = 1500;
-/** Lets the screen transition finish before the index blocks the JS thread. */
-const INDEXING_DELAY_MS = 400;
 
 export interface Search {
   query: string;
@@ -45,11 +43,6 @@ export function useSearch({ includesLines }: { includesLines: boolean }): Search
     const timer = setTimeout(trackOnce, text === '' ? 0 : SETTLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [text, trackOnce]);
-
-  useEffect(() => {
-    const timer = setTimeout(() => searchStations(''), INDEXING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [searchStations]);
 
   function complete(): void {
     trackOnce();

@@ -1,4 +1,8 @@
-import { createStationSearch, type StationSearch } from '@gleisfunk/timetable';
+import {
+  createIncrementalStationSearch,
+  type StationSearch,
+  type Timetable,
+} from '@gleisfunk/timetable';
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -7,6 +11,10 @@ import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
 
 const MAX_RECENT_SEARCH_COUNT = 6;
+/** Leaves the JS thread to the first screen. */
+const INDEXING_DELAY_MS = 1500;
+/** Small enough that a batch blocks neither a gesture nor a keystroke. */
+const INDEXING_BATCH_SIZE = 40;
 
 /** The result that the rider opened. The typed text is not stored. */
 const recentSearchSchema = z.object({ type: z.enum(['station', 'line']), id: z.string() });
@@ -35,9 +43,10 @@ export async function createSearchStore(
     schema: z.array(recentSearchSchema),
   });
   const initialSearches = (await persistedSearches.load()) ?? [];
+  let indexingTimer: ReturnType<typeof setTimeout> | undefined;
 
   const store = createStore<SearchState>(() => ({
-    searchStations: createStationSearch(timetable.getState().index.timetable),
+    searchStations: startIndexing(timetable.getState().index.timetable),
     recentSearches: initialSearches,
     addRecentSearch: (entry) => setRecentSearches([entry, ...getOtherSearches(entry)]),
     removeRecentSearch: (entry) => setRecentSearches(getOtherSearches(entry)),
@@ -47,6 +56,19 @@ export async function createSearchStore(
       usage.getState().track({ name: 'searchCompleted', outcome });
     },
   }));
+
+  /** Builds the index in batches, ahead of the first search. */
+  function startIndexing(source: Timetable): StationSearch {
+    const { indexStations, searchStations } = createIncrementalStationSearch(source);
+    function indexBatch(): void {
+      if (!indexStations(INDEXING_BATCH_SIZE)) {
+        indexingTimer = setTimeout(indexBatch, 0);
+      }
+    }
+    clearTimeout(indexingTimer);
+    indexingTimer = setTimeout(indexBatch, INDEXING_DELAY_MS);
+    return searchStations;
+  }
 
   function getOtherSearches({ type, id }: RecentSearch): RecentSearch[] {
     return store
@@ -63,10 +85,11 @@ export async function createSearchStore(
   context.addCleanup(
     timetable.subscribe(({ index }, previous) => {
       if (index !== previous.index) {
-        store.setState({ searchStations: createStationSearch(index.timetable) });
+        store.setState({ searchStations: startIndexing(index.timetable) });
       }
     }),
   );
+  context.addCleanup(() => clearTimeout(indexingTimer));
   context.addDataEraser(() => {
     store.setState({ recentSearches: [] });
     return persistedSearches.remove();
