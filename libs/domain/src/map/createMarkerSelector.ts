@@ -1,5 +1,7 @@
 import {
+  createImportanceCalculator,
   isInBounds,
+  memoizeValue,
   rankStations,
   type Bounds,
   type Station,
@@ -10,7 +12,7 @@ import type { LocatedReport } from '../report';
 import { getDotLabelPlacements, VERTICAL_PLACEMENTS } from './labelPlacements';
 import { MAX_MARKER_COUNT, type DotSymbol, type SelectedMarker } from './marker';
 import { placeLabels, removeCoveredMarkers } from './placeLabels';
-import { getRailLines } from './railLines';
+import { getRailLines, getRailStations } from './railLines';
 import { groupReportsByLocation, type ReportGroup } from './reportGroups';
 import { selectBadges } from './selectBadges';
 import { selectDots } from './selectDots';
@@ -38,16 +40,20 @@ function sortOldestFirst(reports: readonly LocatedReport[]): LocatedReport[] {
  * so that a new report changes only its own marker and those that it covers or displaces.
  */
 export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
-  const rankedStations = rankStations(index.timetable);
-  const importanceByStation = new Map(
-    rankedStations.map((entry) => [entry.station, entry.importance]),
-  );
-  const stations = rankedStations.map(({ station }) => station);
-  const railStations = stations.filter((station) => getRailLines(station, index).length > 0);
-  const railFirstStations = [...new Set([...railStations, ...stations])];
+  const { timetable } = index;
+  const computeImportance = createImportanceCalculator(timetable);
+  const railStations = sortByImportance(getRailStations(index));
+  // Built on first use: the first map shows only rail stations.
+  const getRailFirstStations = memoizeValue(() => [
+    ...new Set([...railStations, ...sortByImportance(timetable.stations)]),
+  ]);
+
+  function sortByImportance(stations: Station[]): Station[] {
+    return rankStations(timetable, stations).map(({ station }) => station);
+  }
 
   function getImportance(station: Station | null): number {
-    return (station && importanceByStation.get(station)) ?? 0;
+    return station ? computeImportance(station) : 0;
   }
 
   function getDotSymbol(station: Station, { railDots }: ZoomTier): DotSymbol {
@@ -59,7 +65,7 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
   }
 
   function selectLabeledDots(tier: ZoomTier, bounds: Bounds, viewport: Viewport): SelectedMarker[] {
-    const candidates = tier.detail === 'rail' ? railStations : railFirstStations;
+    const candidates = tier.detail === 'rail' ? railStations : getRailFirstStations();
     const dots = selectDots(candidates, bounds, viewport, (station) => getDotSymbol(station, tier));
     return placeLabels(dots, viewport, {
       getPlacements: (station) =>
@@ -75,7 +81,7 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
     const stationBounds = getPaddedBounds(viewport, margin);
     const reportsByStation = new Map(groups.map(({ station, reports }) => [station, reports]));
     return selectPlatformPins(
-      railFirstStations.filter((station) => isInBounds(station, stationBounds)),
+      getRailFirstStations().filter((station) => isInBounds(station, stationBounds)),
       { index, viewport, bounds, getReports: (station) => reportsByStation.get(station) ?? [] },
     );
   }

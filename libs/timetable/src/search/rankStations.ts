@@ -21,14 +21,22 @@ export interface RankedStation {
   importance: number;
 }
 
-/** Returns all stations, the most important first. */
-export function rankStations({ stations, lines, metadata }: Timetable): RankedStation[] {
+/** Returns a function that computes `RankedStation.importance`. */
+export function createImportanceCalculator({
+  lines,
+  metadata,
+}: Timetable): (station: Station) => number {
   const weightsByLineId = new Map(lines.map(({ id, mode }) => [id, LINE_WEIGHTS[mode]]));
+  return (station) => {
+    const weight = station.lineIds.reduce((sum, id) => sum + getMapValue(weightsByLineId, id), 0);
+    return weight * (isInBounds(station, metadata.bounds) ? 1 : OUTSIDE_CITY_FACTOR);
+  };
+}
+
+/** Returns `stations`, the most important first. */
+export function rankStations(timetable: Timetable, stations = timetable.stations): RankedStation[] {
+  const computeImportance = createImportanceCalculator(timetable);
   return stations
-    .map((station) => {
-      const weight = station.lineIds.reduce((sum, id) => sum + getMapValue(weightsByLineId, id), 0);
-      const factor = isInBounds(station, metadata.bounds) ? 1 : OUTSIDE_CITY_FACTOR;
-      return { station, importance: weight * factor };
-    })
+    .map((station) => ({ station, importance: computeImportance(station) }))
     .sort((first, second) => second.importance - first.importance);
 }
