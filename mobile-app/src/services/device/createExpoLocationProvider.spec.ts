@@ -13,6 +13,7 @@ jest.mock('expo-location', () => ({
   ActivityType: jest.requireActual('expo-location/build/Location.types').LocationActivityType,
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
@@ -27,12 +28,20 @@ let options;
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.useFakeTimers();
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
   options = { notificationTitle: 'Title', notificationBody: 'Body', onFix: jest.fn() };
 });
 
-function runTask(locations) {
+afterEach(() => jest.useRealTimers());
+
+function startTask(locations) {
   const [, executeTask] = defineTask.mock.calls[0];
   return executeTask({ data: { locations }, error: null });
+}
+
+async function runTask(locations) {
+  await Promise.all([startTask(locations), jest.runAllTimersAsync()]);
 }
 
 describe('createExpoLocationProvider', () => {
@@ -59,6 +68,29 @@ describe('createExpoLocationProvider', () => {
     await expect(createExpoLocationProvider().startTracking(options)).rejects.toThrow('background');
     await runTask([LOCATION]);
     expect(options.onFix).toHaveBeenCalledWith(FIX);
+  });
+
+  it('keeps a callback open for 4 s, also while the stores are still loading', async () => {
+    createExpoLocationProvider();
+    const onFinish = jest.fn();
+    void startTask([LOCATION]).then(onFinish);
+    await jest.advanceTimersByTimeAsync(3999);
+    expect(onFinish).not.toHaveBeenCalled();
+  });
+
+  it('ends overlapping callbacks together', async () => {
+    createExpoLocationProvider();
+    const onFinish = jest.fn();
+    void startTask([LOCATION]).then(onFinish);
+    await jest.advanceTimersByTimeAsync(3000);
+    void startTask([LOCATION]).then(onFinish);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(onFinish).toHaveBeenCalledTimes(2);
+  });
+
+  it('rejects the start while location services are off', async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(false);
+    await expect(createExpoLocationProvider().startTracking(options)).rejects.toThrow('disabled');
   });
 
   it('delivers nothing after stopping', async () => {

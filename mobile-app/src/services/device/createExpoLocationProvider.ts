@@ -7,6 +7,13 @@ import { getPermissionStatus } from './getPermissionStatus';
 
 const TASK_NAME = 'trip-location';
 
+/**
+ * In the background, Android runs timers only during a task callback, and Firestore delivers each
+ * snapshot through a timer. An app that was started for the task alone is destroyed 2 s after its
+ * last callback. A callback therefore stays open for most of `timeInterval`.
+ */
+const KEEP_ALIVE_MS = 4000;
+
 /** Without a distance filter, a standing vehicle keeps its callbacks, which wake the app. */
 const TRACKING_OPTIONS = {
   accuracy: Location.Accuracy.High,
@@ -35,6 +42,17 @@ const foregroundAccess = {
  */
 export function createExpoLocationProvider(): LocationProvider {
   let onFix: TrackingOptions['onFix'] | null = null;
+  let keepAlive: Promise<void> | null = null;
+
+  /** Overlapping callbacks end together: the system stops timers after 10 minutes without a gap. */
+  function waitForKeepAlive(): Promise<void> {
+    return (keepAlive ??= new Promise((resolve) => {
+      setTimeout(() => {
+        keepAlive = null;
+        resolve();
+      }, KEEP_ALIVE_MS);
+    }));
+  }
 
   defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
     if (error) {
@@ -42,6 +60,7 @@ export function createExpoLocationProvider(): LocationProvider {
       return;
     }
     data.locations.forEach((location) => onFix?.(createFix(location)));
+    await waitForKeepAlive();
   });
 
   return {
@@ -50,6 +69,10 @@ export function createExpoLocationProvider(): LocationProvider {
     async startTracking(options) {
       // Set first: Android refuses a start from the background, but a restored task still runs.
       onFix = options.onFix;
+      // Unlike iOS, Android accepts the start and then delivers nothing.
+      if (!(await Location.hasServicesEnabledAsync())) {
+        throw new Error('Location services are disabled');
+      }
       await Location.startLocationUpdatesAsync(TASK_NAME, {
         ...TRACKING_OPTIONS,
         activityType: Location.ActivityType.OtherNavigation,
