@@ -33,6 +33,7 @@ export function createFakeLocalNotifier(): FakeLocalNotifier {
     async schedule(notification, delayMs) {
       scheduled.set(notification.id, { notification, delayMs });
     },
+    isScheduled: async (notificationId) => scheduled.has(notificationId),
     async cancel(notificationId) {
       scheduled.delete(notificationId);
     },

@@ -1,13 +1,14 @@
 import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { createPrivateProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
 import { waitUntilOnline } from '../support/reportData';
-import { enterText, openTab, pressButton } from '../support/screenActions';
+import { enterText, openTab, pressButton, selectRadio } from '../support/screenActions';
 import { getTrip, moveRider, startTrip } from '../support/tripActions';
 import { U1_PLAN, U8_PLAN } from '../support/tripData';
+import { waitForNextStop } from '../support/tripScreen';
 
 let rider;
 
@@ -17,16 +18,8 @@ beforeEach(async () => {
   await openTab('Trip');
 });
 
-function waitForNextStop(name) {
-  return waitFor(() => expect(screen.getByTestId('next-stop')).toHaveTextContent(name));
-}
-
 function getTimeline() {
   return within(screen.getByTestId('trip-timeline'));
-}
-
-async function selectStop(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 describe('starting a trip', () => {
@@ -34,7 +27,7 @@ describe('starting a trip', () => {
     await enterText('Search stations', 'alexanderplatz');
     await pressButton(/^Alexanderplatz(?![/\w])/);
     await pressButton(/^U-Bahn U8 toward Hermannstr/);
-    await selectStop('Kottbusser Tor');
+    await selectRadio('Kottbusser Tor');
     await pressButton(/Add a line/);
     await pressButton(/^U-Bahn U1 toward Warschauer/);
     await screen.findByText('From Kottbusser Tor');
@@ -121,7 +114,7 @@ describe('changing the line', () => {
   it('lets the rider correct the current station to a stop of the route', async () => {
     await openChangeLine(1);
     await pressButton('Change current station');
-    await selectStop('Hermannplatz');
+    await selectRadio('Hermannplatz');
     await pressButton(/^U-Bahn U7 toward Rudow/);
     await waitForNextStop('Rathaus Neukölln');
   });
@@ -154,6 +147,6 @@ describe('changing the line', () => {
 it('lets the rider choose the exit during the trip', async () => {
   await startTrip(rider, { ...U8_PLAN, exitStationId: STATIONS.hermannplatz });
   await pressButton(/Where to get off/);
-  await selectStop('Moritzplatz');
+  await selectRadio('Moritzplatz');
   expect(await screen.findByText('Moritzplatz · get off')).toBeOnTheScreen();
 });

@@ -18,6 +18,7 @@ import {
 } from '../support/tripActions';
 import { TestMapSurface } from '../support/TestMapSurface';
 import { U1_PLAN, U8_PLAN } from '../support/tripData';
+import { waitForNextStop } from '../support/tripScreen';
 import { waitUntil } from '../support/waitUntil';
 
 let project;
@@ -29,10 +30,6 @@ beforeEach(async () => {
   await waitUntilOnline(rider);
   await openTab('Trip');
 });
-
-function waitForNextStop(name) {
-  return waitFor(() => expect(screen.getByTestId('next-stop')).toHaveTextContent(name));
-}
 
 async function findWithin(testId) {
   return within(await screen.findByTestId(testId));

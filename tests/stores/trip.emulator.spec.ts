@@ -173,9 +173,47 @@ describe('the get-off reminder', () => {
     await startTrip(rider);
     getActions().boardVehicle();
     await flushPromises();
-    advanceTime(rider, [...rider.notifier.scheduled.values()][0].delayMs);
+    const [{ delayMs }] = rider.notifier.scheduled.values();
+    rider.notifier.scheduled.clear();
+    advanceTime(rider, delayMs);
     expect(rider.stores.alerts.getState().banner.title).toBe('Get off at the next stop');
     expect(await getReminders()).toEqual([]);
+  });
+
+  it('is presented by the app when the system is late', async () => {
+    await startTrip(rider);
+    getActions().boardVehicle();
+    await flushPromises();
+    advanceTime(rider, [...rider.notifier.scheduled.values()][0].delayMs);
+    expect([(await getReminders()).length, rider.notifier.scheduled.size]).toEqual([1, 0]);
+  });
+
+  it('is repeated at the stop before the exit after the train has stood in a tunnel', async () => {
+    await startTrip(rider);
+    getActions().boardVehicle();
+    await flushPromises();
+    rider.notifier.scheduled.clear();
+    advanceTime(rider, 15 * MINUTE_MS);
+    moveRider(rider, 3);
+    expect(await getReminders()).toHaveLength(1);
+  });
+
+  it('is not repeated while the train stands at the stop before the exit', async () => {
+    await startTrip(rider);
+    moveRider(rider, 3);
+    advanceTime(rider, 5 * MINUTE_MS);
+    moveRider(rider, 3);
+    expect(await getReminders()).toHaveLength(1);
+  });
+
+  it('is followed by one notification for a missed exit, also across a restart', async () => {
+    await startTrip(rider);
+    getActions().boardVehicle();
+    moveRider(rider, 5);
+    await rider.restart();
+    await flushPromises();
+    moveRider(rider, 6);
+    expect(await getReminders()).toMatchObject([{ title: 'You’ve passed Kottbusser Tor' }]);
   });
 
   it('is scheduled again when a fix shows that the estimate ran far ahead', async () => {

@@ -1,5 +1,6 @@
 import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { seedReports } from '@gleisfunk/dev/seed/reports';
+import { timetableIndex } from '@gleisfunk/dev/seed/timetable';
 import { HOUR_MS, MINUTE_MS } from '@gleisfunk/domain';
 import { randomUUID } from 'node:crypto';
 
@@ -172,6 +173,15 @@ it('names the planned next line in its alert', async () => {
   expect(getAlerts()).toMatchObject([{ title: 'Disruption on U1, your next line' }]);
 });
 
+it('names the planned next line in an alert for its other direction', async () => {
+  await startTrip(rider, U8_PLAN, U1_PLAN);
+  const { direction } = timetableIndex
+    .getStopSequences(U1_PLAN.lineId)
+    .find((sequence) => sequence.direction !== U1_PLAN.direction);
+  await receiveReport(project, rider, { ...U1_PLAN, direction });
+  expect(getAlerts()).toMatchObject([{ title: 'Delay on U1 in the other direction' }]);
+});
+
 describe('a report already listed at the start', () => {
   let id;
 
@@ -187,6 +197,12 @@ describe('a report already listed at the start', () => {
   });
 
   it('alerts when it is then confirmed', async () => {
+    await receiveConfirmations(project, rider, { id, confirmCount: 2 });
+    expect(getAlerts()).toHaveLength(1);
+  });
+
+  it('alerts when it is confirmed after the rider has denied it', async () => {
+    await rider.stores.outbox.getState().submitVote(id, 'deny');
     await receiveConfirmations(project, rider, { id, confirmCount: 2 });
     expect(getAlerts()).toHaveLength(1);
   });

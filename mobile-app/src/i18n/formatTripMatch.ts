@@ -21,8 +21,10 @@ function formatEvent({ type, delayMin }: LocatedReport, t: Translate): string {
 export function formatMatchTitle(subject: MatchSubject, t: Translate): string {
   const { report, match, trip, timetable } = subject;
   const event = formatEvent(report, t);
-  if (match.reason === 'line' && match.legName === 'nextLeg' && trip.nextLeg !== null) {
-    return t('alerts.reasons.nextLine', { event, line: trip.nextLeg.line.shortName });
+  const nextLine = match.legName === 'nextLeg' ? trip.nextLeg?.line : undefined;
+  if (nextLine !== undefined && report.lineId === nextLine.id) {
+    const key = match.reason === 'line' ? 'nextLine' : 'nextLineOppositeDirection';
+    return t(`alerts.reasons.${key}`, { event, line: nextLine.shortName });
   }
   if (match.reason === 'stopAhead' && report.lineId !== null) {
     return t('alerts.reasons.oppositeDirection', { event });

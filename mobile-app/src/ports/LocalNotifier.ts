@@ -25,6 +25,8 @@ export interface LocalNotifier {
   present(notification: LocalNotification): Promise<void>;
   /** The operating system delivers the notification, also while JavaScript is suspended. */
   schedule(notification: LocalNotification, delayMs: number): Promise<void>;
+  /** Whether a scheduled notification is still undelivered. */
+  isScheduled(notificationId: string): Promise<boolean>;
   cancel(notificationId: string): Promise<void>;
   /** Also reports the tap that launched the app. */
   onOpen(listener: (target: NotificationTarget) => void): Unsubscribe;

@@ -1,9 +1,11 @@
 import { STATIONS, U8_SOUTHBOUND } from '@gleisfunk/dev/seed/berlin';
 import { seedReport, seedReports } from '@gleisfunk/dev/seed/reports';
+import { timetableIndex } from '@gleisfunk/dev/seed/timetable';
 import { MINUTE_MS, type LegPlan } from '@gleisfunk/domain';
+import { getRoutePoint } from '@gleisfunk/domain/src/trip/testing/tripFixtures';
 
 import type { TestProject } from '../../support/projects';
-import { U1_PLAN, U8_PLAN } from '../../support/tripData';
+import { U1_PLAN, U8_PLAN, getLeg } from '../../support/tripData';
 import type { Scene, SceneContext } from '../Scene';
 import { startTrip } from '../tripSetup';
 
@@ -48,6 +50,13 @@ async function advanceTime({ preview }: SceneContext, minutes: number): Promise<
     clock.advance(durationMs);
     stores.clock.getState().tick();
   }, minutes * MINUTE_MS);
+}
+
+/** Delivers a fix at the stop `stopCount` stops after the boarding stop of `U8_PLAN`. */
+async function moveRider({ preview }: SceneContext, stopCount: number): Promise<void> {
+  const leg = getLeg(U8_PLAN);
+  const point = getRoutePoint(leg, leg.boardingIndex + stopCount, timetableIndex);
+  await preview.evaluate(({ location }, position) => location.setPosition(position), point);
 }
 
 async function press({ page }: SceneContext, name: string | RegExp): Promise<void> {
@@ -150,6 +159,26 @@ const RIDE_SCENES: Scene[] = [
       await openTrip(context, U8_PLAN, U1_PLAN);
       await passStops(context, 4);
       await context.page.getByText('Change to U1').waitFor();
+    },
+  },
+  {
+    name: 'ride-deviation-off-route',
+    async show(context) {
+      await openTrip(context, U8_PLAN);
+      await press(context, 'I’m on board');
+      await advanceTime(context, 2);
+      await moveRider(context, -1);
+      await context.page.getByText('Not on this route?').waitFor();
+    },
+  },
+  {
+    name: 'ride-deviation-past-exit',
+    async show(context) {
+      await openTrip(context, U8_PLAN);
+      await press(context, 'I’m on board');
+      await moveRider(context, 5);
+      await press(context, 'Dismiss alert');
+      await context.page.getByText('Missed stop').waitFor();
     },
   },
   {

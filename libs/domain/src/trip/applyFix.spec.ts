@@ -3,7 +3,7 @@ import { createTestTimetable } from '@gleisfunk/timetable/src/testing/createTest
 
 import { MINUTE_MS } from '../time';
 import { applyFix } from './applyFix';
-import { getTripProgress } from './progress';
+import { getReminderTime, getTripProgress } from './progress';
 import {
   START_TIME,
   berlin,
@@ -13,7 +13,7 @@ import {
   movePoint,
   testNetwork,
 } from './testing/tripFixtures';
-import { boardVehicle, confirmStop } from './transitions';
+import { boardVehicle, confirmStop, switchToReplacementBus } from './transitions';
 import { hasArrived } from './trip';
 
 const waitingTrip = createTestTrip({ stationId: 'A', exitStationId: 'F' });
@@ -98,7 +98,7 @@ describe('a good fix', () => {
 
   it.each([
     ['at', 5],
-    ['beyond', 6],
+    ['a short walk beyond', 5.3],
   ])('confirms the arrival %s the exit', (_relation, position) => {
     expect(hasArrived(applyFixAt(ridingTrip, position))).toBe(true);
   });
@@ -119,5 +119,63 @@ describe('a good fix', () => {
       return trip.position.stopIndex;
     });
     expect(stopIndexes).toEqual([0, 1, 1, 2, 2, 3]);
+  });
+});
+
+describe('a fix off the route', () => {
+  const now = START_TIME + 2 * MINUTE_MS;
+  const offRoute = { eastMeters: 1000, now };
+
+  it('marks a diversion and keeps the position', () => {
+    expect(applyFixAt(ridingTrip, 2, offRoute).position).toEqual({
+      ...ridingTrip.position,
+      deviation: 'offRoute',
+    });
+  });
+
+  it('marks a ride in the wrong direction', () => {
+    const trip = boardVehicle(createTestTrip({ stationId: 'C' }), START_TIME);
+    expect(applyFixAt(trip, 1, { now }).position.deviation).toBe('offRoute');
+  });
+
+  it('marks a ride in the wrong direction on a ring', () => {
+    const trip = boardVehicle(createBerlinTrip('suburban:S41', 'Westend'), START_TIME);
+    expect(applyFixAt(trip, 26, { now, timetable: berlin }).position.deviation).toBe('offRoute');
+  });
+
+  it('does not mark a rider on the way to the station', () => {
+    expect(applyFixAt(waitingTrip, 2, offRoute)).toBe(waitingTrip);
+  });
+
+  it('does not mark a replacement bus', () => {
+    const trip = boardVehicle(switchToReplacementBus(ridingTrip, 1, START_TIME), START_TIME);
+    expect(applyFixAt(trip, 2, offRoute)).toBe(trip);
+  });
+
+  it('is superseded by a fix on the route', () => {
+    const trip = applyFixAt(applyFixAt(ridingTrip, 2, offRoute), 2, { now });
+    expect(trip.position.deviation).toBeUndefined();
+  });
+});
+
+describe('a fix one stop beyond the exit', () => {
+  const trip = applyFixAt(ridingTrip, 6);
+
+  it('marks the exit as passed instead of confirming an arrival', () => {
+    expect([trip.position.deviation, hasArrived(trip)]).toEqual(['pastExit', false]);
+  });
+
+  it('cancels the reminder', () => {
+    expect(getReminderTime(trip)).toBeNull();
+  });
+
+  it('is superseded by a fix at the exit', () => {
+    expect(hasArrived(applyFixAt(trip, 5))).toBe(true);
+  });
+
+  it('reaches a planned change, whose line can share the tracks', () => {
+    const plannedTrip = createTestTrip({}, { lineId: 'L2', direction: 'toS', stationId: 'E' });
+    const { position } = applyFixAt(boardVehicle(plannedTrip, START_TIME), 5);
+    expect([position.stopIndex, position.deviation]).toEqual([4, undefined]);
   });
 });

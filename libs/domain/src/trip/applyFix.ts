@@ -3,7 +3,8 @@ import { getDistanceMeters, type TimetableIndex } from '@gleisfunk/timetable';
 import { SECOND_MS } from '../time';
 import { findStopCoordinates, getRunTimeSeconds, getStop } from './leg';
 import { locateOnLeg, type LegLocation, type TripFix } from './locateOnLeg';
-import type { Trip } from './trip';
+import { ESTIMATE_DELAY_MS } from './progress';
+import type { Trip, TripPosition } from './trip';
 
 export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 export const MAX_FIX_ACCURACY_METERS = 100;
@@ -47,7 +48,22 @@ function moveToLocation(trip: Trip, { stopIndex, fraction }: LegLocation, now: n
   return { ...trip, position: { stopIndex, confirmedAt: now, ride } };
 }
 
-/** Returns `trip` itself if `fix` is stale, inaccurate, off the route or implausible. */
+function setDeviation(trip: Trip, deviation: TripPosition['deviation']): Trip {
+  const { position } = trip;
+  return position.deviation === deviation
+    ? trip
+    : { ...trip, position: { ...position, deviation } };
+}
+
+/** A single outlier is no deviation, and a replacement bus does not follow the tracks. */
+function applyOffRouteFix(trip: Trip, now: number): Trip {
+  const { ride, confirmedAt, deviation } = trip.position;
+  const isOffRoute =
+    ride !== null && !trip.leg.isReplacementBus && now - confirmedAt >= ESTIMATE_DELAY_MS;
+  return isOffRoute ? setDeviation(trip, deviation ?? 'offRoute') : trip;
+}
+
+/** Returns `trip` itself if `fix` changes nothing, as when it is stale or inaccurate. */
 export function applyFix(
   trip: Trip,
   fix: AgedTripFix,
@@ -60,14 +76,14 @@ export function applyFix(
   }
   const location = locateOnLeg(leg, fix, position.stopIndex, timetable);
   if (location === null || isBehindOnLoop(trip, location.stopIndex, now)) {
-    return trip;
+    return applyOffRouteFix(trip, now);
   }
 
   const isWaiting = position.ride === null;
   const isBehind = location.stopIndex < position.stopIndex;
   if ((isWaiting || isBehind) && isNearCurrentStop(trip, fix, timetable)) {
     return isWaiting
-      ? { ...trip, position: { ...position, confirmedAt: now } }
+      ? { ...trip, position: { stopIndex: position.stopIndex, confirmedAt: now, ride: null } }
       : moveToLocation(trip, { stopIndex: position.stopIndex, fraction: 0 }, now);
   }
   if (location.stopIndex < leg.exitIndex) {
@@ -78,6 +94,10 @@ export function applyFix(
   const runTimeMs = getRunTimeSeconds(leg, position.stopIndex, leg.exitIndex) * SECOND_MS;
   if (isWaiting && now - position.confirmedAt < runTimeMs * MIN_RUN_TIME_FRACTION) {
     return trip;
+  }
+  // After a planned change, a fix beyond the exit can come from the next line on the same tracks.
+  if (location.stopIndex > leg.exitIndex && trip.nextLeg === null) {
+    return setDeviation(trip, 'pastExit');
   }
   return moveToLocation(trip, { stopIndex: leg.exitIndex, fraction: 0 }, now);
 }

@@ -1,6 +1,7 @@
 import type { BoardingOption, Line, Station, TimetableIndex } from '@gleisfunk/timetable';
 
-import type { TripLeg } from './leg';
+import { findLegToStation, getStop, type TripLeg } from './leg';
+import type { TripRoute } from './trip';
 
 export interface ChangeOptionGroup {
   station: Station;
@@ -53,4 +54,25 @@ export function getUnavailableLines(
       line,
       reason: stationLineIds.includes(line.id) ? 'endsHere' : 'doesNotServe',
     }));
+}
+
+/**
+ * Returns the route after an unplanned change to `newLeg`. It keeps the chosen exit and the change
+ * planned there if `newLeg` leads to that exit, as after a diversion or a ride the wrong way.
+ */
+export function getRouteAfterChange(
+  { leg, nextLeg }: TripRoute,
+  newLeg: TripLeg,
+  timetable: TimetableIndex,
+): TripRoute {
+  const exitStationId = getStop(leg, leg.exitIndex).stationId;
+  const boardingStationId = getStop(newLeg, newLeg.boardingIndex).stationId;
+  const walkingTransfers = timetable.getStation(exitStationId)?.walkingTransfers ?? [];
+  const isChangeAtExit =
+    boardingStationId === exitStationId ||
+    walkingTransfers.some(({ stationId }) => stationId === boardingStationId);
+  const isPlannedLine = newLeg.line.id === nextLeg?.line.id;
+  const keepsExit = leg.isExitChosen && !isChangeAtExit && !isPlannedLine;
+  const legToExit = keepsExit ? findLegToStation(newLeg, exitStationId) : null;
+  return legToExit === null ? { leg: newLeg, nextLeg: null } : { leg: legToExit, nextLeg };
 }

@@ -129,8 +129,13 @@ export function findLeg(plan: LegPlan, timetable: TimetableIndex): TripLeg | nul
   if (leg === undefined || plan.exitStationId === undefined) {
     return leg ?? null;
   }
+  return findLegToStation(leg, plan.exitStationId);
+}
+
+/** Returns `leg` with its exit at the next visit of `exitStationId`, or `null` if none follows. */
+export function findLegToStation(leg: TripLeg, exitStationId: string): TripLeg | null {
   const exitIndex = leg.stops.findIndex(
-    ({ stationId }, index) => index > leg.boardingIndex && stationId === plan.exitStationId,
+    ({ stationId }, index) => index > leg.boardingIndex && stationId === exitStationId,
   );
   return exitIndex === -1 ? null : setLegExit(leg, exitIndex);
 }

@@ -13,7 +13,7 @@ import {
   getLeg,
   testNetwork,
 } from './testing/tripFixtures';
-import { boardVehicle, changeLeg, confirmStop } from './transitions';
+import { boardVehicle, changeRoute, confirmStop } from './transitions';
 
 const OWN = { lineId: 'L1', direction: 'toG' };
 const OWN_WITHOUT_DIRECTION = { lineId: 'L1', direction: null };
@@ -152,7 +152,8 @@ describe('a planned next line', () => {
 });
 
 it('no longer matches the previous line elsewhere after a change', () => {
-  const trip = changeLeg(createTestTrip(), getLeg({ ...NEXT_LINE, stationId: 'E' }), START_TIME);
+  const route = { leg: getLeg({ ...NEXT_LINE, stationId: 'E' }), nextLeg: null };
+  const trip = changeRoute(createTestTrip(), route, START_TIME);
   expect(getReason(trip, 'G', OWN)).toBe('none');
 });
 

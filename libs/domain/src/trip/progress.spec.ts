@@ -5,7 +5,7 @@ import { START_TIME, createTestTrip, getLeg } from './testing/tripFixtures';
 import {
   boardVehicle,
   changeExit,
-  changeLeg,
+  changeRoute,
   confirmStop,
   switchToReplacementBus,
 } from './transitions';
@@ -117,7 +117,8 @@ describe('the end of a trip', () => {
 
   it('is summarized over all legs', () => {
     const atChange = confirmStop(ridingTrip, 4, START_TIME);
-    const atExit = confirmStop(changeLeg(atChange, getLeg(NEXT_PLAN), START_TIME), 3, START_TIME);
+    const route = { leg: getLeg(NEXT_PLAN), nextLeg: null };
+    const atExit = confirmStop(changeRoute(atChange, route, START_TIME), 3, START_TIME);
     expect(summarizeTrip(atExit, 'arrived', START_TIME + 12 * MINUTE_MS)).toMatchObject({
       originName: 'B',
       destinationName: 'S',

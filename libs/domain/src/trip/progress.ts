@@ -17,6 +17,9 @@ export interface TripProgress {
 /** Derived from timestamps only, so it is right after any time without a timer or a fix. */
 export function getTripProgress({ leg, position }: Trip, now: number): TripProgress {
   const { ride, confirmedAt, stopIndex: confirmedIndex } = position;
+  if (position.deviation === 'pastExit') {
+    return { stopIndex: leg.exitIndex, isEstimated: false, elapsedSeconds: 0 };
+  }
   if (ride === null || confirmedIndex === leg.exitIndex) {
     return { stopIndex: confirmedIndex, isEstimated: false, elapsedSeconds: 0 };
   }
@@ -51,8 +54,9 @@ export function getMinutesToStop(trip: Trip, progress: TripProgress, stopIndex: 
  * a fix or a tap corrects it first. Returns `null` if no reminder applies.
  */
 export function getReminderTime({ leg, position }: Trip): number | null {
-  const { ride, confirmedAt, stopIndex } = position;
-  if (!leg.isExitChosen || ride === null || stopIndex === leg.exitIndex) {
+  const { ride, confirmedAt, deviation, stopIndex } = position;
+  const hasReachedExit = stopIndex === leg.exitIndex || deviation === 'pastExit';
+  if (!leg.isExitChosen || ride === null || hasReachedExit) {
     return null;
   }
   const reminderIndex = leg.exitIndex - 1;

@@ -1,4 +1,4 @@
-import { getStop, setLegExit, type TripLeg } from './leg';
+import { getStop, setLegExit } from './leg';
 import { getTripProgress } from './progress';
 import type { Trip, TripPosition, TripRoute } from './trip';
 
@@ -26,7 +26,7 @@ export function createTrip({ leg, nextLeg }: TripRoute, now: number): Trip {
 /** Starts the estimate from the current stop. */
 export function boardVehicle(trip: Trip, now: number): Trip {
   const ride = { boardedBy: 'tap', departedAt: now } as const;
-  return { ...trip, position: { ...trip.position, confirmedAt: now, ride } };
+  return { ...trip, position: { stopIndex: trip.position.stopIndex, confirmedAt: now, ride } };
 }
 
 /** Sets the position by a tap. At the boarding stop the rider is waiting again. */
@@ -39,14 +39,14 @@ export function confirmStop(trip: Trip, stopIndex: number, now: number): Trip {
   return stopIndex === boardingIndex ? waitingTrip : boardVehicle(waitingTrip, now);
 }
 
-/** Continues on `leg` from its boarding stop, and drops a planned change. */
-export function changeLeg(trip: Trip, leg: TripLeg, now: number): Trip {
+/** Continues the trip from the boarding stop of `leg`. */
+export function changeRoute(trip: Trip, { leg, nextLeg }: TripRoute, now: number): Trip {
   const stopCount = getTripProgress(trip, now).stopIndex - trip.leg.boardingIndex;
   const completedLeg = stopCount > 0 ? [{ line: trip.leg.line, stopCount }] : [];
   return {
     ...trip,
     leg,
-    nextLeg: null,
+    nextLeg,
     position: createWaitingPosition(leg.boardingIndex, now),
     completedLegs: [...trip.completedLegs, ...completedLeg],
   };
@@ -60,7 +60,8 @@ export function changeExit(trip: Trip, exitIndex: number | null): Trip {
     throw new RangeError(`exitIndex ${leg.exitIndex} is before the current stop ${stopIndex}`);
   }
   const isSameExit = leg.isExitChosen && leg.exitIndex === trip.leg.exitIndex;
-  return { ...trip, leg, nextLeg: isSameExit ? trip.nextLeg : null };
+  const position = { ...trip.position, deviation: undefined };
+  return { ...trip, leg, nextLeg: isSameExit ? trip.nextLeg : null, position };
 }
 
 /** Keeps the stops, the exit and a planned change. The rider waits for the bus at `stopIndex`. */

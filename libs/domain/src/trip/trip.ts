@@ -18,6 +18,8 @@ const tripPositionSchema = z.object({
       departedAt: z.number(),
     }),
   ),
+  /** Set by a good fix that contradicts the plan. The next fix on the route or tap removes it. */
+  deviation: z.optional(z.enum(['offRoute', 'pastExit'])),
 });
 export type TripPosition = z.infer<typeof tripPositionSchema>;
 

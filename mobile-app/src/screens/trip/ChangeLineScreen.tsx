@@ -37,11 +37,13 @@ function ChangeLineForm({ trip }: { trip: Trip }): ReactElement {
   const stores = useStores();
   const actions = stores.trip.getState();
   // Fixed at opening, so that the list does not change under the rider's finger.
-  const [{ leg, nextLeg }] = useState(trip);
+  const [{ leg, nextLeg, position }] = useState(trip);
   const [progress] = useState(() => getTripProgress(trip, stores.clock.getState().getNow()));
   const [station, setStation] = useState(() => getStopAsStation(leg, progress.stopIndex));
   const { stopIndex } = station;
-  const isOnRoute = stopIndex !== null && stopIndex < leg.exitIndex;
+  const hasDeviated = position.deviation !== undefined;
+  const isOnRoute =
+    stopIndex !== null && stopIndex >= leg.boardingIndex && stopIndex < leg.exitIndex;
 
   function applyChange(change: () => void): void {
     playHaptic('success');
@@ -55,6 +57,7 @@ function ChangeLineForm({ trip }: { trip: Trip }): ReactElement {
         leg={leg}
         station={station}
         isEstimated={progress.isEstimated && stopIndex === progress.stopIndex}
+        needsCorrection={hasDeviated}
         onChangeStation={setStation}
       />
       {nextLeg !== null && (
@@ -79,7 +82,7 @@ function ChangeLineForm({ trip }: { trip: Trip }): ReactElement {
       )}
       <LineChoices
         station={station}
-        excludedLeg={isOnRoute && !leg.isReplacementBus ? leg : null}
+        excludedLeg={isOnRoute && !leg.isReplacementBus && !hasDeviated ? leg : null}
         onSelectLeg={(newLeg) => applyChange(() => actions.changeLine(newLeg))}
       />
     </>

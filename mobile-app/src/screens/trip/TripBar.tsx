@@ -1,4 +1,4 @@
-import { getMostSevereType, getStop, getTripProgress, type Trip } from '@gleisfunk/domain';
+import { getMostSevereType, type Trip } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 
 import { AppPressable } from '../../components/AppPressable';
@@ -8,9 +8,11 @@ import { Icon } from '../../components/Icon';
 import { formatLineName } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import { openTripTab } from '../../navigation/openTripTab';
-import { useAppStore, useNow } from '../../store/hooks';
+import { useAppStore } from '../../store/hooks';
 import { HeroColorProvider, createStyles } from '../../theme';
+import { getHeadline } from './getHeadline';
 import { LegBadge } from './LegBadge';
+import { useDisplayedStop } from './useDisplayedStop';
 import { useMatchingReports } from './useMatchingReports';
 
 /** Sits above the tabs during a trip. */
@@ -29,11 +31,10 @@ function TripBarContent({ trip }: { trip: Trip }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const reports = useMatchingReports();
-  const { leg, nextLeg } = trip;
-  const { stopIndex, isEstimated } = getTripProgress(trip, useNow());
-  const station = getStop(leg, Math.min(stopIndex + 1, leg.exitIndex)).name;
-  const exitKey = nextLeg === null ? 'exit' : 'change';
-  const text = t(`trip.bar.${stopIndex < leg.exitIndex ? 'next' : exitKey}`, { station });
+  const { leg } = trip;
+  const { stopIndex, isEstimated } = useDisplayedStop(trip);
+  const { kind, stopName } = getHeadline(trip, stopIndex);
+  const text = t(`trip.bar.${kind}`, { station: stopName });
   const severestType = getMostSevereType(reports);
   const labels = [
     t('trip.bar.label'),

@@ -1,17 +1,11 @@
 import type { LocatedReport } from '@gleisfunk/domain';
-import { useMemo } from 'react';
 
+import { useFilteredReports } from '../../components/report/useFilteredReports';
 import { useRankedReports } from '../../components/report/useRankedReports';
 import { useAppStore } from '../../store/hooks';
 
 /** Returns the reports that match the trip, ranked by score. */
 export function useMatchingReports(): LocatedReport[] {
-  const reports = useAppStore('reports', (state) => state.reports);
   const matchesByReportId = useAppStore('trip', (state) => state.matchesByReportId);
-  return useRankedReports(
-    useMemo(
-      () => reports.filter(({ id }) => matchesByReportId.has(id)),
-      [reports, matchesByReportId],
-    ),
-  );
+  return useRankedReports(useFilteredReports(({ id }) => matchesByReportId.has(id)));
 }

@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -68,6 +69,14 @@ it.each([
 ])('schedules a delay of %d ms as %d s', async (delayMs, seconds) => {
   await notifier.schedule(NOTIFICATION, delayMs);
   expect(getRequest().trigger).toEqual({ type: 'timeInterval', seconds, channelId: 'alerts' });
+});
+
+it.each([
+  ['id-1', true],
+  ['id-2', false],
+])('reports whether %s is scheduled: %s', async (notificationId, expected) => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'id-1' }]);
+  expect(await notifier.isScheduled(notificationId)).toBe(expected);
 });
 
 it('cancels by id', async () => {

@@ -51,6 +51,10 @@ export function createExpoLocalNotifier(): LocalNotifier {
         seconds: Math.max(1, Math.round(delayMs / 1000)),
         channelId: notification.channel,
       }),
+    async isScheduled(notificationId) {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.some(({ identifier }) => identifier === notificationId);
+    },
     cancel: (notificationId) => Notifications.cancelScheduledNotificationAsync(notificationId),
     onOpen(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {

@@ -14,7 +14,7 @@ const MIN_TICK_INTERVAL_MS = 4000;
 type TripPermission = 'location' | 'notifications';
 
 /** `foreground` tracking stops when the screen locks. `failed`: for example, services are off. */
-type TrackingStatus = 'off' | 'foreground' | 'background' | 'failed';
+type TrackingStatus = 'off' | 'unauthorized' | 'foreground' | 'background' | 'failed';
 
 interface TripDeviceState {
   permissions: Record<TripPermission, PermissionStatus>;
@@ -92,14 +92,15 @@ export function createTripDeviceStore(
       notifications: await localNotifier.getPermission(),
     };
     const { trackingStatus } = store.getState();
-    if (trip.getState().trip === null || permissions.location !== 'granted') {
+    const hasTrip = trip.getState().trip !== null;
+    if (!hasTrip || permissions.location !== 'granted') {
       // This also ends updates that the system has restored for an earlier process.
       await locationProvider.stopTracking();
-      store.setState({ permissions, trackingStatus: 'off' });
-    } else if (trackingStatus === 'off' || trackingStatus === 'failed') {
-      store.setState({ permissions, trackingStatus: await startTracking() });
-    } else {
+      store.setState({ permissions, trackingStatus: hasTrip ? 'unauthorized' : 'off' });
+    } else if (trackingStatus === 'background' || trackingStatus === 'foreground') {
       store.setState({ permissions });
+    } else {
+      store.setState({ permissions, trackingStatus: await startTracking() });
     }
   }
 

@@ -2,9 +2,10 @@ import {
   applyFix,
   boardVehicle,
   changeExit,
-  changeLeg,
+  changeRoute,
   confirmStop,
   createTrip,
+  getRouteAfterChange,
   hasArrived,
   hasTimedOut,
   markReportsAsListed,
@@ -92,11 +93,16 @@ export async function createTripStore(
     confirmStop: (stopIndex) => updateTrip((trip, now) => confirmStop(trip, stopIndex, now)),
     applyFix: (fix) => withTrip((trip) => handleFix(trip, fix)),
     changeExit: (exitIndex) => updateTrip((trip) => markListed(changeExit(trip, exitIndex))),
-    changeLine: (leg) => withTrip((trip) => continueOnLeg(trip, leg, 'unplanned')),
+    changeLine: (leg) =>
+      withTrip((trip) => {
+        const route = getRouteAfterChange(trip, leg, timetable.getState().index);
+        continueOnRoute(trip, route, 'unplanned');
+      }),
     takePlannedChange: () =>
       withTrip((trip) => {
         if (trip.nextLeg !== null) {
-          continueOnLeg(confirmStop(trip, trip.leg.exitIndex, getNow()), trip.nextLeg, 'planned');
+          const route = { leg: trip.nextLeg, nextLeg: null };
+          continueOnRoute(confirmStop(trip, trip.leg.exitIndex, getNow()), route, 'planned');
         }
       }),
     switchToReplacementBus: (stopIndex) =>
@@ -160,17 +166,18 @@ export async function createTripStore(
     withTrip((trip) => commitTrip(update(trip, getNow())));
   }
 
-  function continueOnLeg(trip: Trip, leg: TripLeg, kind: 'planned' | 'unplanned'): void {
+  function continueOnRoute(trip: Trip, route: TripRoute, kind: 'planned' | 'unplanned'): void {
     track({ name: 'lineChanged', kind });
-    commitTrip(markListed(changeLeg(trip, leg, getNow())));
+    commitTrip(markListed(changeRoute(trip, route, getNow())));
   }
 
   function handleFix(trip: Trip, fix: LocationFix): void {
     const ageMs = context.deviceClock.getNow() - fix.timestamp;
     const movedTrip = applyFix(trip, { ...fix, ageMs }, timetable.getState().index, getNow());
-    const { stopIndex, ride } = movedTrip.position;
+    const { deviation, stopIndex, ride } = movedTrip.position;
     if (
       stopIndex !== trip.position.stopIndex ||
+      deviation !== trip.position.deviation ||
       ride?.boardedBy !== trip.position.ride?.boardedBy
     ) {
       commitTrip(movedTrip);

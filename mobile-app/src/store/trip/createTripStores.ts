@@ -8,6 +8,7 @@ import {
 } from './createTripPreferencesStore';
 import { createTripStore, type TripStore } from './createTripStore';
 import { watchExitReminder } from './watchExitReminder';
+import { watchMissedExit } from './watchMissedExit';
 import { watchTripAlerts } from './watchTripAlerts';
 
 export interface TripStores {
@@ -27,6 +28,7 @@ export async function createTripStores(
   const tripDevice = createTripDeviceStore(context, { ...core, trip, tripPreferences });
   const stores = { alerts, trip, tripDevice, tripPreferences };
   watchTripAlerts(context, { ...core, ...stores });
+  watchMissedExit(context, { ...core, ...stores });
   await watchExitReminder(context, { ...core, ...stores });
   return stores;
 }

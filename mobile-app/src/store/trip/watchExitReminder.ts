@@ -15,19 +15,32 @@ const NOTIFICATION_ID = 'exit-reminder';
 /** A smaller shift of the due time is not worth a call to the operating system. */
 const RESCHEDULE_THRESHOLD_MS = 15 * SECOND_MS;
 
-/** A reminder was premature, and is repeated, if a correction moves it this far into the future. */
+/** A reminder was premature, and is repeated, if a correction postpones it by more than this. */
 const REPEAT_THRESHOLD_MS = 2 * MINUTE_MS;
 
 /** The banner for a reminder that the system delivered longer ago would mislead. */
 const MAX_BANNER_DELAY_MS = MINUTE_MS;
 
 const reminderSchema = z.nullable(
-  z.object({ exitKey: z.string(), dueAt: z.number(), isDelivered: z.boolean() }),
+  z.object({
+    exitKey: z.string(),
+    dueAt: z.number(),
+    /** Whether a fix or a tap, not only the estimate, has reached the stop before the exit. */
+    isConfirmed: z.boolean(),
+    isDelivered: z.boolean(),
+  }),
 );
 type Reminder = z.infer<typeof reminderSchema>;
+type ReminderTiming = Pick<NonNullable<Reminder>, 'dueAt' | 'isConfirmed'>;
 
 function getExitKey({ startedAt, leg }: Trip): string {
   return [startedAt, leg.line.id, leg.direction, leg.exitIndex].join(' ');
+}
+
+/** At the stop before the exit, each fix moves `dueAt`, which is no correction. */
+function isPremature(earlier: ReminderTiming, corrected: ReminderTiming): boolean {
+  const isStillConfirmed = earlier.isConfirmed && corrected.isConfirmed;
+  return !isStillConfirmed && corrected.dueAt - earlier.dueAt > REPEAT_THRESHOLD_MS;
 }
 
 function createReminderNotification({ leg, nextLeg }: Trip, t: Translate): LocalNotification {
@@ -80,6 +93,11 @@ export async function watchExitReminder(
     }
   }
 
+  async function presentAtOnce(notification: LocalNotification): Promise<void> {
+    await localNotifier.cancel(NOTIFICATION_ID);
+    await localNotifier.present(notification);
+  }
+
   function updateReminder(): void {
     const { trip } = tripStore.getState();
     const dueAt = trip && getReminderTime(trip);
@@ -90,28 +108,33 @@ export async function watchExitReminder(
 
     const now = clock.getState().getNow();
     const exitKey = getExitKey(trip);
-    const current = reminder?.exitKey === exitKey ? reminder : null;
-    const notification = createReminderNotification(
-      trip,
-      getTranslator(settings.getState().locale),
-    );
-    const showBanner = () => alerts.getState().showBanner({ ...notification, report: null });
-    const isPremature = dueAt - now > REPEAT_THRESHOLD_MS;
+    const isConfirmed = trip.position.stopIndex === trip.leg.exitIndex - 1;
+    const due = { exitKey, dueAt, isConfirmed };
+    const current = reminder?.exitKey === exitKey && !isPremature(reminder, due) ? reminder : null;
+    const t = getTranslator(settings.getState().locale);
+    const notification = createReminderNotification(trip, t);
 
-    if (current !== null && (current.isDelivered || current.dueAt <= now) && !isPremature) {
-      if (!current.isDelivered) {
-        setReminder({ ...current, isDelivered: true });
-        if (now - current.dueAt <= MAX_BANNER_DELAY_MS) {
-          showBanner();
+    if (current?.isDelivered) {
+      if (isConfirmed && !current.isConfirmed) {
+        setReminder({ ...current, isConfirmed });
+      }
+    } else if (current !== null && current.dueAt <= now) {
+      setReminder({ ...current, isConfirmed, isDelivered: true });
+      enqueue(async () => {
+        // Android 14 delivers late unless the rider has allowed exact alarms.
+        if (await localNotifier.isScheduled(NOTIFICATION_ID)) {
+          await presentAtOnce(notification);
         }
+      });
+      if (now - current.dueAt <= MAX_BANNER_DELAY_MS) {
+        alerts.getState().showBanner({ ...notification, report: null });
       }
     } else if (dueAt <= now) {
-      setReminder({ exitKey, dueAt, isDelivered: true });
-      enqueue(() => localNotifier.cancel(NOTIFICATION_ID));
-      enqueue(() => localNotifier.present(notification));
-      showBanner();
+      setReminder({ ...due, isDelivered: true });
+      enqueue(() => presentAtOnce(notification));
+      alerts.getState().showBanner({ ...notification, report: null });
     } else if (current === null || Math.abs(dueAt - current.dueAt) >= RESCHEDULE_THRESHOLD_MS) {
-      setReminder({ exitKey, dueAt, isDelivered: false });
+      setReminder({ ...due, isDelivered: false });
       enqueue(() => localNotifier.schedule(notification, dueAt - now));
     }
   }

@@ -19,11 +19,12 @@ export function watchTripAlerts(context: StoreContext, stores: CoreStores & Trip
   const { activity, alerts, clock, reports, settings, timetable, tripPreferences } = stores;
 
   function shouldAlert(report: LocatedReport, trip: Trip): boolean {
+    // A confirmation by others is news only to a rider who has not acted on the report or denied it.
+    const action = activity.getState().getAction(report.id);
     return (
       stores.trip.getState().matchesByReportId.has(report.id) &&
       isNewOrNewlyConfirmed(report, trip) &&
-      // The rider knows a report that they wrote or voted on.
-      activity.getState().getAction(report.id) === null &&
+      (action === null || action === 'deny') &&
       !tripPreferences.getState().mutedReportTypes.includes(report.type) &&
       alerts.getState().canRaiseAlert('trip', report.id)
     );

@@ -8,6 +8,7 @@ export const alerts: Messages['alerts'] = {
     nextLine: '%{event} bei deinem Anschluss %{line}',
     stopAhead: '%{event} an einem Halt vor dir',
     oppositeDirection: '%{event} in der Gegenrichtung',
+    nextLineOppositeDirection: '%{event} auf Linie %{line} in der Gegenrichtung',
     transfer: '%{event} an einem Umstieg',
     transferLine: '%{event} am Umstieg zu %{line}',
   },

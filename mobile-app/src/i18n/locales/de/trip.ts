@@ -71,9 +71,10 @@ export const trip: Messages['trip'] = {
     cancel: 'Fahrt behalten',
   },
   hero: {
-    nextStop: 'Nächster Halt',
-    exitHere: 'Hier aussteigen',
-    changeHere: 'Hier umsteigen',
+    next: 'Nächster Halt',
+    exit: 'Hier aussteigen',
+    change: 'Hier umsteigen',
+    passed: 'Ausstieg verpasst',
     estimated: 'geschätzt, kein GPS',
   },
   bar: {
@@ -81,6 +82,7 @@ export const trip: Messages['trip'] = {
     next: 'Nächster Halt: %{station}',
     exit: 'Aussteigen: %{station}',
     change: 'Umsteigen: %{station}',
+    passed: 'Verpasst: %{station}',
   },
   prompt: {
     waiting: 'Einstieg: %{station}',
@@ -88,6 +90,17 @@ export const trip: Messages['trip'] = {
     board: 'Bin drin',
     change: 'Umsteigen in %{line}',
     arrivalHint: 'Noch nicht da? Tippe auf deinen aktuellen Halt.',
+  },
+  deviation: {
+    action: 'Fahrt anpassen',
+    offRoute: {
+      title: 'Nicht auf dieser Strecke?',
+      message: 'Dein Standort liegt woanders. Falsche Richtung oder eine Umleitung?',
+    },
+    pastExit: {
+      title: 'Du bist an %{station} vorbei',
+      message: 'Steig am nächsten Halt aus und fahr zurück.',
+    },
   },
   arrival: {
     title: '%{station} erreicht?',

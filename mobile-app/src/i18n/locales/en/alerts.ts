@@ -6,6 +6,7 @@ export const alerts = {
     nextLine: '%{event} on %{line}, your next line',
     stopAhead: '%{event} at a stop ahead',
     oppositeDirection: '%{event} in the other direction',
+    nextLineOppositeDirection: '%{event} on %{line} in the other direction',
     transfer: '%{event} at a transfer',
     transferLine: '%{event} at the %{line} transfer',
   },

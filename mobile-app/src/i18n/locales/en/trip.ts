@@ -69,9 +69,10 @@ export const trip = {
     cancel: 'Keep current trip',
   },
   hero: {
-    nextStop: 'Next stop',
-    exitHere: 'Get off here',
-    changeHere: 'Change here',
+    next: 'Next stop',
+    exit: 'Get off here',
+    change: 'Change here',
+    passed: 'Missed stop',
     estimated: 'estimated, no GPS here',
   },
   bar: {
@@ -79,6 +80,7 @@ export const trip = {
     next: 'Next: %{station}',
     exit: 'Get off: %{station}',
     change: 'Change: %{station}',
+    passed: 'Missed: %{station}',
   },
   prompt: {
     waiting: 'Waiting at %{station}',
@@ -86,6 +88,17 @@ export const trip = {
     board: 'I’m on board',
     change: 'Change to %{line}',
     arrivalHint: 'Not there yet? Tap the stop you’re at.',
+  },
+  deviation: {
+    action: 'Update trip',
+    offRoute: {
+      title: 'Not on this route?',
+      message: 'Your location is somewhere else. Wrong direction, or a diversion?',
+    },
+    pastExit: {
+      title: 'You’ve passed %{station}',
+      message: 'Get off at the next stop and ride back.',
+    },
   },
   arrival: {
     title: 'Arrived at %{station}?',

@@ -3,11 +3,12 @@ import type { Messages } from '../en';
 export const alerts: Messages['alerts'] = {
   delayMinutes: 'Retraso de %{minutes} min',
   reasons: {
-    platform: '%{event} en tu andén',
+    platform: '%{event} en tu parada',
     line: '%{event} en tu línea',
     nextLine: '%{event} en tu próxima línea, %{line}',
     stopAhead: '%{event} en una próxima parada',
     oppositeDirection: '%{event} en sentido contrario',
+    nextLineOppositeDirection: '%{event} en la línea %{line}, en sentido contrario',
     transfer: '%{event} en un transbordo',
     transferLine: '%{event} en el transbordo a %{line}',
   },

@@ -72,9 +72,10 @@ export const trip: Messages['trip'] = {
     cancel: 'Mantener el actual',
   },
   hero: {
-    nextStop: 'Próxima parada',
-    exitHere: 'Baja aquí',
-    changeHere: 'Haz transbordo aquí',
+    next: 'Próxima parada',
+    exit: 'Baja aquí',
+    change: 'Haz transbordo aquí',
+    passed: 'Parada pasada',
     estimated: 'estimada, sin GPS',
   },
   bar: {
@@ -82,6 +83,7 @@ export const trip: Messages['trip'] = {
     next: 'Próxima: %{station}',
     exit: 'Baja en %{station}',
     change: 'Transbordo en %{station}',
+    passed: 'Te has pasado %{station}',
   },
   prompt: {
     waiting: 'Esperando en %{station}',
@@ -89,6 +91,17 @@ export const trip: Messages['trip'] = {
     board: 'Ya he subido',
     change: 'Cambiar a %{line}',
     arrivalHint: '¿Aún no? Toca la parada en la que estás.',
+  },
+  deviation: {
+    action: 'Ajustar viaje',
+    offRoute: {
+      title: '¿No vas por esta ruta?',
+      message: 'Tu ubicación está en otro sitio. ¿Sentido equivocado o un desvío?',
+    },
+    pastExit: {
+      title: 'Te has pasado %{station}',
+      message: 'Baja en la próxima parada y vuelve atrás.',
+    },
   },
   arrival: {
     title: '¿Has llegado a %{station}?',

@@ -8,6 +8,7 @@ export const alerts: Messages['alerts'] = {
     nextLine: 'Sonraki hattın %{line}: %{event}',
     stopAhead: 'İlerideki durakta: %{event}',
     oppositeDirection: 'Karşı yönde: %{event}',
+    nextLineOppositeDirection: '%{line} hattında, karşı yönde: %{event}',
     transfer: 'Aktarma noktasında: %{event}',
     transferLine: '%{line} aktarmasında: %{event}',
   },
@@ -43,11 +44,11 @@ export const alerts: Messages['alerts'] = {
   permissions: {
     allow: {
       location: 'Konuma izin ver',
-      notifications: 'Bildirimlere izin ver',
+      notifications: 'Telefon uyarılarına izin ver',
     },
-    notificationsTitle: 'Bildirimler kapalı',
+    notificationsTitle: 'Telefon uyarıları kapalı',
     notifications:
-      'Uyarıları yalnızca uygulamada alırsın. Kilit ekranında görmek için bildirimlere izin ver.',
+      'Uyarıları yalnızca uygulamada alırsın. Kilit ekranında görmek için telefon uyarılarına izin ver.',
     keepOpenTitle: 'Uyarılar için uygulamayı açık tut',
     location: 'Konum olmadan uygulama telefon kilitliyken çalışamaz. Yerin tahmin edilir.',
     trackingFailed: 'Konum kullanılamıyor. Konum servislerinin açık olduğundan emin ol.',

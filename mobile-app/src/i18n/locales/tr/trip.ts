@@ -33,7 +33,7 @@ export const trip: Messages['trip'] = {
   },
   recent: {
     title: 'Son yolculuklar',
-    footnote: 'Yalnızca bu telefonda saklanır. Yolculuk, konumunu ve bildirimleri kullanır.',
+    footnote: 'Yalnızca bu telefonda saklanır. Yolculuk, konumunu ve telefon uyarılarını kullanır.',
     then: 'sonra %{line}',
     clear: 'Temizle',
     clearTitle: 'Son yolculuklar temizlensin mi?',
@@ -45,7 +45,7 @@ export const trip: Messages['trip'] = {
     pickPlatform: 'Hattını ve yönünü seç',
     pickExit: 'Hemen başla ya da ineceğin durağı seç',
     permissions:
-      'Konum, duraklarını yalnızca bu telefonda izler; bildirimler uyarıları kilit ekranına getirir.',
+      'Konum, duraklarını yalnızca bu telefonda izler; telefon uyarıları kilit ekranında görünür.',
     empty: {
       title: 'Buradan kalkış yok',
       message: 'Tarifede bu istasyondan kalkan bir hat yok.',
@@ -72,9 +72,10 @@ export const trip: Messages['trip'] = {
     cancel: 'Mevcut yolculuk kalsın',
   },
   hero: {
-    nextStop: 'Sonraki durak',
-    exitHere: 'Burada in',
-    changeHere: 'Burada aktarma yap',
+    next: 'Sonraki durak',
+    exit: 'Burada in',
+    change: 'Burada aktarma yap',
+    passed: 'Kaçırılan durak',
     estimated: 'tahmini, GPS yok',
   },
   bar: {
@@ -82,6 +83,7 @@ export const trip: Messages['trip'] = {
     next: 'Sonraki: %{station}',
     exit: 'İniş: %{station}',
     change: 'Aktarma: %{station}',
+    passed: 'Kaçırdın: %{station}',
   },
   prompt: {
     waiting: 'Biniş: %{station}',
@@ -89,6 +91,17 @@ export const trip: Messages['trip'] = {
     board: 'Bindim',
     change: '%{line} hattına geç',
     arrivalHint: 'Henüz varmadın mı? Bulunduğun durağa dokun.',
+  },
+  deviation: {
+    action: 'Yolculuğu güncelle',
+    offRoute: {
+      title: 'Bu güzergâhta değil misin?',
+      message: 'Konumun başka bir yerde. Ters yöne mi bindin, güzergâh mı değişti?',
+    },
+    pastExit: {
+      title: '%{station} durağını geçtin',
+      message: 'Sonraki durakta in ve geri dön.',
+    },
   },
   arrival: {
     title: '%{station} durağına vardın mı?',

@@ -1,4 +1,4 @@
-import { getStop, getTripProgress, type Trip } from '@gleisfunk/domain';
+import { getStop, type Trip } from '@gleisfunk/domain';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,10 +6,11 @@ import { FeedStatusNotice } from '../../../components/report/FeedStatusNotice';
 import { PendingReports } from '../../../components/report/PendingReports';
 import { Screen } from '../../../components/Screen';
 import { TicketReminder } from '../../../components/TicketReminder';
-import { useAppStore, useNow } from '../../../store/hooks';
+import { useAppStore } from '../../../store/hooks';
 import { NoticeBanners } from '../../notices/NoticeBanners';
 import { LocationPermissionNotice, NotificationPermissionNotice } from '../PermissionNotices';
 import { Timeline } from '../timeline/Timeline';
+import { useDisplayedStop } from '../useDisplayedStop';
 import { useMatchingReports } from '../useMatchingReports';
 import { ElsewhereSection } from './ElsewhereSection';
 import { NextLegSection } from './NextLegSection';
@@ -24,7 +25,7 @@ const LONG_TIMELINE_STOP_COUNT = 8;
 
 export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
   const { leg, nextLeg } = trip;
-  const progress = getTripProgress(trip, useNow());
+  const progress = useDisplayedStop(trip);
   const reports = useMatchingReports();
   const currentStationId = getStop(leg, progress.stopIndex).stationId;
   const routeStationIds = useMemo(
@@ -60,7 +61,7 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
         <NoticeBanners stationIds={routeStationIds} />
         <PendingReports />
         {isElsewhereFirst && <ElsewhereSection reports={elsewhereReports} />}
-        <Timeline trip={trip} progress={progress} reports={reports} />
+        <Timeline trip={trip} reports={reports} />
         {nextLeg !== null && <NextLegSection nextLeg={nextLeg} reports={nextLegReports} />}
         {!isElsewhereFirst && <ElsewhereSection reports={elsewhereReports} />}
         {!isWaiting && permissionNotices}

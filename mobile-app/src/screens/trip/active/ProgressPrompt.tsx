@@ -1,4 +1,5 @@
-import { getStop, type Trip, type TripProgress } from '@gleisfunk/domain';
+import { getStop, type Trip } from '@gleisfunk/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,22 +9,39 @@ import { Card } from '../../../components/Card';
 import { formatDirection } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useStores } from '../../../store/hooks';
+import type { DisplayedStop } from '../useDisplayedStop';
 import { useHasLargeText } from '../../../theme';
 import { LegBadge } from '../LegBadge';
 
 interface ProgressPromptProps {
   trip: Trip;
-  progress: TripProgress;
+  progress: DisplayedStop;
 }
 
-/** Offers the one tap that the trip waits for: boarding, the planned change or the arrival. */
+/** Offers the one tap that the trip waits for: boarding, a change or the arrival. */
 export function ProgressPrompt({ trip, progress }: ProgressPromptProps): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { boardVehicle, confirmStop, takePlannedChange } = useStores().trip.getState();
-  const { leg, nextLeg, position } = trip;
+  const { leg, nextLeg } = trip;
+  const { deviation, ride } = trip.position;
   const station = getStop(leg, progress.stopIndex).name;
   const isAtExit = progress.stopIndex === leg.exitIndex;
 
+  // A rider who has got off at the estimated exit is off the route too.
+  if (deviation === 'pastExit' || (deviation === 'offRoute' && !isAtExit)) {
+    const exitName = getStop(leg, leg.exitIndex).name;
+    return (
+      <PromptCard
+        title={t(`trip.deviation.${deviation}.title`, { station: exitName })}
+        message={t(`trip.deviation.${deviation}.message`)}
+        action={{
+          label: t('trip.deviation.action'),
+          onPress: () => navigation.navigate('ChangeLine'),
+        }}
+      />
+    );
+  }
   if (isAtExit && nextLeg !== null) {
     const label = t('trip.prompt.change', { line: nextLeg.line.shortName });
     return (
@@ -44,7 +62,7 @@ export function ProgressPrompt({ trip, progress }: ProgressPromptProps): ReactEl
       />
     );
   }
-  if (position.ride === null) {
+  if (ride === null) {
     return (
       <PromptCard
         title={t('trip.prompt.waiting', { station })}

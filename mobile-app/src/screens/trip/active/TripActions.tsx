@@ -1,4 +1,4 @@
-import { getStop, type Trip, type TripProgress } from '@gleisfunk/domain';
+import { getStop, type Trip } from '@gleisfunk/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore } from '../../../store/hooks';
+import type { DisplayedStop } from '../useDisplayedStop';
 import { StopList } from '../planning/StopList';
 
 export function TripActions({
@@ -15,7 +16,7 @@ export function TripActions({
   progress,
 }: {
   trip: Trip;
-  progress: TripProgress;
+  progress: DisplayedStop;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,4 +1,4 @@
-import { getMinutesToStop, getStop, type Trip, type TripProgress } from '@gleisfunk/domain';
+import { getMinutesToStop, getTripProgress, type Trip } from '@gleisfunk/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,23 +10,33 @@ import { formatDirection } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore } from '../../../store/hooks';
 import { useHasLargeText } from '../../../theme';
+import { getHeadline } from '../getHeadline';
 import { LegBadge } from '../LegBadge';
+import type { DisplayedStop } from '../useDisplayedStop';
 
 const LONG_NAME_LENGTH = 20;
 const NO_BREAK_SPACE = '\u00a0';
 
-export function TripHero({ trip, progress }: { trip: Trip; progress: TripProgress }): ReactElement {
+export function TripHero({
+  trip,
+  progress,
+}: {
+  trip: Trip;
+  progress: DisplayedStop;
+}): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const endTrip = useAppStore('trip', (state) => state.endTrip);
   const [isEndSheetVisible, setIsEndSheetVisible] = useState(false);
-  const { leg, nextLeg } = trip;
+  const { leg } = trip;
   const stopCount = leg.exitIndex - progress.stopIndex;
-  const exitKey = nextLeg === null ? 'exitHere' : 'changeHere';
-  const caption = t(`trip.hero.${stopCount > 0 ? 'nextStop' : exitKey}`);
-  const stopName = getStop(leg, Math.min(progress.stopIndex + 1, leg.exitIndex)).name;
-  const minutes = getMinutesToStop(trip, progress, leg.exitIndex);
+  const { kind, stopName } = getHeadline(trip, progress.stopIndex);
+  const caption = t(`trip.hero.${kind}`);
+  const estimateNote = t(trip.position.deviation ? 'trip.estimated' : 'trip.hero.estimated');
+  const minutes = useAppStore('clock', ({ now }) =>
+    getMinutesToStop(trip, getTripProgress(trip, now), leg.exitIndex),
+  );
 
   return (
     <>
@@ -54,7 +64,7 @@ export function TripHero({ trip, progress }: { trip: Trip; progress: TripProgres
       </View>
       <View accessible>
         <AppText variant="callout" color="onHeroMuted">
-          {progress.isEstimated ? `${caption} · ${t('trip.hero.estimated')}` : caption}
+          {progress.isEstimated ? `${caption} · ${estimateNote}` : caption}
         </AppText>
         <AppText
           testID="next-stop"

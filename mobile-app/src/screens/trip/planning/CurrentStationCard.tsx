@@ -9,6 +9,9 @@ import { Sheet } from '../../../components/Sheet';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { StopList } from './StopList';
 
+/** Stops before the boarding stop are listed for a rider who went the wrong way. */
+const EARLIER_STOP_COUNT = 3;
+
 export interface CurrentStation {
   stationId: string;
   name: string;
@@ -25,13 +28,15 @@ interface CurrentStationCardProps {
   leg: TripLeg;
   station: CurrentStation;
   isEstimated: boolean;
+  /** Opens the choice of a station at once, because `station` is known to be wrong. */
+  needsCorrection: boolean;
   onChangeStation(station: CurrentStation): void;
 }
 
 export function CurrentStationCard(props: CurrentStationCardProps): ReactElement {
-  const { leg, station, isEstimated, onChangeStation } = props;
+  const { leg, station, isEstimated, needsCorrection, onChangeStation } = props;
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(needsCorrection);
 
   function selectStation(selectedStation: CurrentStation): void {
     setIsSheetVisible(false);
@@ -70,7 +75,7 @@ export function CurrentStationCard(props: CurrentStationCardProps): ReactElement
         <StationSearch onSelectStation={selectSearchResult}>
           <StopList
             leg={leg}
-            firstIndex={leg.boardingIndex}
+            firstIndex={Math.max(0, leg.boardingIndex - EARLIER_STOP_COUNT)}
             selectedIndex={station.stopIndex}
             showsMinutes={false}
             onSelectStop={(stopIndex) => selectStation(getStopAsStation(leg, stopIndex))}

@@ -1,12 +1,12 @@
-import { getStop, getStopTransfers, type LocatedReport, type TripLeg } from '@gleisfunk/domain';
-import { memo, useMemo, type ReactElement } from 'react';
+import { getStop, type LocatedReport, type StopTransfers, type TripLeg } from '@gleisfunk/domain';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { areRowPropsEqual } from '../../../components/report/areRowPropsEqual';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { useTimetable } from '../../../store/hooks';
 import { getLineStrokeColor, useTheme } from '../../../theme';
 import { MatchRow } from './MatchRow';
 import { selectVisibleTransfers } from './selectVisibleTransfers';
@@ -22,6 +22,7 @@ interface StopRowProps {
   hasPlannedChange: boolean;
   minutes: number;
   reports: readonly LocatedReport[] | undefined;
+  transfers: StopTransfers;
   impairedLineIds: readonly string[];
   onPress(stopIndex: number): void;
 }
@@ -47,15 +48,10 @@ function getMarkerStyle({ stopIndex, currentIndex }: StopRowProps, isMajor: bool
 }
 
 export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement {
-  const { leg, stopIndex, currentIndex, minutes, reports, impairedLineIds } = props;
+  const { leg, stopIndex, currentIndex, minutes, reports, transfers, impairedLineIds } = props;
   const { t } = useTranslation();
   const theme = useTheme();
-  const timetable = useTimetable();
   const { name, stationId } = getStop(leg, stopIndex);
-  const transfers = useMemo(
-    () => getStopTransfers(stationId, leg.line.id, timetable),
-    [stationId, leg.line.id, timetable],
-  );
 
   const isPassed = stopIndex < currentIndex;
   const isExit = stopIndex === leg.exitIndex;
@@ -119,7 +115,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
       </View>
     </View>
   );
-});
+}, areRowPropsEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 4 },

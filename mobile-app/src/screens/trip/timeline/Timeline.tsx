@@ -2,11 +2,13 @@ import {
   getImpairedLineIds,
   getMinutesToStop,
   getStop,
+  getStopTransfers,
+  getTripProgress,
   type LocatedReport,
+  type StopTransfers,
   type Trip,
-  type TripProgress,
 } from '@gleisfunk/domain';
-import { groupByKey } from '@gleisfunk/timetable';
+import { getElement, groupByKey } from '@gleisfunk/timetable';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/shallow';
@@ -15,30 +17,45 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { useAppStore } from '../../../store/hooks';
+import { useAppStore, useNow, useTimetable } from '../../../store/hooks';
 import { PassedStopsRow } from './PassedStopsRow';
 import { StopRow } from './StopRow';
 
 interface TimelineProps {
   trip: Trip;
-  progress: TripProgress;
   /** All matching reports, ranked. */
   reports: readonly LocatedReport[];
 }
 
-export function Timeline({ trip, progress, reports }: TimelineProps): ReactElement {
+/** Keeps an impairment of any other line from re-rendering the stop's row. */
+function filterTransferLineIds(
+  lineIds: ReadonlySet<string>,
+  { lines, walkingConnections }: StopTransfers,
+): string[] {
+  return [...lines, ...walkingConnections.flatMap((connection) => connection.lines)]
+    .map((line) => line.id)
+    .filter((lineId) => lineIds.has(lineId));
+}
+
+export function Timeline({ trip, reports }: TimelineProps): ReactElement {
   const { t } = useTranslation();
+  const timetable = useTimetable();
+  const progress = getTripProgress(trip, useNow());
   const matches = useAppStore('trip', (state) => state.matchesByReportId);
   const confirmStop = useAppStore('trip', (state) => state.confirmStop);
   const impairedLineIds = useAppStore(
     'reports',
-    useShallow((state) => [...getImpairedLineIds(state.reports)]),
+    useShallow((state) => getImpairedLineIds(state.reports)),
   );
   const [arePassedStopsVisible, setArePassedStopsVisible] = useState(false);
   const [isArrivalSheetVisible, setIsArrivalSheetVisible] = useState(false);
   const { leg } = trip;
   const hasPlannedChange = trip.nextLeg !== null;
 
+  const transfersByStopIndex = useMemo(
+    () => leg.stops.map(({ stationId }) => getStopTransfers(stationId, leg.line.id, timetable)),
+    [leg, timetable],
+  );
   const reportsByStopIndex = useMemo(
     () =>
       groupByKey(reports, ({ id }) => {
@@ -90,7 +107,11 @@ export function Timeline({ trip, progress, reports }: TimelineProps): ReactEleme
               hasPlannedChange={hasPlannedChange}
               minutes={getMinutesToStop(trip, progress, index)}
               reports={reportsByStopIndex.get(index)}
-              impairedLineIds={impairedLineIds}
+              transfers={getElement(transfersByStopIndex, index)}
+              impairedLineIds={filterTransferLineIds(
+                impairedLineIds,
+                getElement(transfersByStopIndex, index),
+              )}
               onPress={selectStop}
             />
           ))}
