@@ -19,7 +19,7 @@ interface ImportCommandOptions {
 const LIMITS_HELP = `
 Limits:
   ${formatCount(IMPORT_LIMITS.maxUnpackedBytes)} bytes unpacked
-  ${formatCount(IMPORT_LIMITS.maxScheduleRowCount)} rows in stop_times.txt and in calendar_dates.txt
+  ${formatCount(IMPORT_LIMITS.maxStopTimeRowCount)} rows in stop_times.txt
   ${formatCount(IMPORT_LIMITS.maxRowCount)} rows in each other file`;
 
 function parseDate(text: string): string {

@@ -119,7 +119,7 @@ it('refuses a feed past the size limit before reading it', async () => {
 });
 
 it('refuses a file past the row limit', async () => {
-  const limits = { ...IMPORT_LIMITS, maxScheduleRowCount: 2 };
+  const limits = { ...IMPORT_LIMITS, maxStopTimeRowCount: 2 };
 
   await expect(importFeed({}, { limits })).rejects.toThrow(
     'stop_times.txt exceeds the limit of 2 rows',

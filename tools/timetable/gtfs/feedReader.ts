@@ -46,11 +46,11 @@ export function createFeedReader(
       if (!file) {
         return;
       }
-      const isSchedule = fileName === 'stop_times.txt' || fileName === 'calendar_dates.txt';
+      const isStopTimes = fileName === 'stop_times.txt';
       const rowCount = await readCsv(file.readBytes(), {
         fileName,
         requiredColumns,
-        maxRowCount: isSchedule ? limits.maxScheduleRowCount : limits.maxRowCount,
+        maxRowCount: isStopTimes ? limits.maxStopTimeRowCount : limits.maxRowCount,
         onRow,
         onBytesRead(byteCount) {
           readBytes += byteCount;

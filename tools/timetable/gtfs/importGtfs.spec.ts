@@ -270,6 +270,16 @@ describe('weights', () => {
     expect(await importFork(addDates('other,20260214,1'))).toEqual(['A B C']);
   });
 
+  it('counts a repeated date once', async () => {
+    expect(await importFork(addDates(...Array(300).fill('other,20260214,1')))).toEqual(['A B C']);
+  });
+
+  it('refuses a date that is both added and removed', async () => {
+    await expect(importFork(addDates('other,20260214,1', 'other,20260214,2'))).rejects.toThrow(
+      'calendar_dates.txt, line 3, column exception_type',
+    );
+  });
+
   it('counts each departure of a frequency', async () => {
     const frequencies = joinRows(
       'trip_id,start_time,end_time,headway_secs',

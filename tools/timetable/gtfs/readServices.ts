@@ -69,10 +69,22 @@ export async function readServices(reader: FeedReader): Promise<Map<string, Serv
     });
   });
 
+  const exceptionsByServiceId = new Map<string, Map<number, number>>();
   await reader.readRows('calendar_dates.txt', ['service_id', 'date', 'exception_type'], (row) => {
     const id = row.getText('service_id');
     const date = row.getDate('date');
     const type = row.getInteger('exception_type', ADDED_EXCEPTION_TYPE, REMOVED_EXCEPTION_TYPE);
+    const typesByDay = exceptionsByServiceId.get(id) ?? new Map<number, number>();
+    const day = date.getTime() / millisecondsInDay;
+    if (typesByDay.get(day) === type) {
+      reader.countOmission('repeated rows of calendar_dates.txt');
+      return;
+    }
+    if (typesByDay.has(day)) {
+      throw row.createError('exception_type', 'the type of the earlier row for this date');
+    }
+    exceptionsByServiceId.set(id, typesByDay.set(day, type));
+
     const service = servicesById.get(id) ?? { schedule: null, dayCount: 0, startTime: Infinity };
     const isScheduled = service.schedule !== null && includesDate(service.schedule, date);
     if (type === ADDED_EXCEPTION_TYPE && !isScheduled) {
