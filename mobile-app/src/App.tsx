@@ -12,12 +12,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RecoveryScreen } from './components/RecoveryScreen';
 import { MapSurfaceContext } from './MapSurfaceContext';
-import { RootNavigator } from './navigation/RootNavigator';
+import { StackNavigator } from './navigation/StackNavigator';
 import type { MapSurface } from './ports';
 import type { Stores } from './store/createStores';
 import { StoresContext, useAppStore } from './store/hooks';
 import { APP_FONTS } from './theme/fonts';
-import { ThemeProvider } from './theme/ThemeProvider';
+import { AppThemeProvider } from './theme/AppThemeProvider';
 
 interface AppProps {
   stores: Promise<Stores>;
@@ -32,9 +32,9 @@ export function App({ stores, MapSurface }: AppProps): ReactElement {
           <ErrorBoundary
             onError={hideSplashScreen}
             fallbackRender={({ resetErrorBoundary }) => (
-              <ThemeProvider appearance="system">
+              <AppThemeProvider appearance="system">
                 <RecoveryScreen onRetry={resetErrorBoundary} />
-              </ThemeProvider>
+              </AppThemeProvider>
             )}
           >
             <MapSurfaceContext value={MapSurface}>
@@ -74,9 +74,9 @@ function AppLoader({ pendingStores }: { pendingStores: Promise<Stores> }): React
 function ThemedNavigator(): ReactElement {
   const appearance = useAppStore('settings', (state) => state.appearance);
   return (
-    <ThemeProvider appearance={appearance}>
-      <RootNavigator />
-    </ThemeProvider>
+    <AppThemeProvider appearance={appearance}>
+      <StackNavigator />
+    </AppThemeProvider>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { MapMarker, MapSurfaceProps } from '@gleisfunk/mobile-app/src/ports';
 import { useTimetable } from '@gleisfunk/mobile-app/src/store/hooks';
-import { useTheme } from '@gleisfunk/mobile-app/src/theme';
+import { useAppTheme } from '@gleisfunk/mobile-app/src/theme';
 import type { ZoomTransform } from 'd3-zoom';
 import { memo, useMemo, useState, type CSSProperties, type ReactElement } from 'react';
 
@@ -15,7 +15,7 @@ const MAX_STREET_WIDTH = 7;
 
 /** The browser's stand-in for the native map: drag to pan, scroll or pinch to zoom. */
 export function SvgMapSurface(props: MapSurfaceProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [element, setElement] = useState<HTMLDivElement | null>(null);
   const transform = useCamera(element, props);
 
@@ -47,7 +47,7 @@ interface LineLayerProps extends Pick<MapSurfaceProps, 'polylines'> {
 }
 
 function LineLayer({ polylines, transform }: LineLayerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const index = useTimetable();
   const origin = useMemo(() => projectCoordinates(index.timetable.metadata.center), [index]);
   const streetPath = useMemo(() => createStreetPath(index, origin), [index, origin]);

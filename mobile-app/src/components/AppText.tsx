@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { TEXT_STYLES, getMaxFontScale, useTheme, type ColorName, type TextVariant } from '../theme';
+import {
+  TEXT_STYLES,
+  getMaxFontScale,
+  useAppTheme,
+  type ColorName,
+  type TextVariant,
+} from '../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,7 +26,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../i18n/useTranslation';
-import { MIN_TARGET_SIZE, useTheme, withOpacity, type ColorName } from '../theme';
+import { MIN_TARGET_SIZE, useAppTheme, withOpacity, type ColorName } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -34,7 +34,7 @@ export function BarChart({
   height = 128,
 }: BarChartProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [isTableVisible, setIsTableVisible] = useState(false);
   // The lower bound of 1 keeps a chart of zeros flat and without a peak.
   const peakValue = Math.max(1, ...bars.map((bar) => bar.value));

@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import {
   MIN_TARGET_SIZE,
   createStyles,
-  useTheme,
+  useAppTheme,
   type ColorName,
   type HapticIntent,
   type IconName,
@@ -54,7 +54,7 @@ export function Button({
   ...pressableProps
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { fill, text } = VARIANTS[variant];
   const textColor = isDisabled ? 'textSubtle' : text;
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, useTheme, type ColorName } from '../theme';
+import { createStyles, useAppTheme, type ColorName } from '../theme';
 import { AppPressable } from './AppPressable';
 import { IsInsideCardContext } from './useLayerColor';
 
@@ -25,7 +25,7 @@ export function Card({
   ...viewProps
 }: CardProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const cardStyle = [
     styles.card,
     isList ? styles.list : styles.padded,

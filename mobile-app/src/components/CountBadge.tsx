@@ -2,7 +2,7 @@ import type { ReportType } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { REPORT_TYPE_ICONS, createStyles, useTheme, type ColorName } from '../theme';
+import { REPORT_TYPE_ICONS, createStyles, useAppTheme, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -24,7 +24,7 @@ export function CountBadge({
   style,
 }: CountBadgeProps): ReactElement {
   const styles = useStyles();
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useAppTheme();
   const tone = type ?? 'accent';
   const variantColors: Record<CountBadgeVariant, { color: ColorName; containerColor: string }> = {
     tinted: tones[tone],

@@ -4,7 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BRAND_COLORS, HeroColorProvider, createStyles, getHeroColors, useTheme } from '../theme';
+import {
+  BRAND_COLORS,
+  HeroColorProvider,
+  createStyles,
+  getHeroColors,
+  useAppTheme,
+} from '../theme';
 
 const OVERSCROLL_HEIGHT = 1000;
 
@@ -16,7 +22,7 @@ interface HeroProps {
 }
 
 function useHeroColors(color: string | undefined): { hero: string; onHero: string } {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return color === undefined ? colors : getHeroColors(color);
 }
 

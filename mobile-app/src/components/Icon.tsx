@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
-import { useTheme, type ColorName, type IconName } from '../theme';
+import { useAppTheme, type ColorName, type IconName } from '../theme';
 
 interface IconProps {
   name: IconName;
@@ -21,7 +21,7 @@ export function Icon({
   isInline = false,
   style,
 }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Ionicons
       aria-hidden

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TARGET_SIZE, createStyles, useTheme, type ColorName, type IconName } from '../theme';
+import {
+  MIN_TARGET_SIZE,
+  createStyles,
+  useAppTheme,
+  type ColorName,
+  type IconName,
+} from '../theme';
 import { AppPressable } from './AppPressable';
 import { Icon } from './Icon';
 
@@ -28,7 +34,7 @@ export function IconButton({
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <AppPressable
       aria-label={label}

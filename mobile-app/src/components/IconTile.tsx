@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme, type IconName, type Tone } from '../theme';
+import { useAppTheme, type IconName, type Tone } from '../theme';
 import { Icon } from './Icon';
 
 interface IconTileProps {
@@ -11,7 +11,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'accent', size = 40 }: IconTileProps): ReactElement {
-  const { tones, radii } = useTheme();
+  const { tones, radii } = useAppTheme();
   const { color, containerColor } = tones[tone];
   const borderRadius = Math.min(radii.tile, size / 3);
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TARGET_SIZE, createStyles, useTheme, type IconName, type Tone } from '../theme';
+import { MIN_TARGET_SIZE, createStyles, useAppTheme, type IconName, type Tone } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -34,7 +34,7 @@ export function InlineNotice({
   style,
 }: InlineNoticeProps): ReactElement {
   const styles = useStyles();
-  const { color, containerColor } = useTheme().tones[VARIANTS[variant].tone];
+  const { color, containerColor } = useAppTheme().tones[VARIANTS[variant].tone];
   const isOffline = variant === 'offline';
   useAnnouncement(variant === 'error' ? message : null);
 

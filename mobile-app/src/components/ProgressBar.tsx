@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, useTheme, type ColorName } from '../theme';
+import { createStyles, useAppTheme, type ColorName } from '../theme';
 
 interface ProgressBarProps {
   /** Clamped to 0..1. */
@@ -23,7 +23,7 @@ export function ProgressBar({
   style,
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const percentage = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   const isLabeled = label !== undefined;
 

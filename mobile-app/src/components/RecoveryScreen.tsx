@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 
 import { getTranslator } from '../i18n/translator';
 import { SCREEN_MARGIN, createStyles } from '../theme';
-import { EmptyState } from './EmptyState';
+import { EmptyStateView } from './EmptyStateView';
 
 /** Replaces the app after a render error. It reads no store, since a store may be the cause. */
 export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
@@ -15,7 +15,7 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactEleme
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
-      <EmptyState
+      <EmptyStateView
         icon="construct"
         title={t('common.recovery.title')}
         message={t('common.recovery.message')}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../i18n/useTranslation';
 import { Card } from './Card';
-import { Skeleton } from './Skeleton';
+import { SkeletonBlock } from './SkeletonBlock';
 
 export function SkeletonList({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
@@ -11,10 +11,10 @@ export function SkeletonList({ rowCount = 3 }: { rowCount?: number }): ReactElem
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <Card key={rowIndex} style={styles.row}>
-          <Skeleton width={48} height={48} radius={14} />
+          <SkeletonBlock width={48} height={48} radius={14} />
           <View style={styles.lines}>
-            <Skeleton width="55%" />
-            <Skeleton width="85%" height={12} />
+            <SkeletonBlock width="55%" />
+            <SkeletonBlock width="85%" height={12} />
           </View>
         </Card>
       ))}

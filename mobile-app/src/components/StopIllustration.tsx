@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { useTheme, type IconName, type Tone } from '../theme';
+import { useAppTheme, type IconName, type Tone } from '../theme';
 import { Icon } from './Icon';
 
 const WIDTH = 240;
@@ -18,7 +18,7 @@ interface StopIllustrationProps {
 
 /** The motif of the brand mark, a stop on a line below two signal arcs, with `icon` in the stop. */
 export function StopIllustration({ icon, tone, scale = 1 }: StopIllustrationProps): ReactElement {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useAppTheme();
   const { color, containerColor } = tones[tone];
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, useTheme, type ColorName, type IconName, type Tone } from '../theme';
+import { createStyles, useAppTheme, type ColorName, type IconName, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useLayerColor } from './useLayerColor';
@@ -24,7 +24,7 @@ export function Tag({
   style,
 }: TagProps): ReactElement {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const { tones } = useAppTheme();
   const layerColor = useLayerColor();
   const untintedColor: ColorName = isLarge ? 'text' : 'textMuted';
   const { color, containerColor } = tone

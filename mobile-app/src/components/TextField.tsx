@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { FONT_FAMILIES, createStyles, getMaxFontScale, useTheme, type IconName } from '../theme';
+import { FONT_FAMILIES, createStyles, getMaxFontScale, useAppTheme, type IconName } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
@@ -35,7 +35,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const layerColor = useLayerColor();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = inputProps.value?.length ?? 0;

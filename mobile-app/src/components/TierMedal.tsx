@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 
 /** Strokes in a view box of 56 × 56. */
 const TIER_PATHS = {
@@ -21,7 +21,7 @@ interface TierMedalProps {
 }
 
 export function TierMedal({ tier, isEarned, size = 56 }: TierMedalProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 56 56">

@@ -1,12 +1,12 @@
 import { createContext, useContext } from 'react';
 
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 
 export const IsInsideCardContext = createContext(false);
 
 /** Returns the fill that sets a chip, tag or field apart from the layer below it. */
 export function useLayerColor(): string {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark } = useAppTheme();
   const isInsideCard = useContext(IsInsideCardContext);
   if (!isInsideCard) {
     return colors.surface;

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { getHeroColors } from './lineColors';
-import { ThemeContext, useTheme } from './useTheme';
+import { AppThemeContext, useAppTheme } from './useAppTheme';
 
 interface HeroColorProviderProps {
   /** A line color. If omitted, the hero tokens of the theme stay in effect. */
@@ -11,7 +11,7 @@ interface HeroColorProviderProps {
 
 /** Derives the tokens `hero`, `onHero`, `onHeroMuted` and `heroOverlay` from `color`. */
 export function HeroColorProvider({ color, children }: HeroColorProviderProps): ReactElement {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const heroTheme = useMemo(
     () =>
       color === undefined
@@ -19,5 +19,5 @@ export function HeroColorProvider({ color, children }: HeroColorProviderProps): 
         : { ...theme, colors: { ...theme.colors, ...getHeroColors(color) } },
     [theme, color],
   );
-  return <ThemeContext value={heroTheme}>{children}</ThemeContext>;
+  return <AppThemeContext value={heroTheme}>{children}</AppThemeContext>;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { Theme } from './themes';
-import { useTheme } from './useTheme';
+import { useAppTheme } from './useAppTheme';
 
 /** Returns a hook that calls `buildStyles` once per theme and shares the result. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
@@ -16,6 +16,6 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   }
 
   return function useStyles() {
-    return getStyles(useTheme());
+    return getStyles(useAppTheme());
   };
 }

@@ -1,10 +1,10 @@
 export { BRAND_COLORS, type ColorName } from './colors';
 export { createStyles } from './createStyles';
-export { playHaptic, type HapticIntent } from './haptics';
+export { playHaptic, type HapticIntent } from './playHaptic';
 export { HeroColorProvider } from './HeroColorProvider';
 export { REPORT_TYPE_ICONS, type IconName } from './icons';
 export { getHeroColors, getLineColors, getLineStrokeColor, withOpacity } from './lineColors';
 export { MIN_TARGET_SIZE, MOTION_DURATION_MS, SCREEN_MARGIN, type Tone } from './themes';
 export { FONT_FAMILIES, TEXT_STYLES, getMaxFontScale, type TextVariant } from './typography';
-export { useTheme } from './useTheme';
+export { useAppTheme } from './useAppTheme';
 export { useHasLargeText } from './useHasLargeText';

@@ -2,10 +2,10 @@ import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { FONT_FAMILIES } from './typography';
-import { useTheme } from './useTheme';
+import { useAppTheme } from './useAppTheme';
 
 export function useNavigationTheme(): NavigationTheme {
-  const { isDark, colors } = useTheme();
+  const { isDark, colors } = useAppTheme();
   return useMemo(
     () => ({
       dark: isDark,

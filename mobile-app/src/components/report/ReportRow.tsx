@@ -10,7 +10,7 @@ import {
 } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
-import { MIN_TARGET_SIZE, REPORT_TYPE_ICONS, createStyles, useTheme } from '../../theme';
+import { MIN_TARGET_SIZE, REPORT_TYPE_ICONS, createStyles, useAppTheme } from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -31,7 +31,7 @@ export const ReportRow = memo(function ReportRow({
 }: ReportRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { tones } = useTheme();
+  const { tones } = useAppTheme();
   const navigation = useNavigation();
   const index = useTimetable();
   const headline = title ?? formatReportHeadline(report, context, index, t);

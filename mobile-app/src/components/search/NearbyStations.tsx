@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
@@ -20,7 +20,7 @@ interface NearbyStationsProps {
 /** Reads the position only when the rider taps, and keeps only the resulting stations. */
 export function NearbyStations({ onSelectStation }: NearbyStationsProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const index = useTimetable();
   const [nearbyStations, setNearbyStations] = useState<NearbyStation[]>([]);
   const request = useLocationRequest((position) =>

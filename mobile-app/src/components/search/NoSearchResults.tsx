@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '../../i18n/useTranslation';
-import { EmptyState } from '../EmptyState';
+import { EmptyStateView } from '../EmptyStateView';
 import { useAnnouncement } from '../useAnnouncement';
 
 export function NoSearchResults(): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(t('search.noResults.title'));
   return (
-    <EmptyState
+    <EmptyStateView
       icon="search"
       tone="neutral"
       title={t('search.noResults.title')}

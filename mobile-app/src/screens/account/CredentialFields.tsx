@@ -7,7 +7,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 
 type FieldProps = Omit<ComponentProps<typeof TextField>, 'label'>;
 
-export function EmailField(props: FieldProps): ReactElement {
+export function AccountEmailField(props: FieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -24,7 +24,7 @@ export function EmailField(props: FieldProps): ReactElement {
   );
 }
 
-export function PasswordField({
+export function AccountPasswordField({
   isNew = false,
   ...props
 }: FieldProps & { isNew?: boolean }): ReactElement {

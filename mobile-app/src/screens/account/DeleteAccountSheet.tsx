@@ -8,7 +8,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmojiAvatar } from '../../components/EmojiAvatar';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useStores } from '../../store/hooks';
-import { PasswordField } from './CredentialFields';
+import { AccountPasswordField } from './CredentialFields';
 import { useAccountAction } from './useAccountAction';
 
 /** A deletion returns the app to onboarding, which unmounts this sheet. */
@@ -39,7 +39,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         </AppText>
       </Card>
       {isRegistered && (
-        <PasswordField
+        <AccountPasswordField
           value={password}
           onChangeText={setPassword}
           onChange={action.clearErrors}

@@ -7,7 +7,7 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { useTranslation } from '../../i18n/useTranslation';
 import { MIN_PASSWORD_LENGTH } from '../../store/account/credentials';
 import { useStores } from '../../store/hooks';
-import { EmailField, PasswordField } from './CredentialFields';
+import { AccountEmailField, AccountPasswordField } from './CredentialFields';
 import { ResetPasswordSheet } from './ResetPasswordSheet';
 import type { AccountAction } from './useAccountAction';
 
@@ -31,7 +31,7 @@ export function EmailForm({ mode, action }: EmailFormProps): ReactElement {
 
   return (
     <>
-      <EmailField
+      <AccountEmailField
         value={email}
         onChangeText={setEmail}
         onChange={action.clearErrors}
@@ -40,7 +40,7 @@ export function EmailForm({ mode, action }: EmailFormProps): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current?.focus()}
       />
-      <PasswordField
+      <AccountPasswordField
         ref={passwordRef}
         isNew={isNewAccount}
         value={password}

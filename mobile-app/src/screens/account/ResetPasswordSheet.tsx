@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateView } from '../../components/EmptyStateView';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Sheet } from '../../components/Sheet';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useStores } from '../../store/hooks';
-import { EmailField } from './CredentialFields';
+import { AccountEmailField } from './CredentialFields';
 import { useAccountAction } from './useAccountAction';
 
 interface ResetPasswordSheetProps {
@@ -38,7 +38,7 @@ export function ResetPasswordSheet({
   return (
     <Sheet isVisible title={t('account.reset.title')} onClose={onClose} footer={footer}>
       {isSent ? (
-        <EmptyState
+        <EmptyStateView
           icon="mail"
           tone="success"
           title={t('account.reset.sentTitle')}
@@ -48,7 +48,7 @@ export function ResetPasswordSheet({
       ) : (
         <>
           <AppText color="textMuted">{t('account.reset.message')}</AppText>
-          <EmailField
+          <AccountEmailField
             value={email}
             onChangeText={setEmail}
             onChange={action.clearErrors}

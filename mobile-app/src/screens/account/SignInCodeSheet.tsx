@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorStateView } from '../../components/ErrorStateView';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Sheet } from '../../components/Sheet';
 import { SkeletonList } from '../../components/SkeletonList';
@@ -27,7 +27,7 @@ export function SignInCodeSheet({ onClose }: { onClose: () => void }): ReactElem
   return (
     <Sheet isVisible title={t('account.code.title')} onClose={onClose}>
       {typeof result === 'string' ? (
-        <ErrorState
+        <ErrorStateView
           isOffline={result === 'offline'}
           message={formatAccountFailure(result, t)}
           onRetry={requestCode}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorStateView } from '../../components/ErrorStateView';
 import { InlineNotice } from '../../components/InlineNotice';
 import { SkeletonList } from '../../components/SkeletonList';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -31,7 +31,7 @@ export function LiveList({
     return <SkeletonList />;
   }
   if (isEmpty) {
-    return <ErrorState isOffline={status === 'offline'} onRetry={onRetry} />;
+    return <ErrorStateView isOffline={status === 'offline'} onRetry={onRetry} />;
   }
   return (
     <>

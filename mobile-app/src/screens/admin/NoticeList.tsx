@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateView } from '../../components/EmptyStateView';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { formatCalendarDate } from '../../i18n/formatCalendarDate';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useNow, useTimetable } from '../../store/hooks';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, useAppTheme } from '../../theme';
 import { LiveList } from './LiveList';
 
 export function NoticeList(): ReactElement {
@@ -29,7 +29,7 @@ export function NoticeList(): ReactElement {
       isEmpty={groups.length === 0}
       onRetry={retry}
       emptyState={
-        <EmptyState
+        <EmptyStateView
           icon="megaphone"
           title={t('admin.notices.empty.title')}
           message={t('admin.notices.empty.message')}
@@ -57,7 +57,7 @@ function NoticeRow({ notice, isActive }: { notice: EventNotice; isActive: boolea
   const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const timetable = useTimetable();
-  const { color, containerColor } = useTheme().tones[isActive ? 'highlight' : 'neutral'];
+  const { color, containerColor } = useAppTheme().tones[isActive ? 'highlight' : 'neutral'];
   const stationNames = notice.stationIds.flatMap((id) => timetable.getStation(id)?.name ?? []);
 
   return (

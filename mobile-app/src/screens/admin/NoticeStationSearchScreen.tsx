@@ -1,7 +1,7 @@
 import type { Station } from '@gleisfunk/timetable';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateView } from '../../components/EmptyStateView';
 import { Screen } from '../../components/Screen';
 import { StationSearch } from '../../components/search/StationSearch';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -21,7 +21,7 @@ export function NoticeStationSearchScreen({
   return (
     <Screen title={t('admin.editor.addStation')}>
       <StationSearch onSelectStation={addStation}>
-        <EmptyState
+        <EmptyStateView
           icon="search"
           title={t('notices.affectedStations')}
           message={t('admin.editor.stationsHint')}

@@ -1,7 +1,7 @@
 import { HIDING_FLAG_COUNT, REVIEW_QUEUE_STATES } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateView } from '../../components/EmptyStateView';
 import { Section } from '../../components/Section';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore } from '../../store/hooks';
@@ -26,7 +26,7 @@ export function ReviewQueue(): ReactElement {
       isEmpty={reports.length === 0}
       onRetry={retry}
       emptyState={
-        <EmptyState
+        <EmptyStateView
           icon="flag"
           title={t('admin.queue.empty.title')}
           message={t('admin.queue.empty.message')}

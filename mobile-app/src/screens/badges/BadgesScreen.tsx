@@ -1,7 +1,7 @@
 import { INITIAL_BADGE_PROGRESS } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorStateView } from '../../components/ErrorStateView';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -31,7 +31,7 @@ function OwnBadges(): ReactElement {
         {status === 'loading' ? (
           <SkeletonList />
         ) : (
-          <ErrorState isOffline={status === 'offline'} onRetry={retry} />
+          <ErrorStateView isOffline={status === 'offline'} onRetry={retry} />
         )}
       </Screen>
     );

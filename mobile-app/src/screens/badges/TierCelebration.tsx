@@ -11,7 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { TierMedal } from '../../components/TierMedal';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useStores } from '../../store/hooks';
-import { playHaptic, useTheme } from '../../theme';
+import { playHaptic, useAppTheme } from '../../theme';
 
 const BURST_SIZE = 200;
 const BURST_CENTER = BURST_SIZE / 2;
@@ -46,7 +46,7 @@ export function TierCelebration(): ReactElement | null {
 }
 
 function MedalBurst({ tier }: { tier: BadgeTier }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const scale = useSharedValue(0.4);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { EmptyStateView } from '../../components/EmptyStateView';
+import { ErrorStateView } from '../../components/ErrorStateView';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Section } from '../../components/Section';
 import { SkeletonList } from '../../components/SkeletonList';
@@ -46,7 +46,7 @@ function RankingList(): ReactElement {
       <SkeletonList rowCount={2} />
     ) : (
       <Card>
-        <ErrorState isOffline={status === 'offline'} onRetry={retry} isCompact />
+        <ErrorStateView isOffline={status === 'offline'} onRetry={retry} isCompact />
       </Card>
     );
   }
@@ -65,7 +65,7 @@ function RankingList(): ReactElement {
           <WeeklyRankingRow key={index} rank={index + 1} entry={entry} topScore={topScore} />
         ))}
         {entries.length === 0 && (
-          <EmptyState
+          <EmptyStateView
             icon="trophy"
             title={t('badges.weekly.emptyTitle')}
             message={t('badges.weekly.emptyMessage')}

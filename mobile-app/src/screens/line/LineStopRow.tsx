@@ -10,7 +10,7 @@ import { LineBadgeList } from '../../components/LineBadgeList';
 import { areRowPropsEqual } from '../../components/report/areRowPropsEqual';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
-import { createStyles, getLineStrokeColor, MIN_TARGET_SIZE, useTheme } from '../../theme';
+import { createStyles, getLineStrokeColor, MIN_TARGET_SIZE, useAppTheme } from '../../theme';
 
 const MAX_TRANSFER_COUNT = 5;
 const DOT_SIZE = 16;
@@ -36,7 +36,7 @@ export const LineStopRow = memo(function LineStopRow({
 }: LineStopRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const color = getLineStrokeColor(line.color, useTheme());
+  const color = getLineStrokeColor(line.color, useAppTheme());
   // Buses stop almost everywhere and would crowd out the transfers that riders look for.
   const transferLines = useTimetable()
     .getStationLines(station.id)

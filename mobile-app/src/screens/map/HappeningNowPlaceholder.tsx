@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { useFeedLoading } from '../../components/report/useFeedLoading';
-import { Skeleton } from '../../components/Skeleton';
+import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore } from '../../store/hooks';
 import { SCREEN_MARGIN } from '../../theme';
@@ -26,10 +26,10 @@ export function HappeningNowPlaceholder({
         {SKELETON_TITLE_WIDTHS.map((width) => (
           <View key={width} style={styles.skeletonRow}>
             <View style={styles.skeletonText}>
-              <Skeleton width={width} />
-              <Skeleton width={96} height={22} />
+              <SkeletonBlock width={width} />
+              <SkeletonBlock width={96} height={22} />
             </View>
-            <Skeleton width={48} height={30} radius={15} />
+            <SkeletonBlock width={48} height={30} radius={15} />
           </View>
         ))}
       </View>

@@ -8,7 +8,7 @@ import { useFilteredReports } from '../../components/report/useFilteredReports';
 import { useLocationRequest } from '../../components/search/useLocationRequest';
 import type { MapSurfaceHandle } from '../../ports';
 import { useStores, useTimetable } from '../../store/hooks';
-import { createStyles, useTheme, withOpacity } from '../../theme';
+import { createStyles, useAppTheme, withOpacity } from '../../theme';
 import { getClusterBounds, getNeighborhoodBounds, getOverviewBounds } from './cameraBounds';
 import { HappeningNowSheet } from './HappeningNowSheet';
 import { MapOverlay, OVERLAY_ROW_HEIGHT } from './MapOverlay';
@@ -21,7 +21,7 @@ const MAX_COLLAPSED_SHEET_FRACTION = 0.26;
 
 export function MapScreen(): ReactElement {
   const styles = useStyles();
-  const { radii } = useTheme();
+  const { radii } = useAppTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { center } = useTimetable().timetable.metadata;

@@ -12,7 +12,7 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { useTranslation } from '../../i18n/useTranslation';
 import type { MapSurfaceHandle } from '../../ports';
 import { useTimetable } from '../../store/hooks';
-import { playHaptic, useTheme } from '../../theme';
+import { playHaptic, useAppTheme } from '../../theme';
 import { MapSurfaceSlot } from './MapSurfaceSlot';
 import { createMapMarker } from './markers/createMapMarker';
 import { useRoutePolylines } from './useRoutePolylines';
@@ -35,7 +35,7 @@ export function NetworkMap({
   ...surfaceProps
 }: NetworkMapProps): ReactElement {
   const { t } = useTranslation();
-  const { isDark } = useTheme();
+  const { isDark } = useAppTheme();
   const index = useTimetable();
   const windowSize = useWindowDimensions();
   const [{ width, height }, setSize] = useState<{ width: number; height: number }>(windowSize);

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import type { MapPolyline } from '../../ports';
 import { useTimetable } from '../../store/hooks';
-import { getLineStrokeColor, useTheme, withOpacity } from '../../theme';
+import { getLineStrokeColor, useAppTheme, withOpacity } from '../../theme';
 import { useTripRoute } from '../trip/useTripRoute';
 
 /** Lane offsets are in meters, so they are recomputed at this many scales per doubling. */
@@ -22,7 +22,7 @@ function roundScale(metersPerPoint: number): number {
 /** Returns the rail network, with trams from close by, and the rider's trip on top of it. */
 export function useRoutePolylines(metersPerPoint: number): MapPolyline[] {
   const index = useTimetable();
-  const theme = useTheme();
+  const theme = useAppTheme();
   const tripRoute = useTripRoute();
   const hasTrip = tripRoute !== null;
   const scale = roundScale(metersPerPoint);

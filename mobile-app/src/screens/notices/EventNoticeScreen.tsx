@@ -2,7 +2,7 @@ import { getNoticeText } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateView } from '../../components/EmptyStateView';
 import { LineBadgeList } from '../../components/LineBadgeList';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -23,7 +23,7 @@ export function EventNoticeScreen({ navigation, route }: ScreenProps<'EventNotic
   if (notice === undefined) {
     return (
       <Screen title={t('notices.title')}>
-        <EmptyState
+        <EmptyStateView
           icon="megaphone"
           tone="neutral"
           title={t('notices.ended.title')}

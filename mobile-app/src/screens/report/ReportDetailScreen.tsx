@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { EmptyStateView } from '../../components/EmptyStateView';
+import { ErrorStateView } from '../../components/ErrorStateView';
 import { FeedStatusNotice } from '../../components/report/FeedStatusNotice';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/SkeletonList';
@@ -48,7 +48,7 @@ export function ReportDetailScreen({
         </>
       )}
       {detail.status === 'ended' && (
-        <EmptyState
+        <EmptyStateView
           icon={END_ICONS[detail.reason]}
           title={t(`report.ended.${detail.reason}.title`)}
           message={t(`report.ended.${detail.reason}.message`)}
@@ -56,7 +56,9 @@ export function ReportDetailScreen({
         />
       )}
       {detail.status === 'loading' && <SkeletonList />}
-      {detail.status === 'failed' && <ErrorState isOffline={isOffline} onRetry={detail.retry} />}
+      {detail.status === 'failed' && (
+        <ErrorStateView isOffline={isOffline} onRetry={detail.retry} />
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { ReportTypeTile } from '../../components/ReportTypeTile';
 import { useTranslation } from '../../i18n/useTranslation';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, useAppTheme } from '../../theme';
 
 /** Below this window width, divided by the font scale, a label does not fit beside its icon. */
 const MIN_WIDTH_FOR_ROW_LAYOUT = 360;
@@ -19,7 +19,7 @@ interface ReportTypePickerProps {
 export function ReportTypePicker({ value, onChange }: ReportTypePickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_WIDTH_FOR_ROW_LAYOUT;
 

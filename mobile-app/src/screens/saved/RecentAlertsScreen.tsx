@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateView } from '../../components/EmptyStateView';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useAgeMinutes } from '../../components/report/useAgeMinutes';
@@ -57,7 +57,7 @@ export function RecentAlertsScreen({ navigation }: ScreenProps<'RecentAlerts'>):
           </Section>
         ))}
       {rows.length === 0 ? (
-        <EmptyState
+        <EmptyStateView
           icon="notifications"
           title={t('saved.recentAlerts.emptyTitle')}
           message={t('saved.recentAlerts.emptyMessage')}

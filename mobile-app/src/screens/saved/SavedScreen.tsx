@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { EmptyStateView } from '../../components/EmptyStateView';
+import { ErrorStateView } from '../../components/ErrorStateView';
 import { IconButton } from '../../components/IconButton';
 import { InlineNotice } from '../../components/InlineNotice';
 import { FeedStatusNotice } from '../../components/report/FeedStatusNotice';
@@ -32,7 +32,7 @@ export function SavedScreen(): ReactElement {
       {isRegistered ? (
         <SavedContent />
       ) : (
-        <EmptyState
+        <EmptyStateView
           icon="bookmark"
           style={styles.emptyState}
           title={t('saved.empty.title')}
@@ -72,13 +72,13 @@ function SavedContent(): ReactElement {
     );
   }
   if (status === 'error' || (status === 'offline' && !hasLoaded)) {
-    return <ErrorState isOffline={status === 'offline'} onRetry={retry} />;
+    return <ErrorStateView isOffline={status === 'offline'} onRetry={retry} />;
   }
   if (!hasLoaded) {
     return <SkeletonList />;
   }
   return (
-    <EmptyState
+    <EmptyStateView
       icon="bookmark"
       style={styles.emptyState}
       title={t('saved.empty.title')}

@@ -3,10 +3,10 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { EmptyStateView } from '../../components/EmptyStateView';
+import { ErrorStateView } from '../../components/ErrorStateView';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
+import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { TicketReminder } from '../../components/TicketReminder';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -62,12 +62,12 @@ function HistoryContent({ result, onRetry }: HistoryContentProps): ReactElement 
     return <ChartSkeletons />;
   }
   if (result.status !== 'loaded') {
-    return <ErrorState isOffline={result.status === 'offline'} onRetry={onRetry} />;
+    return <ErrorStateView isOffline={result.status === 'offline'} onRetry={onRetry} />;
   }
   return result.history ? (
     <InspectionCharts history={result.history} />
   ) : (
-    <EmptyState
+    <EmptyStateView
       icon="stats-chart"
       tone="inspection"
       title={t('history.notEnoughData.title')}
@@ -83,8 +83,8 @@ function ChartSkeletons(): ReactElement {
   const { t } = useTranslation();
   const card = (
     <Card>
-      <Skeleton width={130} />
-      <Skeleton height={170} radius={14} />
+      <SkeletonBlock width={130} />
+      <SkeletonBlock height={170} radius={14} />
     </Card>
   );
   return (

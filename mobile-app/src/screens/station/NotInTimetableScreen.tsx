@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateView } from '../../components/EmptyStateView';
 import { Screen } from '../../components/Screen';
 import { useTranslation } from '../../i18n/useTranslation';
 
@@ -11,7 +11,7 @@ export function NotInTimetableScreen({ subject }: { subject: 'station' | 'line' 
   const navigation = useNavigation();
   return (
     <Screen>
-      <EmptyState
+      <EmptyStateView
         icon="help"
         tone="neutral"
         title={t(`${subject}.unknown.title`)}

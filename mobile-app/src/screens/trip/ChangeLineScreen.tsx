@@ -2,7 +2,7 @@ import { canUseReplacementBus, getStop, getTripProgress, type Trip } from '@glei
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateView } from '../../components/EmptyStateView';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -19,7 +19,7 @@ export function ChangeLineScreen(): ReactElement {
   return (
     <Screen title={t('trip.change.title')} testID="change-line">
       {trip === null ? (
-        <EmptyState
+        <EmptyStateView
           icon="navigate"
           title={t('trip.change.ended.title')}
           message={t('trip.change.ended.message')}

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateView } from '../../components/EmptyStateView';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { formatDirection } from '../../i18n/formatTransit';
@@ -60,7 +60,7 @@ function PlatformList({ stationId, lineId, onSelectLeg }: PlatformListProps): Re
   ];
   if (options.length === 0) {
     return (
-      <EmptyState
+      <EmptyStateView
         icon="navigate"
         title={t('trip.start.empty.title')}
         message={t('trip.start.empty.message')}

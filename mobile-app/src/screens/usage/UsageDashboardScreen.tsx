@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { EmptyStateView } from '../../components/EmptyStateView';
+import { ErrorStateView } from '../../components/ErrorStateView';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { InlineNotice } from '../../components/InlineNotice';
@@ -35,14 +35,14 @@ export function UsageDashboardScreen(): ReactElement {
     return (
       <Screen title={t('dashboard.title')}>
         {failure === 'denied' ? (
-          <EmptyState
+          <EmptyStateView
             icon="lock-closed"
             tone="neutral"
             title={t('dashboard.denied.title')}
             message={t('dashboard.denied.message')}
           />
         ) : (
-          <ErrorState isOffline={failure === 'offline'} onRetry={reload} />
+          <ErrorStateView isOffline={failure === 'offline'} onRetry={reload} />
         )}
       </Screen>
     );
@@ -91,7 +91,7 @@ export function UsageDashboardScreen(): ReactElement {
       {summary === undefined && <DashboardSkeleton />}
       {summary?.hasCounts === true && <SummaryCards key={period} summary={summary} />}
       {summary?.hasCounts === false && (
-        <EmptyState
+        <EmptyStateView
           icon="stats-chart"
           title={t('dashboard.empty.title')}
           message={t('dashboard.empty.message')}

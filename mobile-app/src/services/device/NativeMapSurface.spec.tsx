@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 
 import { nativeMap } from '../../../../tests/support/reactNativeMapsMock';
 import type { MapMarker, MapSurfaceHandle, MapSurfaceProps } from '../../ports';
-import { ThemeProvider } from '../../theme/ThemeProvider';
+import { AppThemeProvider } from '../../theme/AppThemeProvider';
 import { NativeMapSurface } from './NativeMapSurface';
 
 jest.mock(
@@ -37,7 +37,7 @@ function createSurface(
   appearance: 'light' | 'dark' = 'light',
 ) {
   return (
-    <ThemeProvider appearance={appearance}>
+    <AppThemeProvider appearance={appearance}>
       <NativeMapSurface
         initialBounds={BOUNDS}
         polylines={[]}
@@ -47,7 +47,7 @@ function createSurface(
         onMarkerPress={jest.fn()}
         {...props}
       />
-    </ThemeProvider>
+    </AppThemeProvider>
   );
 }
 

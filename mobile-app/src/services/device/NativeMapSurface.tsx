@@ -15,7 +15,7 @@ import MapView, { Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapPolyline, MapSurfaceProps } from '../../ports';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { runInBackground } from '../logError';
 import { createGoogleMapStyle } from './createGoogleMapStyle';
 import { NativeMapMarker } from './NativeMapMarker';
@@ -66,7 +66,7 @@ const NativePolyline = memo(function NativePolyline(props: {
 /** Apple Maps on iOS, Google Maps on Android. Neither is given the rider's location. */
 export function NativeMapSurface(props: MapSurfaceProps): ReactElement {
   const { ref, initialBounds, polylines, markers, bottomInset, onViewportChange } = props;
-  const theme = useTheme();
+  const theme = useAppTheme();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);

@@ -11,11 +11,11 @@ import { isNearNetwork } from '@gleisfunk/domain';
 const FIX_TIMEOUT_MS = 15_000;
 
 export type LocationFailure = 'denied' | 'blocked' | 'unavailable' | 'outsideNetwork';
-type LocationResult = { position: Coordinates } | { failure: LocationFailure };
+type PositionResult = { position: Coordinates } | { failure: LocationFailure };
 
 interface LocationState {
   /** Asks for the permission if necessary. The position is returned and kept nowhere. */
-  requestPosition(): Promise<LocationResult>;
+  requestPosition(): Promise<PositionResult>;
 }
 
 export type LocationStore = StoreApi<LocationState>;
@@ -35,7 +35,7 @@ export function createLocationStore(
     return status;
   }
 
-  async function requestPosition(): Promise<LocationResult> {
+  async function requestPosition(): Promise<PositionResult> {
     try {
       const permission = await obtainPermission();
       if (permission !== 'granted') {

@@ -10,11 +10,11 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CountBadge } from '../../../components/CountBadge';
 import { LineBadge } from '../../../components/LineBadge';
-import { createStyles, useTheme, withOpacity } from '../../../theme';
+import { createStyles, useAppTheme, withOpacity } from '../../../theme';
 
 export function MarkerSymbolView({ marker }: { marker: SelectedMarker }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { symbol, reports, lines = [] } = marker;
   const type = getMostSevereType(reports);
   const countBadge = type && <CountBadge count={reports.length} type={type} variant="solid" />;

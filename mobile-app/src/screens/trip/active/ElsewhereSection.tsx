@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { useFeedLoading } from '../../../components/report/useFeedLoading';
 import { Section } from '../../../components/Section';
-import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonBlock } from '../../../components/SkeletonBlock';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { MatchRow } from '../timeline/MatchRow';
 
@@ -21,7 +21,7 @@ export function ElsewhereSection({ reports }: { reports: readonly LocatedReport[
         {reports.map((report) => (
           <MatchRow key={report.id} report={report} showsStation />
         ))}
-        {isEmpty && isLoading && <Skeleton width={140} height={20} />}
+        {isEmpty && isLoading && <SkeletonBlock width={140} height={20} />}
         {isEmpty && !isLoading && <AppText color="textMuted">{t('common.noReports')}</AppText>}
       </Card>
     </Section>

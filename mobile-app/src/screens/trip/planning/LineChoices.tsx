@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyStateView } from '../../../components/EmptyStateView';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { formatLineRoute } from '../../../components/search/formatLineRoute';
@@ -88,7 +88,7 @@ export function LineChoices({ station, excludedLeg, onSelectLeg }: LineChoicesPr
         </Section>
       )}
       {groups.length === 0 && unavailableLines.length === 0 && (
-        <EmptyState
+        <EmptyStateView
           icon="search"
           title={t('trip.change.noLine.title')}
           message={t('trip.change.noLine.message')}

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { LineBadgeList } from '../../../components/LineBadgeList';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTimetable } from '../../../store/hooks';
-import { getLineStrokeColor, useTheme } from '../../../theme';
+import { getLineStrokeColor, useAppTheme } from '../../../theme';
 import { StopHeader } from '../timeline/StopHeader';
 import { Track } from '../timeline/Track';
 
@@ -26,7 +26,7 @@ export function StopList(props: StopListProps): ReactElement {
   const { leg, firstIndex, selectedIndex, showsMinutes = true, onSelectStop } = props;
   const { t } = useTranslation();
   const timetable = useTimetable();
-  const color = getLineStrokeColor(leg.line.color, useTheme());
+  const color = getLineStrokeColor(leg.line.color, useAppTheme());
 
   function formatMinutes(stopIndex: number): string {
     const runTimeSeconds = getRunTimeSeconds(leg, firstIndex - 1, stopIndex);

@@ -5,7 +5,7 @@ import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { MIN_TARGET_SIZE, useTheme } from '../../../theme';
+import { MIN_TARGET_SIZE, useAppTheme } from '../../../theme';
 import { Track } from './Track';
 
 interface PassedStopsRowProps {
@@ -20,7 +20,7 @@ export function PassedStopsRow({
   onPress,
 }: PassedStopsRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <AppPressable aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
       <Track color={colors.surfaceMuted} above="none" below="passed" marker="passed" />

@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { areRowPropsEqual } from '../../../components/report/areRowPropsEqual';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { getLineStrokeColor, useTheme } from '../../../theme';
+import { getLineStrokeColor, useAppTheme } from '../../../theme';
 import { MatchRow } from './MatchRow';
 import { selectVisibleTransfers } from './selectVisibleTransfers';
 import { StopHeader } from './StopHeader';
@@ -50,7 +50,7 @@ function getMarkerStyle({ stopIndex, currentIndex }: StopRowProps, isMajor: bool
 export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement {
   const { leg, stopIndex, currentIndex, minutes, reports, transfers, impairedLineIds } = props;
   const { t } = useTranslation();
-  const theme = useTheme();
+  const theme = useAppTheme();
   const { name, stationId } = getStop(leg, stopIndex);
 
   const isPassed = stopIndex < currentIndex;

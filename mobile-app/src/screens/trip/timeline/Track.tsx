@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
-import { MIN_TARGET_SIZE, createStyles, useTheme, withOpacity } from '../../../theme';
+import { MIN_TARGET_SIZE, createStyles, useAppTheme, withOpacity } from '../../../theme';
 
 const TRACK_WIDTH = 40;
 const DASH_COUNT = 60;
@@ -20,7 +20,7 @@ interface TrackProps {
 /** One row's part of the vertical line, with the stop's marker beside the row's first text line. */
 export function Track({ color, above, below, marker }: TrackProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const markerCenter = MIN_TARGET_SIZE / 2 + 10 * (fontScale - 1);
   const markerColors = {
@@ -59,7 +59,7 @@ export function Track({ color, above, below, marker }: TrackProps): ReactElement
 
 function Segment({ color, variant }: { color: string; variant: SegmentStyle }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const fills = {
     passed: colors.surfaceMuted,
     ahead: color,

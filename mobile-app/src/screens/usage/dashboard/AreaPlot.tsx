@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { useTheme, type ColorName } from '../../../theme';
+import { useAppTheme, type ColorName } from '../../../theme';
 
 /** Keeps the markers at the edges inside the drawing. */
 export const PLOT_INSET = 7;
@@ -22,7 +22,7 @@ export function AreaPlot({
   width,
   height,
 }: AreaPlotProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const gradientId = useId();
   const getX = (index: number): number =>
     PLOT_INSET + (index / (values.length - 1)) * (width - 2 * PLOT_INSET);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { createStyles, useTheme, withOpacity, type ColorName } from '../../../theme';
+import { createStyles, useAppTheme, withOpacity, type ColorName } from '../../../theme';
 import { formatEventValue } from '../formatUsage';
 import { FigureRow } from './FigureRow';
 import { useFigureFormat } from './useFigureFormat';
@@ -22,7 +22,7 @@ interface BreakdownProps {
 export function Breakdown({ title, breakdown, color }: BreakdownProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { formatCount } = useFigureFormat();
   const segments = breakdown.entries.map((entry, index) => ({
     ...entry,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
-import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonBlock } from '../../../components/SkeletonBlock';
 import { useTranslation } from '../../../i18n/useTranslation';
 
 const CHART_HEIGHTS = [148, 108, 108];
@@ -13,9 +13,9 @@ export function DashboardSkeleton(): ReactElement {
     <View accessible aria-busy aria-label={t('common.loading')} style={styles.cards}>
       {CHART_HEIGHTS.map((chartHeight, index) => (
         <Card key={index}>
-          <Skeleton width="40%" />
-          <Skeleton width="28%" height={30} />
-          <Skeleton height={chartHeight} radius={14} />
+          <SkeletonBlock width="40%" />
+          <SkeletonBlock width="28%" height={30} />
+          <SkeletonBlock height={chartHeight} radius={14} />
         </Card>
       ))}
     </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { useHasLargeText, useTheme, withOpacity, type ColorName } from '../../../theme';
+import { useHasLargeText, useAppTheme, withOpacity, type ColorName } from '../../../theme';
 import { FigureRow } from './FigureRow';
 import { useFigureFormat } from './useFigureFormat';
 
@@ -41,7 +41,7 @@ export function FunnelCard({ title, steps, color, children }: FunnelCardProps): 
 
 function FunnelColumns({ steps, color }: Pick<FunnelCardProps, 'steps' | 'color'>): ReactElement {
   const { t } = useTranslation();
-  const fillColor = useTheme().colors[color];
+  const fillColor = useAppTheme().colors[color];
   const { formatCount, formatRatio } = useFigureFormat();
 
   return (

@@ -4,16 +4,16 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME } from './themes';
-import { ThemeContext } from './useTheme';
+import { AppThemeContext } from './useAppTheme';
 
-interface ThemeProviderProps {
+interface AppThemeProviderProps {
   appearance: 'system' | 'light' | 'dark';
   children: ReactNode;
 }
 
-export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
-  const systemScheme = useColorScheme();
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+export function AppThemeProvider({ appearance, children }: AppThemeProviderProps): ReactElement {
+  const deviceColorScheme = useColorScheme();
+  const scheme = appearance === 'system' ? deviceColorScheme : appearance;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 
   // The keyboard, the native map and system dialogs read the scheme from the platform.
@@ -27,9 +27,9 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   }, [theme]);
 
   return (
-    <ThemeContext value={theme}>
+    <AppThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       {children}
-    </ThemeContext>
+    </AppThemeContext>
   );
 }

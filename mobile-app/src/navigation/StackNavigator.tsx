@@ -19,7 +19,7 @@ import { dashboardRoutes, usageRoutes } from './routes/usageRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
-export function RootNavigator(): ReactElement {
+export function StackNavigator(): ReactElement {
   const hasCompletedOnboarding = useAppStore('settings', (state) => state.hasCompletedOnboarding);
   const isModerator = useAppStore('session', (state) => state.isModerator);
   const navigationTheme = useNavigationTheme();

@@ -14,7 +14,7 @@ import { StopIllustration } from './StopIllustration';
 
 const MAX_TEXT_WIDTH = 320;
 
-interface EmptyStateProps {
+interface EmptyStateViewProps {
   icon: IconName;
   title: string;
   message?: string;
@@ -26,7 +26,7 @@ interface EmptyStateProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function EmptyState({
+export function EmptyStateView({
   icon,
   title,
   message,
@@ -35,7 +35,7 @@ export function EmptyState({
   secondaryAction,
   isCompact = false,
   style,
-}: EmptyStateProps): ReactElement {
+}: EmptyStateViewProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.container, !isCompact && styles.fullSize, style]}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '../i18n/useTranslation';
-import { EmptyState } from './EmptyState';
+import { EmptyStateView } from './EmptyStateView';
 
-interface ErrorStateProps {
+interface ErrorStateViewProps {
   onRetry: () => void;
   title?: string;
   message?: string;
@@ -11,17 +11,17 @@ interface ErrorStateProps {
   isCompact?: boolean;
 }
 
-export function ErrorState({
+export function ErrorStateView({
   onRetry,
   title,
   message,
   isOffline = false,
   isCompact,
-}: ErrorStateProps): ReactElement {
+}: ErrorStateViewProps): ReactElement {
   const { t } = useTranslation();
   const cause = isOffline ? 'offline' : 'error';
   return (
-    <EmptyState
+    <EmptyStateView
       icon={isOffline ? 'cloud-offline' : 'alert-circle'}
       tone={isOffline ? 'neutral' : 'error'}
       title={title ?? t(`common.${cause}.title`)}

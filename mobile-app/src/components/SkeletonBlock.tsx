@@ -7,24 +7,24 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useTheme } from '../theme';
+import { useAppTheme } from '../theme';
 
 const PULSE_DURATION_MS = 800;
 
-interface SkeletonProps {
+interface SkeletonBlockProps {
   width?: DimensionValue;
   height?: number;
   radius?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Skeleton({
+export function SkeletonBlock({
   width = '100%',
   height = 16,
   radius = 8,
   style,
-}: SkeletonProps): ReactElement {
-  const { colors } = useTheme();
+}: SkeletonBlockProps): ReactElement {
+  const { colors } = useAppTheme();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

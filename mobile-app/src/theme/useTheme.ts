@@ -1,9 +1,0 @@
-import { createContext, useContext } from 'react';
-
-import { LIGHT_THEME, type Theme } from './themes';
-
-export const ThemeContext = createContext(LIGHT_THEME);
-
-export function useTheme(): Theme {
-  return useContext(ThemeContext);
-}
