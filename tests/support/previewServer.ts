@@ -13,12 +13,13 @@ export interface PreviewServer {
 }
 
 /** Uses the server at `PREVIEW_URL` if that is set. Otherwise exports the preview and serves it. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+export async function startPreviewServer({ isProduction = false } = {}): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) {
     return { url: process.env.PREVIEW_URL, close: () => undefined };
   }
-  // A development build, because only that logs React's warnings as console errors.
-  await runCommand('npx', ['expo', 'export', '--platform=web', '--dev'], PREVIEW_DIRECTORY);
+  // Only a development build logs React's warnings as console errors.
+  const modeArgs = isProduction ? [] : ['--dev'];
+  await runCommand('npx', ['expo', 'export', '--platform=web', ...modeArgs], PREVIEW_DIRECTORY);
   const server = express()
     .use(express.static(path.join(PREVIEW_DIRECTORY, 'dist')))
     .listen(0, LOOPBACK_HOST);
