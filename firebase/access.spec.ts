@@ -26,7 +26,7 @@ interface AccessCase {
   delete?: readonly Role[];
 }
 
-const owned = { schemaVersion: 1, userId: 'owner' };
+const ownedFields = { schemaVersion: 1, userId: 'owner' };
 const owner = ['owner'] as const;
 const moderator = ['moderator'] as const;
 
@@ -40,7 +40,7 @@ const CASES: AccessCase[] = [
   },
   { path: 'reportOwners/report', data: { schemaVersion: 1, authorId: 'owner' }, get: owner },
   { path: 'reportQuotas/owner', data: { schemaVersion: 1, lastReportId: 'report' }, get: owner },
-  { path: 'votes/report_owner', data: { ...owned, reportId: 'report' }, get: owner },
+  { path: 'votes/report_owner', data: { ...ownedFields, reportId: 'report' }, get: owner },
   { path: 'profiles/owner', data: createProfileData(), get: owner, overwrite: owner },
   {
     path: 'pushTokens/owner',
@@ -48,22 +48,22 @@ const CASES: AccessCase[] = [
     get: owner,
     overwrite: owner,
   },
-  { path: 'follows/owner_line_subway:U8', data: owned, get: owner, delete: owner },
-  { path: 'badgeProgress/owner', data: { ...owned, reliablePoints: 5 }, get: owner },
-  { path: 'weeklyScores/2026-07-06_owner', data: { ...owned, score: 5 }, get: owner },
+  { path: 'follows/owner_line_subway:U8', data: ownedFields, get: owner, delete: owner },
+  { path: 'badgeProgress/owner', data: { ...ownedFields, reliablePoints: 5 }, get: owner },
+  { path: 'weeklyScores/2026-07-06_owner', data: { ...ownedFields, score: 5 }, get: owner },
   { path: 'inspectionStats/stat', data: { count: 5 }, get: ROLES, listAll: ROLES },
   { path: 'eventNotices/notice', data: { date: '2026-07-06' }, get: ROLES, listAll: ROLES },
   { path: 'timetables/manifest', data: { version: 'v1' }, get: ROLES },
   { path: 'timetables/v1/chunks/0', data: { content: '{}' }, get: ROLES },
   { path: 'usageTotals/total', data: { count: 5 } },
   { path: 'moderationLog/entry', data: { action: 'hide' }, get: moderator, listAll: moderator },
-  { path: 'usageQuotas/owner', data: owned },
-  { path: 'usageBatchKeys/key', data: owned },
+  { path: 'usageQuotas/owner', data: ownedFields },
+  { path: 'usageBatchKeys/key', data: ownedFields },
   { path: 'pushDispatches/report', data: { cursor: null } },
-  { path: 'signInCodes/hash', data: owned },
-  { path: 'signInAttempts/owner', data: owned },
-  { path: 'deletionTombstones/owner', data: owned },
-  { path: 'unknownCollection/owner', data: owned },
+  { path: 'signInCodes/hash', data: ownedFields },
+  { path: 'signInAttempts/owner', data: ownedFields },
+  { path: 'deletionTombstones/owner', data: ownedFields },
+  { path: 'unknownCollection/owner', data: ownedFields },
 ];
 
 async function findAllowedRoles(runOperation: (client: Firestore) => Promise<unknown>) {

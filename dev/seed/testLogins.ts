@@ -1,4 +1,4 @@
-export interface Login {
+export interface TestLogin {
   email: string;
   password: string;
 }
@@ -7,4 +7,4 @@ export interface Login {
 export const TEST_LOGINS = {
   rider: { email: 'rider@example.com', password: 'gleisfunk-dev' },
   moderator: { email: 'moderator@example.com', password: 'gleisfunk-dev' },
-} satisfies Record<string, Login>;
+} satisfies Record<string, TestLogin>;

@@ -66,13 +66,14 @@ async function rideTrip() {
 
 /** Looks for the value as a protobuf double, and as text cut or rounded to 3 decimals. */
 function containsCoordinate(bytes, coordinate) {
-  const double = Buffer.alloc(8);
-  double.writeDoubleLE(coordinate);
+  const doubleBytes = Buffer.alloc(8);
+  doubleBytes.writeDoubleLE(coordinate);
   const texts = [String(coordinate).slice(0, 6), coordinate.toFixed(3)];
   // A preceding digit or colon belongs to another number or to the seconds of a timestamp.
   const patterns = texts.map((text) => new RegExp(`(?<!\\d|\\d:)${text.replace('.', '\\.')}`));
   return (
-    bytes.includes(double) || patterns.some((pattern) => pattern.test(bytes.toString('latin1')))
+    bytes.includes(doubleBytes) ||
+    patterns.some((pattern) => pattern.test(bytes.toString('latin1')))
   );
 }
 

@@ -47,7 +47,7 @@ describe('in onboarding', () => {
 });
 
 describe('in Settings', () => {
-  async function turnOnInSettings() {
+  async function grantConsentInSettings() {
     const options = getProductionOptions(await startFunctionsRecorder());
     const rider = await launchApp(await createPrivateProject(), options);
     navigationRef.navigate('UsageStatistics');
@@ -56,13 +56,13 @@ describe('in Settings', () => {
   }
 
   it('shows the date of consent', async () => {
-    await turnOnInSettings();
+    await grantConsentInSettings();
 
     expect(await screen.findByText(/^On since \w+ \d+$/)).toBeOnTheScreen();
   });
 
   it('lists a count as soon as it is made', async () => {
-    const rider = await turnOnInSettings();
+    const rider = await grantConsentInSettings();
 
     rider.stores.usage.getState().track({ name: 'lineChanged', kind: 'planned' });
     rider.stores.usage.getState().track({ name: 'lineChanged', kind: 'unplanned' });
@@ -73,7 +73,7 @@ describe('in Settings', () => {
   });
 
   it('empties the list when turned off', async () => {
-    await turnOnInSettings();
+    await grantConsentInSettings();
     await screen.findByText('First open of the day');
 
     fireEvent.press(await findToggle());

@@ -44,7 +44,7 @@ async function openDashboard() {
   await screen.findByText('Active devices');
 }
 
-function refresh() {
+function pressRefresh() {
   fireEvent.press(screen.getByRole('button', { name: 'Refresh' }));
 }
 
@@ -92,7 +92,7 @@ it('shows new counts after a refresh', async () => {
   await openDashboard();
   await writeUsageTotals(project.firestore, { [getCityToday()]: { 'tripStarted:recent:open': 7 } });
 
-  refresh();
+  pressRefresh();
 
   expect(await screen.findByLabelText('Started: 7, 100%')).toBeOnTheScreen();
 });
@@ -101,7 +101,7 @@ it('keeps the figures when a refresh fails offline', async () => {
   await openDashboard();
   rider.network.disconnect();
 
-  refresh();
+  pressRefresh();
 
   expect(await screen.findByText(/^Couldn’t refresh/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Boarded: 150, 75%')).toBeOnTheScreen();

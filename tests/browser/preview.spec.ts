@@ -55,19 +55,19 @@ function getMarkerPosition(page) {
 
 it('alerts a rider on a trip when another rider reports a delay at a stop ahead', async () => {
   const project = await createPrivateProject();
-  const passenger = await openRider(project, { isOnboarded: false });
+  const tripRider = await openRider(project, { isOnboarded: false });
   const reporter = await openRider(project);
-  await startU8Trip(passenger.page);
+  await startU8Trip(tripRider.page);
 
   await reportU8DelayAtMoritzplatz(reporter.page);
 
   const title = '10 min delay on your line';
-  await passenger.page
+  await tripRider.page
     .getByRole('complementary', { name: 'System notifications' })
     .getByText(title)
     .waitFor({ timeout: ALERT_TIMEOUT_MS });
-  await passenger.page.getByTestId('trip-timeline').getByText(title).waitFor();
-  expect([...passenger.errors, ...reporter.errors]).toEqual([]);
+  await tripRider.page.getByTestId('trip-timeline').getByText(title).waitFor();
+  expect([...tripRider.errors, ...reporter.errors]).toEqual([]);
 });
 
 it('pans the map with a drag', async () => {

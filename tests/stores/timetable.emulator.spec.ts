@@ -22,7 +22,7 @@ function createTimetable(dataDate, byteCount = 0) {
   return createTestTimetable({ lines: [{ id: 'U1', directions: { east: ['A', 'B'] } }], metadata });
 }
 
-const publish = (dataDate, byteCount?) =>
+const publishVersion = (dataDate, byteCount?) =>
   forcePublish(project, createTimetable(dataDate, byteCount));
 const getDataDate = (rider) => rider.stores.timetable.getState().index.timetable.metadata.dataDate;
 const waitForRefresh = (rider) => rider.stores.timetable.getState().refreshIfDue();
@@ -40,16 +40,16 @@ async function startApp({ bundledDate = JANUARY, isOffline = false } = {}) {
 }
 
 /** Moves the last check into the past, since the server corrects a changed device clock. */
-function ageCache(dayCount) {
+function backdateCache(dayCount) {
   const envelope = JSON.parse(storage.values.get('gleisfunk.timetable'));
   envelope.data.checkedAt -= dayCount * DAY_MS;
   storage.values.set('gleisfunk.timetable', JSON.stringify(envelope));
 }
 
 async function createExpiredFebruaryCache(byteCount?) {
-  const manifest = await publish(FEBRUARY, byteCount);
+  const manifest = await publishVersion(FEBRUARY, byteCount);
   await startApp();
-  ageCache(8);
+  backdateCache(8);
   return manifest;
 }
 
@@ -73,14 +73,14 @@ describe('choice of the version', () => {
   });
 
   it('downloads a published version and keeps it for a start offline', async () => {
-    await publish(FEBRUARY);
+    await publishVersion(FEBRUARY);
 
     expect(getDataDate(await startApp())).toBe(FEBRUARY);
     expect(getDataDate(await startApp({ isOffline: true }))).toBe(FEBRUARY);
   });
 
   it('prefers a newer bundled snapshot to the cached and published one', async () => {
-    await publish(FEBRUARY);
+    await publishVersion(FEBRUARY);
     await startApp();
 
     expect(getDataDate(await startApp({ bundledDate: MARCH }))).toBe(MARCH);
@@ -89,14 +89,14 @@ describe('choice of the version', () => {
 
   it('returns to the bundled snapshot after a rollback to an older version', async () => {
     await createExpiredFebruaryCache();
-    await publish('2025-12-01');
+    await publishVersion('2025-12-01');
 
     expect(getDataDate(await startApp())).toBe(JANUARY);
     expect(getChunkKeys()).toEqual([]);
   });
 
   it('ignores a version in a format that this build cannot decode', async () => {
-    await publish(FEBRUARY);
+    await publishVersion(FEBRUARY);
     await project.firestore.doc(MANIFEST_PATH).update({ formatVersion: 2 });
 
     expect(getDataDate(await startApp())).toBe(JANUARY);
@@ -108,10 +108,10 @@ describe('schedule', () => {
     [6.9, FEBRUARY],
     [7.1, MARCH],
   ])('has, with a cache of %d days, the data of %s', async (dayCount, expectedDate) => {
-    await publish(FEBRUARY);
+    await publishVersion(FEBRUARY);
     await startApp();
-    await publish(MARCH);
-    ageCache(dayCount);
+    await publishVersion(MARCH);
+    backdateCache(dayCount);
 
     expect(getDataDate(await startApp())).toBe(expectedDate);
   });
@@ -127,7 +127,7 @@ describe('schedule', () => {
   });
 
   it('refreshes on reconnect after a start offline', async () => {
-    await publish(FEBRUARY);
+    await publishVersion(FEBRUARY);
     const rider = await startApp({ isOffline: true });
 
     rider.network.connect();
@@ -141,16 +141,16 @@ describe('failures', () => {
   it.each([
     ['altered', (chunk) => chunk.update({ content: '{}' })],
     ['missing', (chunk) => chunk.delete()],
-  ])('keeps the cached version if a published chunk is %s', async (_description, damage) => {
+  ])('keeps the cached version if a published chunk is %s', async (_description, corruptChunk) => {
     await createExpiredFebruaryCache();
-    await damage(project.firestore.doc(getChunkPaths(await publish(MARCH))[0]));
+    await corruptChunk(project.firestore.doc(getChunkPaths(await publishVersion(MARCH))[0]));
 
     expect(getDataDate(await startApp())).toBe(FEBRUARY);
     expect(warn).toHaveBeenCalledWith('Refreshing the timetable failed:', expect.any(Error));
   });
 
   it('replaces a corrupt cache at once', async () => {
-    await publish(FEBRUARY);
+    await publishVersion(FEBRUARY);
     await startApp();
     storage.values.set(getChunkKeys()[0], '{"formatVer');
 
@@ -166,7 +166,7 @@ describe('a 3 MB snapshot on storage that rejects values over 1 MB', () => {
 
   it('is stored in chunks, in place of the previous version', async () => {
     await createExpiredFebruaryCache();
-    const { chunkCount } = await publish(MARCH, BYTE_COUNT);
+    const { chunkCount } = await publishVersion(MARCH, BYTE_COUNT);
     await startApp();
 
     expect(getDataDate(await startApp({ isOffline: true }))).toBe(MARCH);
@@ -180,7 +180,7 @@ describe('a 3 MB snapshot on storage that rejects values over 1 MB', () => {
     'leaves the old version if the write of %s is interrupted',
     async (_description, keyPattern) => {
       const { chunkCount } = await createExpiredFebruaryCache(BYTE_COUNT);
-      await publish(MARCH, BYTE_COUNT);
+      await publishVersion(MARCH, BYTE_COUNT);
       rejectWrites((key) => keyPattern.test(key));
 
       expect(getDataDate(await startApp())).toBe(FEBRUARY);

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const DEFAULT_TIMEOUT_MS = 60_000;
-const POLL_INTERVAL_MS = 25;
+const POLLING_DELAY_MS = 25;
 
 type Falsy = false | 0 | '' | null | undefined;
 
@@ -16,7 +16,7 @@ export async function waitUntil<Value>(
     if (value) {
       return value;
     }
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(POLLING_DELAY_MS);
   } while (Date.now() < deadline);
   throw new Error(`Condition is still falsy after timeoutMs ${timeoutMs}: ${getValue.toString()}`);
 }

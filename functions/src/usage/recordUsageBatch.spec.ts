@@ -25,7 +25,7 @@ function createBatch(days: UsageBatch['days'] = { [TODAY]: { tierReached: 2 } })
   return { batchId: randomUUID(), consentVersion: 1, days };
 }
 
-function record(batch: UsageBatch, { userId = USER_ID, now = NOW } = {}) {
+function recordBatch(batch: UsageBatch, { userId = USER_ID, now = NOW } = {}) {
   return recordUsageBatch({ firestore, userId, now }, batch);
 }
 
@@ -40,8 +40,10 @@ function seedQuota(day: string, batchCount: number) {
 
 describe('totals', () => {
   it('adds batches by day and counter', async () => {
-    await record(createBatch({ '2026-07-07': { tierReached: 1 }, [TODAY]: { tierReached: 2 } }));
-    await record(createBatch({ [TODAY]: { tierReached: 3, 'tripEnded:arrived': 1 } }));
+    await recordBatch(
+      createBatch({ '2026-07-07': { tierReached: 1 }, [TODAY]: { tierReached: 2 } }),
+    );
+    await recordBatch(createBatch({ [TODAY]: { tierReached: 3, 'tripEnded:arrived': 1 } }));
     expect(await readTotals()).toEqual({
       '2026-07-07': { tierReached: 1 },
       [TODAY]: { tierReached: 5, 'tripEnded:arrived': 1 },
@@ -50,9 +52,9 @@ describe('totals', () => {
 
   it('ignores a repeated batch id, also from another account', async () => {
     const batch = createBatch();
-    await record(batch);
-    await record(batch);
-    await record(batch, { userId: 'next-uid' });
+    await recordBatch(batch);
+    await recordBatch(batch);
+    await recordBatch(batch, { userId: 'next-uid' });
     expect(await readTotals()).toEqual({ [TODAY]: { tierReached: 2 } });
   });
 
@@ -63,8 +65,8 @@ describe('totals', () => {
         [TODAY]: { 'screenViewed:map': index + 1 },
       });
       return [
-        record(batch, { userId: `rider-${index}` }),
-        record(batch, { userId: `rider-${index}` }),
+        recordBatch(batch, { userId: `rider-${index}` }),
+        recordBatch(batch, { userId: `rider-${index}` }),
       ];
     });
     await Promise.all(deliveries.flat());
@@ -77,21 +79,21 @@ describe('totals', () => {
 
 describe('age limit', () => {
   it.each(['2026-07-01', '2026-07-09'])('accepts day %s', async (day) => {
-    await record(createBatch({ [day]: { tierReached: 1 } }));
+    await recordBatch(createBatch({ [day]: { tierReached: 1 } }));
     expect(await readTotals()).toEqual({ [day]: { tierReached: 1 } });
   });
 
   it.each(['2026-06-30', '2026-07-10'])('refuses day %s and writes nothing', async (day) => {
     const batch = createBatch({ [TODAY]: { tierReached: 1 }, [day]: { tierReached: 1 } });
-    await expect(record(batch)).rejects.toMatchObject(describeRefusal('invalidRequest'));
+    await expect(recordBatch(batch)).rejects.toMatchObject(describeRefusal('invalidRequest'));
     expect(await firestore.listCollections()).toEqual([]);
   });
 
   it('keeps a batch id until its batch is too old to be accepted', async () => {
     const batch = createBatch({ '2026-07-09': { tierReached: 1 } });
-    await record(batch);
+    await recordBatch(batch);
     const key = await readDocument(firestore, `usageBatchKeys/${batch.batchId}`);
-    await expect(record(batch, { now: key?.deleteAt.toMillis() })).rejects.toMatchObject(
+    await expect(recordBatch(batch, { now: key?.deleteAt.toMillis() })).rejects.toMatchObject(
       describeRefusal('invalidRequest'),
     );
   });
@@ -100,8 +102,8 @@ describe('age limit', () => {
 describe('quota', () => {
   it('refuses the 201st batch of a day', async () => {
     await seedQuota(TODAY, 199);
-    await record(createBatch());
-    await expect(record(createBatch())).rejects.toMatchObject(
+    await recordBatch(createBatch());
+    await expect(recordBatch(createBatch())).rejects.toMatchObject(
       describeRefusal('usageQuotaExceeded'),
     );
     expect(await readTotals()).toEqual({ [TODAY]: { tierReached: 2 } });
@@ -109,13 +111,13 @@ describe('quota', () => {
 
   it('holds for concurrent batches', async () => {
     await seedQuota(TODAY, 198);
-    await Promise.allSettled(Array.from({ length: 4 }, () => record(createBatch())));
+    await Promise.allSettled(Array.from({ length: 4 }, () => recordBatch(createBatch())));
     expect(await readTotals()).toEqual({ [TODAY]: { tierReached: 4 } });
   });
 
   it("starts again at the city's midnight", async () => {
     await seedQuota(TODAY, 200);
-    await record(createBatch(), { now: Date.parse('2026-07-08T22:00:00Z') });
+    await recordBatch(createBatch(), { now: Date.parse('2026-07-08T22:00:00Z') });
     expect(await readDocument(firestore, `usageQuotas/${USER_ID}`)).toMatchObject({
       day: '2026-07-09',
       batchCount: 1,
@@ -124,8 +126,8 @@ describe('quota', () => {
 
   it('is not charged for a repeated batch', async () => {
     const batch = createBatch();
-    await record(batch);
-    await record(batch);
+    await recordBatch(batch);
+    await recordBatch(batch);
     expect(await readDocument(firestore, `usageQuotas/${USER_ID}`)).toMatchObject({
       batchCount: 1,
     });
@@ -133,19 +135,21 @@ describe('quota', () => {
 
   it('is not created again for a deleted account', async () => {
     await firestore.doc(`deletionTombstones/${USER_ID}`).set({});
-    await expect(record(createBatch())).rejects.toMatchObject(describeRefusal('accountDeleted'));
+    await expect(recordBatch(createBatch())).rejects.toMatchObject(
+      describeRefusal('accountDeleted'),
+    );
     expect(await readCollection(firestore, 'usageQuotas')).toEqual([]);
   });
 });
 
 describe('privacy', () => {
   it('stores the uid only as the id of the quota', async () => {
-    await record(createBatch());
+    await recordBatch(createBatch());
     expect(await findUserId(firestore, USER_ID)).toEqual([`usageQuotas/${USER_ID}`]);
   });
 
   it('stores exactly these fields, with no time finer than the day', async () => {
-    await record(createBatch());
+    await recordBatch(createBatch());
     const collections = ['usageTotals', 'usageBatchKeys', 'usageQuotas'];
     expect(await Promise.all(collections.map((path) => readCollection(firestore, path)))).toEqual([
       [{ schemaVersion: 1, day: TODAY, counts: { tierReached: 2 } }],
@@ -162,7 +166,7 @@ describe('privacy', () => {
   });
 
   it('writes the quota and the totals in different commits', async () => {
-    await record(createBatch());
+    await recordBatch(createBatch());
     const quota = await firestore.doc(`usageQuotas/${USER_ID}`).get();
     const [shard] = (await firestore.collection('usageTotals').get()).docs;
     expect(shard?.updateTime).toBeInstanceOf(Timestamp);
@@ -175,7 +179,7 @@ describe('privacy', () => {
       jest.spyOn(console, method),
       jest.mocked(logger[method]),
     ]);
-    await record(createBatch());
+    await recordBatch(createBatch());
     spies.forEach((spy) => expect(spy).not.toHaveBeenCalled());
   });
 });

@@ -17,7 +17,7 @@ export function DiscardGuard({ hasUnsavedInput, title, message }: DiscardGuardPr
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
 
-  function discard(): void {
+  function discardChanges(): void {
     setBlockedAction(null);
     if (blockedAction !== null) {
       navigation.dispatch(blockedAction);
@@ -32,7 +32,7 @@ export function DiscardGuard({ hasUnsavedInput, title, message }: DiscardGuardPr
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
       isDestructive
-      onConfirm={discard}
+      onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />
   );

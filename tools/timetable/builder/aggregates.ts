@@ -7,7 +7,7 @@ export function sumBy<Item>(items: Iterable<Item>, getValue: (item: Item) => num
 }
 
 /** Returns the first item with the highest value. Throws if `items` is empty. */
-export function maxBy<Item>(items: Item[], getValue: (item: Item) => number): Item {
+export function findMaxBy<Item>(items: Item[], getValue: (item: Item) => number): Item {
   return items
     .map((item) => ({ item, value: getValue(item) }))
     .reduce((best, entry) => (entry.value > best.value ? entry : best)).item;

@@ -1,7 +1,7 @@
 import type { Bounds, Coordinates, TimetableDraft, TimetableMetadata } from '@gleisfunk/timetable';
 
 import type { CityConfig } from '../cityConfig';
-import { addToTotal, maxBy } from './aggregates';
+import { addToTotal, findMaxBy } from './aggregates';
 
 type Network = Pick<TimetableDraft, 'stations' | 'stopSequences'>;
 
@@ -22,7 +22,7 @@ function findMainInterchange({ stations, stopSequences }: Network): Coordinates 
   for (const stationId of stopSequences.flatMap(({ stationIds }) => stationIds)) {
     addToTotal(stopCounts, stationId, 1);
   }
-  const { lat, lon } = maxBy(stations, ({ id }) => stopCounts.get(id) ?? 0);
+  const { lat, lon } = findMaxBy(stations, ({ id }) => stopCounts.get(id) ?? 0);
   return { lat, lon };
 }
 

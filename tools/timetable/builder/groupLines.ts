@@ -9,7 +9,7 @@ import {
 } from '@gleisfunk/timetable';
 
 import type { CityConfig } from '../cityConfig';
-import { findComponents, maxBy, sumBy } from './aggregates';
+import { findComponents, findMaxBy, sumBy } from './aggregates';
 import type { DraftStation } from './groupStations';
 import { compareIds, createIdPart, reserveUniqueId } from './ids';
 import type { SourceNetwork, SourceRoute, SourceStop } from './sourceNetwork';
@@ -78,7 +78,7 @@ export function groupLines(
     .filter((routes) => routes.some(hasStopInCity))
     .map((routes) => {
       const stationIds = routes.flatMap(({ stations }) => stations.map(({ id }) => id));
-      const { name, mode, color } = maxBy(routes, ({ weight }) => weight);
+      const { name, mode, color } = findMaxBy(routes, ({ weight }) => weight);
       return {
         name,
         mode,

@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '@gleisfunk/timetable';
 
-import { maxBy, sumBy } from './aggregates';
+import { findMaxBy, sumBy } from './aggregates';
 import { completePattern } from './completePattern';
 import type { DraftStation } from './groupStations';
 import { getSegments, measureLineUsage, type LineUsage, type Segment } from './lineUsage';
@@ -72,7 +72,7 @@ export function selectPatterns(patterns: StationPattern[]): StationPattern[] {
   const selection: StationPattern[] = [];
   let candidates = regularPatterns;
   while (candidates.length > 0) {
-    const best = maxBy(candidates, (candidate) => getScore(candidate, selection, usage));
+    const best = findMaxBy(candidates, (candidate) => getScore(candidate, selection, usage));
     if (selection.length > 0 && getScore(best, selection, usage) <= 0) {
       break;
     }

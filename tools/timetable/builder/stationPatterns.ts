@@ -1,6 +1,6 @@
 import { getMapValue, groupByKey } from '@gleisfunk/timetable';
 
-import { maxBy, sumBy } from './aggregates';
+import { findMaxBy, sumBy } from './aggregates';
 import type { DraftStation } from './groupStations';
 import { compareIds } from './ids';
 import type { SourcePattern } from './sourceNetwork';
@@ -83,7 +83,7 @@ export function createStationPatterns(
   const groups = groupByKey(variants, ({ stops }) => stops.map(({ station }) => station.id).join());
   return [...groups.values()]
     .map((group) => {
-      const { stops } = maxBy(group, ({ weight }) => weight);
+      const { stops } = findMaxBy(group, ({ weight }) => weight);
       return { stops, weight: sumBy(group, ({ weight }) => weight), isLoop: formsLoop(stops) };
     })
     .sort((a, b) => b.weight - a.weight);

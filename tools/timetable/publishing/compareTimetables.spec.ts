@@ -49,24 +49,24 @@ it('objects if a rail line loses most of its stops to another line', () => {
       ],
     });
 
-  const { objections } = compareTimetables(
+  const { violations } = compareTimetables(
     createNetwork(createStopIds('U', 6)),
     createNetwork(createStopIds('U', 2)),
   );
 
-  expect(objections).toEqual(['rail lines that lose most of their stops: 1 (U1 loses 4 of 6)']);
+  expect(violations).toEqual(['rail lines that lose most of their stops: 1 (U1 loses 4 of 6)']);
 });
 
 it('objects if the license vanishes', () => {
   const attribution = { ...TEST_METADATA.attribution, license: 'CC BY 4.0' };
 
-  const { objections } = compareTimetables(createTimetable({ attribution }), createTimetable());
+  const { violations } = compareTimetables(createTimetable({ attribution }), createTimetable());
 
-  expect(objections).toEqual(['the attribution loses its license']);
+  expect(violations).toEqual(['the attribution loses its license']);
 });
 
 it('accepts the loss of 5% of the stations', () => {
-  expect(compareWith({ bus: 85 }).objections).toEqual([]);
+  expect(compareWith({ bus: 85 }).violations).toEqual([]);
 });
 
 it.each([
@@ -76,6 +76,6 @@ it.each([
   [{ cityName: 'VBB' }, 'cityName changes from "Testville" to "VBB"'],
   [{ timeZone: 'UTC' }, 'timeZone changes from "Europe/Berlin" to "UTC"'],
   [{ dataDate: '2025-12-31' }, 'the data date 2025-12-31 is before 2026-01-01'],
-])('objects to %j', (changes, objection) => {
-  expect(compareWith(changes).objections).toEqual([objection]);
+])('reports a violation for %j', (changes, violation) => {
+  expect(compareWith(changes).violations).toEqual([violation]);
 });

@@ -27,7 +27,7 @@ export interface Comparison {
   /** One sentence per kind of change. */
   differences: string[];
   /** Changes that suggest a broken or wrong feed. */
-  objections: string[];
+  violations: string[];
 }
 
 function formatNames(names: string[]): string {
@@ -77,17 +77,17 @@ function findRenamedStations(current: Timetable, next: Timetable): string[] {
 }
 
 /** Catches an import without its city config, which keeps the station ids. */
-function findMetadataObjections(current: TimetableMetadata, next: TimetableMetadata): string[] {
-  const objections = (['cityName', 'timeZone'] as const)
+function findMetadataViolations(current: TimetableMetadata, next: TimetableMetadata): string[] {
+  const violations = (['cityName', 'timeZone'] as const)
     .filter((field) => next[field] !== current[field])
     .map((field) => `${field} changes from "${current[field]}" to "${next[field]}"`);
   if (current.attribution.license !== null && next.attribution.license === null) {
-    objections.push('the attribution loses its license');
+    violations.push('the attribution loses its license');
   }
   if (next.dataDate < current.dataDate) {
-    objections.push(`the data date ${next.dataDate} is before ${current.dataDate}`);
+    violations.push(`the data date ${next.dataDate} is before ${current.dataDate}`);
   }
-  return objections;
+  return violations;
 }
 
 export function compareTimetables(current: Timetable, next: Timetable): Comparison {
@@ -110,14 +110,14 @@ export function compareTimetables(current: Timetable, next: Timetable): Comparis
     )}`,
   ];
 
-  const objections = findMetadataObjections(current.metadata, next.metadata);
+  const violations = findMetadataViolations(current.metadata, next.metadata);
   if (removedStations.length > current.stations.length * MAX_REMOVED_STATION_SHARE) {
-    objections.push(`${removedStations.length} of ${current.stations.length} stations vanish`);
+    violations.push(`${removedStations.length} of ${current.stations.length} stations vanish`);
   }
   for (const mode of RAIL_MODES) {
     const lostStations = subtractById(getModeStations(current, mode), getModeStations(next, mode));
     if (lostStations.length > 0) {
-      objections.push(`${mode} stops vanish: ${formatStations(lostStations)}`);
+      violations.push(`${mode} stops vanish: ${formatStations(lostStations)}`);
     }
   }
   const lineLosses = lineChanges
@@ -126,7 +126,7 @@ export function compareTimetables(current: Timetable, next: Timetable): Comparis
       ({ line, stopCount, lostStopCount }) => `${line.id} loses ${lostStopCount} of ${stopCount}`,
     );
   if (lineLosses.length > 0) {
-    objections.push(`rail lines that lose most of their stops: ${formatNames(lineLosses)}`);
+    violations.push(`rail lines that lose most of their stops: ${formatNames(lineLosses)}`);
   }
-  return { differences, objections };
+  return { differences, violations };
 }

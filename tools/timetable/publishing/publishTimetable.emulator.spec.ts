@@ -19,7 +19,7 @@ beforeEach(async () => {
   log = jest.fn();
 });
 
-const publish = (stationIds, force = false) =>
+const publishStations = (stationIds, force = false) =>
   publishTimetable(project.firestore, createTimetable(stationIds), {
     bundledTimetable: createTimetable('ABC'),
     force,
@@ -28,8 +28,8 @@ const publish = (stationIds, force = false) =>
 const readManifest = async () => (await project.firestore.doc(MANIFEST_PATH).get()).data();
 
 it('switches the manifest and logs the difference from the published version', async () => {
-  const first = await publish('ABCD');
-  const second = await publish('ABCDE');
+  const first = await publishStations('ABCD');
+  const second = await publishStations('ABCDE');
 
   expect(await readManifest()).toEqual(second);
   expect(log).toHaveBeenCalledWith(
@@ -38,30 +38,30 @@ it('switches the manifest and logs the difference from the published version', a
 });
 
 it('refuses a feed in which a subway line loses most of its stops', async () => {
-  const published = await publish('ABCDEF');
+  const published = await publishStations('ABCDEF');
 
-  await expect(publish('AB')).rejects.toThrow('U1 loses 4 of 6');
+  await expect(publishStations('AB')).rejects.toThrow('U1 loses 4 of 6');
   expect(await readManifest()).toEqual(published);
 });
 
 it('publishes such a feed with force', async () => {
-  await publish('ABCDEF');
-  const forced = await publish('AB', true);
+  await publishStations('ABCDEF');
+  const forcedManifest = await publishStations('AB', true);
 
-  expect(await readManifest()).toEqual(forced);
+  expect(await readManifest()).toEqual(forcedManifest);
 });
 
 it('compares the first version with the bundled snapshot', async () => {
-  await expect(publish('AB')).rejects.toThrow('subway stops vanish: 1 (C)');
+  await expect(publishStations('AB')).rejects.toThrow('subway stops vanish: 1 (C)');
   expect(await readManifest()).toBeUndefined();
 });
 
 it('replaces a damaged version only with force', async () => {
-  const damaged = await publish('ABCD');
-  await project.firestore.doc(getChunkPaths(damaged)[0]).update({ content: '{}' });
+  const corruptManifest = await publishStations('ABCD');
+  await project.firestore.doc(getChunkPaths(corruptManifest)[0]).update({ content: '{}' });
 
-  await expect(publish('ABCDE')).rejects.toThrow('cannot be read');
-  expect(await publish('ABCDE', true)).toEqual(await readManifest());
+  await expect(publishStations('ABCDE')).rejects.toThrow('cannot be read');
+  expect(await publishStations('ABCDE', true)).toEqual(await readManifest());
 });
 
 it('names the target project on the command line', async () => {

@@ -20,7 +20,7 @@ import { compareTimetables } from './compareTimetables';
 export interface PublishOptions {
   /** What riders use while no published version supersedes it. */
   bundledTimetable: Timetable;
-  /** Publishes in spite of objections. */
+  /** Publishes in spite of violations. */
   force: boolean;
   log(message: string): void;
 }
@@ -35,7 +35,7 @@ async function downloadTimetable(
   return assembleTimetable(manifest, chunks);
 }
 
-/** Logs the difference from the version that riders use, and returns the objections. */
+/** Logs the difference from the version that riders use, and returns the violations. */
 async function reviewChanges(
   firestore: Firestore,
   manifestDocument: DocumentSnapshot,
@@ -53,9 +53,9 @@ async function reviewChanges(
   } catch (error) {
     return [`the published version cannot be read for comparison: ${String(error)}`];
   }
-  const { differences, objections } = compareTimetables(current.timetable, timetable);
+  const { differences, violations } = compareTimetables(current.timetable, timetable);
   log([`Difference from ${current.name}`, ...differences].join('\n  '));
-  return objections;
+  return violations;
 }
 
 /**
@@ -76,14 +76,14 @@ export async function publishTimetable(
   }
 
   const manifestDocument = await firestore.doc(MANIFEST_PATH).get();
-  const objections = await reviewChanges(firestore, manifestDocument, timetable, options);
-  if (objections.length > 0) {
+  const violations = await reviewChanges(firestore, manifestDocument, timetable, options);
+  if (violations.length > 0) {
     if (!force) {
       throw new InputError(
-        ['Nothing was published. Pass --force if this is intended:', ...objections].join('\n  '),
+        ['Nothing was published. Pass --force if this is intended:', ...violations].join('\n  '),
       );
     }
-    log(['Overridden by --force', ...objections].join('\n  '));
+    log(['Overridden by --force', ...violations].join('\n  '));
   }
 
   for (const [index, path] of getChunkPaths(manifest).entries()) {

@@ -32,7 +32,7 @@ const SCALES = {
 const ALL_SCALES = Object.entries(SCALES);
 const MANY_REPORTS = createSpreadReports(500, index);
 
-function select(metersPerPoint: number, contents: Partial<ReportContent>[] = []) {
+function selectAtScale(metersPerPoint: number, contents: Partial<ReportContent>[] = []) {
   const reports = contents.map((content) => createLocatedReport(content, index));
   return selectMarkers(createViewport(ALEXANDERPLATZ_POSITION, metersPerPoint), reports);
 }
@@ -53,20 +53,20 @@ function getPinLineIds(markers: SelectedMarker[]) {
 
 describe('zoom tiers', () => {
   it('shows only rail stations from afar', () => {
-    const markers = select(SCALES.center);
+    const markers = selectAtScale(SCALES.center);
 
     expect(markers.length).toBeGreaterThan(30);
     expect(markers.every(hasRailLine)).toBe(true);
   });
 
   it('adds tram and bus stops closer in', () => {
-    const names = select(SCALES.neighborhood).map(({ station }) => station?.name);
+    const names = selectAtScale(SCALES.neighborhood).map(({ station }) => station?.name);
 
     expect(names).toEqual(expect.arrayContaining(['Alexanderplatz', 'Memhardstr.']));
   });
 
   it('shows platforms instead of stations at street level', () => {
-    const markers = select(SCALES.street);
+    const markers = selectAtScale(SCALES.street);
 
     expect(markers.every(({ symbol }) => symbol === 'platform')).toBe(true);
     expect(getPinLineIds(markers)).toEqual(expect.arrayContaining(['subway:U2', 'subway:U8']));
@@ -128,7 +128,7 @@ describe.each(ALL_SCALES)('with 500 reports at %s scale', (_name, metersPerPoint
 
 describe('report badges', () => {
   it('counts all reports of a station in one badge', () => {
-    const markers = select(SCALES.center, [
+    const markers = selectAtScale(SCALES.center, [
       { stationId: ALEXANDERPLATZ },
       { stationId: ALEXANDERPLATZ },
     ]);
@@ -141,11 +141,11 @@ describe('report badges', () => {
   it('shows a bus stop with a report at a scale that hides bus stops', () => {
     const busStop = index.timetable.stations.find(({ name }) => name === 'Waldeckpark');
 
-    expect(select(SCALES.city, [{ stationId: busStop?.id }])[0]?.station).toBe(busStop);
+    expect(selectAtScale(SCALES.city, [{ stationId: busStop?.id }])[0]?.station).toBe(busStop);
   });
 
   it('clusters overlapping badges under the name of the more important station', () => {
-    const [marker] = select(SCALES.city, [
+    const [marker] = selectAtScale(SCALES.city, [
       { stationId: JANNOWITZBRUECKE },
       { stationId: ALEXANDERPLATZ },
     ]);
@@ -169,7 +169,7 @@ describe('report badges', () => {
   });
 
   it('gives a map point far from any station its own pin', () => {
-    expect(select(SCALES.ring, [TEMPELHOFER_FELD])[0]).toMatchObject({
+    expect(selectAtScale(SCALES.ring, [TEMPELHOFER_FELD])[0]).toMatchObject({
       symbol: 'badge',
       station: null,
       position: { lat: 52.474, lon: 13.403 },
@@ -177,13 +177,15 @@ describe('report badges', () => {
   });
 
   it('ignores a report at a station that the timetable does not contain', () => {
-    expect(select(SCALES.center, [{ stationId: 'removed' }])).toEqual(select(SCALES.center));
+    expect(selectAtScale(SCALES.center, [{ stationId: 'removed' }])).toEqual(
+      selectAtScale(SCALES.center),
+    );
   });
 });
 
 describe('platform pins', () => {
   function selectReportedPins(content: Partial<ReportContent>) {
-    return select(SCALES.street, [{ stationId: ALEXANDERPLATZ, ...content }]).filter(
+    return selectAtScale(SCALES.street, [{ stationId: ALEXANDERPLATZ, ...content }]).filter(
       ({ reports }) => reports.length > 0,
     );
   }

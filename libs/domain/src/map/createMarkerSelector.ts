@@ -11,7 +11,7 @@ import {
 import type { LocatedReport } from '../report';
 import { getDotLabelPlacements, VERTICAL_PLACEMENTS } from './labelPlacements';
 import { MAX_MARKER_COUNT, type DotSymbol, type SelectedMarker } from './marker';
-import { placeLabels, removeCoveredMarkers } from './placeLabels';
+import { positionLabels, removeCoveredMarkers } from './positionLabels';
 import { getRailLines, getRailStations } from './railLines';
 import { groupReportsByLocation, type ReportGroup } from './reportGroups';
 import { selectBadges } from './selectBadges';
@@ -67,7 +67,7 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
   function selectLabeledDots(tier: ZoomTier, bounds: Bounds, viewport: Viewport): SelectedMarker[] {
     const candidates = tier.detail === 'rail' ? railStations : getRailFirstStations();
     const dots = selectDots(candidates, bounds, viewport, (station) => getDotSymbol(station, tier));
-    return placeLabels(dots, viewport, {
+    return positionLabels(dots, viewport, {
       getPlacements: (station) =>
         getImportance(station) >= (tier.minLabelImportance ?? Infinity)
           ? getDotLabelPlacements(station, index)
@@ -93,7 +93,7 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
     const showsPlatforms = tier.detail === 'platforms';
 
     const badgeGroups = showsPlatforms ? groups.filter(({ station }) => !station) : groups;
-    const badges = placeLabels(
+    const badges = positionLabels(
       selectBadges(badgeGroups, bounds, viewport, getImportance),
       viewport,
       {
@@ -101,7 +101,7 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
       },
     );
     const symbols = showsPlatforms
-      ? placeLabels(selectPins(groups, bounds, viewport), viewport, {
+      ? positionLabels(selectPins(groups, bounds, viewport), viewport, {
           getPlacements: () => VERTICAL_PLACEMENTS,
         })
       : selectLabeledDots(tier, bounds, viewport);

@@ -31,11 +31,11 @@ export function createRoutes(index: TimetableIndex, modes: readonly Mode[]): Rou
 
   /** Follows the lines added so far, so that parallel lines do not swap sides. */
   function orientPath(stationIds: string[]): string[] {
-    const agreement = stationIds.slice(0, -1).reduce((sum, stationId, stopIndex) => {
+    const orientationSum = stationIds.slice(0, -1).reduce((sum, stationId, stopIndex) => {
       const segment = segments.get(getSegmentKey(stationIds, stopIndex));
       return segment ? sum + (segment.fromStationId === stationId ? 1 : -1) : sum;
     }, 0);
-    return agreement < 0 ? [...stationIds].reverse() : stationIds;
+    return orientationSum < 0 ? [...stationIds].reverse() : stationIds;
   }
 
   function addPath(line: Line, stationIds: string[]): void {

@@ -27,13 +27,13 @@ function createStationPins(station: Station, context: PlatformPinContext): Selec
   const { index, viewport, getReports } = context;
   const stationPlatforms = getServedPlatforms(station.id, index);
   const pins: { leader: ServedPlatform; box: Box; platforms: ServedPlatform[] }[] = [];
-  for (const served of stationPlatforms) {
-    const box = { ...projectPosition(served.platform, viewport), ...MARKER_SIZES.platform };
+  for (const servedPlatform of stationPlatforms) {
+    const box = { ...projectPosition(servedPlatform.platform, viewport), ...MARKER_SIZES.platform };
     const pin = pins.find((other) => areBoxesColliding(box, other.box, MIN_PIN_GAP));
     if (pin) {
-      pin.platforms.push(served);
+      pin.platforms.push(servedPlatform);
     } else {
-      pins.push({ leader: served, box, platforms: [served] });
+      pins.push({ leader: servedPlatform, box, platforms: [servedPlatform] });
     }
   }
 

@@ -29,12 +29,12 @@ export function smoothPath(points: readonly Coordinates[]): Coordinates[] {
       const endWeight = t * t * (3 - 2 * t);
       const startTangentWeight = t * (1 - t) ** 2 * lengthMeters;
       const endTangentWeight = -t * t * (1 - t) * lengthMeters;
-      const interpolate = (axis: keyof Coordinates): number =>
+      const interpolateAxis = (axis: keyof Coordinates): number =>
         start[axis] +
         (end[axis] - start[axis]) * endWeight +
         startTangent[axis] * startTangentWeight +
         endTangent[axis] * endTangentWeight;
-      path.push({ lat: interpolate('lat'), lon: interpolate('lon') });
+      path.push({ lat: interpolateAxis('lat'), lon: interpolateAxis('lon') });
     }
   }
   return path;

@@ -53,10 +53,10 @@ describe('applyVotes', () => {
       fc.property(kindsArbitrary, kindsArbitrary, (firstKinds, secondKinds) => {
         const first = applyVotes(createReviewedReport(), firstKinds);
         const second = applyVotes(first.report, secondKinds);
-        const whole = applyVotes(createReviewedReport(), [...firstKinds, ...secondKinds]);
-        expect(second.report).toEqual(whole.report);
+        const singleBatch = applyVotes(createReviewedReport(), [...firstKinds, ...secondKinds]);
+        expect(second.report).toEqual(singleBatch.report);
         expect(Number(first.isPointEarned) + Number(second.isPointEarned)).toBe(
-          Number(whole.isPointEarned),
+          Number(singleBatch.isPointEarned),
         );
       }),
       { seed: 1 },

@@ -33,6 +33,10 @@ export function getReportableDirections(
   index: TimetableIndex,
 ): string[] {
   const sequences = index.getStopSequences(lineId);
-  const serving = sequences.filter(({ stationIds }) => stationIds.some((id) => id === stationId));
-  return (serving.length > 0 ? serving : sequences).map((sequence) => sequence.direction);
+  const servingSequences = sequences.filter(({ stationIds }) =>
+    stationIds.some((id) => id === stationId),
+  );
+  return (servingSequences.length > 0 ? servingSequences : sequences).map(
+    (sequence) => sequence.direction,
+  );
 }

@@ -33,12 +33,12 @@ interface NoticeFields extends Partial<Omit<EventNoticeDraft, 'texts'>> {
 
 /** A valid notice in German only, unless `fields` say otherwise. */
 export function createNoticeDraft({ texts, ...fields }: NoticeFields = {}): EventNoticeDraft {
-  const blank = { title: '', body: '' };
-  const german = { title: 'Marathon', body: 'Die Innenstadt ist gesperrt.' };
+  const emptyText = { title: '', body: '' };
+  const germanText = { title: 'Marathon', body: 'Die Innenstadt ist gesperrt.' };
   return {
     date: '2026-07-25',
     stationIds: ['A'],
-    texts: { de: german, en: blank, es: blank, tr: blank, ...texts },
+    texts: { de: germanText, en: emptyText, es: emptyText, tr: emptyText, ...texts },
     ...fields,
   };
 }

@@ -27,11 +27,11 @@ export type MatchScope = readonly LegScope[];
 /** Compares how many consecutive stations of `branch` follow or oppose the order of `stationIds`. */
 function hasSameHeading(stationIds: readonly string[], branch: readonly string[]): boolean {
   const indexes = branch.map((id) => stationIds.indexOf(id)).filter((index) => index !== -1);
-  const balance = indexes.reduce(
+  const stepSignSum = indexes.reduce(
     (sum, index, position) => sum + Math.sign(index - (indexes[position - 1] ?? index)),
     0,
   );
-  return balance > 0;
+  return stepSignSum > 0;
 }
 
 function getRouteStations(

@@ -24,17 +24,17 @@ export function getStopTransfers(
   timetable: TimetableIndex,
 ): StopTransfers {
   const listedLineIds = new Set([ownLineId]);
-  function takeUnlistedLines(id: string): Line[] {
+  function collectUnlistedLines(id: string): Line[] {
     const lines = timetable.getStationLines(id).filter((line) => !listedLineIds.has(line.id));
     lines.forEach((line) => listedLineIds.add(line.id));
     return lines;
   }
 
-  const lines = takeUnlistedLines(stationId);
+  const lines = collectUnlistedLines(stationId);
   const walkingConnections = (timetable.getStation(stationId)?.walkingTransfers ?? [])
     .flatMap(({ stationId: id, distanceMeters }) => {
       const station = timetable.getStation(id);
-      return station ? [{ station, distanceMeters, lines: takeUnlistedLines(id) }] : [];
+      return station ? [{ station, distanceMeters, lines: collectUnlistedLines(id) }] : [];
     })
     .filter((connection) => connection.lines.length > 0)
     .sort((first, second) => getProminence(first) - getProminence(second));

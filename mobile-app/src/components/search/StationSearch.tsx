@@ -21,7 +21,7 @@ export function StationSearch({ onSelectStation, children }: StationSearchProps)
   const search = useSearch({ includesLines: false });
 
   function selectStation(station: Station): void {
-    search.complete();
+    search.completeSearch();
     search.setQuery('');
     onSelectStation(station);
   }

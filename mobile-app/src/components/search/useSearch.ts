@@ -14,7 +14,7 @@ export interface Search {
   lines: Line[];
   setQuery(query: string): void;
   /** Call when the rider opens a result. */
-  complete(): void;
+  completeSearch(): void;
 }
 
 export function useSearch({ includesLines }: { includesLines: boolean }): Search {
@@ -44,10 +44,10 @@ export function useSearch({ includesLines }: { includesLines: boolean }): Search
     return () => clearTimeout(timer);
   }, [text, trackOnce]);
 
-  function complete(): void {
+  function completeSearch(): void {
     trackOnce();
     Keyboard.dismiss();
   }
 
-  return { query, hasQuery: text !== '', stations, lines, setQuery, complete };
+  return { query, hasQuery: text !== '', stations, lines, setQuery, completeSearch };
 }

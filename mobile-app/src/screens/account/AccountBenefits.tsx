@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useTranslation } from '../../i18n/useTranslation';
 
-const BENEFITS = [
+const ACCOUNT_BENEFITS = [
   { name: 'follows', icon: 'bookmark' },
   { name: 'badges', icon: 'ribbon' },
   { name: 'devices', icon: 'phone-portrait' },
@@ -14,7 +14,7 @@ export function AccountBenefits(): ReactElement {
   const { t } = useTranslation();
   return (
     <Card isList>
-      {BENEFITS.map(({ name, icon }) => (
+      {ACCOUNT_BENEFITS.map(({ name, icon }) => (
         <ListRow
           key={name}
           icon={icon}

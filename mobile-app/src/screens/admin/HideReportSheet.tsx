@@ -20,7 +20,7 @@ export function HideReportSheet({
   const moderateReport = useAppStore('moderation', (state) => state.moderateReport);
   const { isPending, failure, run, clearFailure } = useModeratorAction();
 
-  function cancel(): void {
+  function handleCancel(): void {
     clearFailure();
     onClose();
   }
@@ -35,7 +35,7 @@ export function HideReportSheet({
       isLoading={isPending}
       error={failure}
       onConfirm={() => run(() => moderateReport(reportId, 'hide'), onClose)}
-      onCancel={cancel}
+      onCancel={handleCancel}
     />
   );
 }

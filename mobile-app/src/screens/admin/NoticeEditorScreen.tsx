@@ -66,13 +66,13 @@ export function NoticeEditorScreen({
     }
   }, [isFinished, navigation]);
 
-  function finish(): void {
+  function finishEditing(): void {
     setIsFinished(true);
   }
 
-  function save(): void {
+  function saveDraft(): void {
     if (Object.keys(errors).length === 0) {
-      run(() => saveNotice(noticeId, draft), finish);
+      run(() => saveNotice(noticeId, draft), finishEditing);
       return;
     }
     const invalidLocale = LOCALES.find((code) => errors[`${code}.title`] ?? errors[`${code}.body`]);
@@ -85,7 +85,7 @@ export function NoticeEditorScreen({
   return (
     <Screen
       title={t(isExisting ? 'admin.editor.editTitle' : 'admin.notices.create')}
-      trailing={isExisting && <DeleteNoticeButton noticeId={noticeId} onDeleted={finish} />}
+      trailing={isExisting && <DeleteNoticeButton noticeId={noticeId} onDeleted={finishEditing} />}
       scrollRef={scrollRef}
       footer={
         <>
@@ -93,7 +93,7 @@ export function NoticeEditorScreen({
           <Button
             label={t(isExisting ? 'common.save' : 'admin.editor.publish')}
             isLoading={isPending}
-            onPress={save}
+            onPress={saveDraft}
           />
         </>
       }

@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useTranslation } from '../../i18n/useTranslation';
 
-const STEPS = [
+const POINT_RULES = [
   { name: 'report', icon: 'megaphone', tone: 'accent' },
   { name: 'confirm', icon: 'checkmark-done', tone: 'success' },
   { name: 'point', icon: 'star', tone: 'highlight' },
@@ -17,7 +17,7 @@ export function PointRules(): ReactElement {
   return (
     <Section title={t('badges.rules.title')}>
       <Card isList>
-        {STEPS.map(({ name, icon, tone }) => (
+        {POINT_RULES.map(({ name, icon, tone }) => (
           <ListRow
             key={name}
             icon={icon}

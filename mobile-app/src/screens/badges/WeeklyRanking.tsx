@@ -39,14 +39,14 @@ export function WeeklyRanking(): ReactElement {
 function RankingList(): ReactElement {
   const { t } = useTranslation();
   const { entries, status, refresh } = useAppStore('weeklyRanking', (state) => state);
-  const retry = (): void => void refresh();
+  const reloadRanking = (): void => void refresh();
 
   if (entries === null) {
     return status === 'loading' ? (
       <SkeletonList rowCount={2} />
     ) : (
       <Card>
-        <ErrorStateView isOffline={status === 'offline'} onRetry={retry} isCompact />
+        <ErrorStateView isOffline={status === 'offline'} onRetry={reloadRanking} isCompact />
       </Card>
     );
   }
@@ -57,7 +57,7 @@ function RankingList(): ReactElement {
         <InlineNotice
           variant={status}
           message={t('badges.weekly.outdated')}
-          action={{ label: t('common.retry'), onPress: retry }}
+          action={{ label: t('common.retry'), onPress: reloadRanking }}
         />
       )}
       <Card isList>

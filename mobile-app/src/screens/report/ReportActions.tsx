@@ -20,7 +20,7 @@ export function ReportActions({ reportId }: { reportId: string }): ReactElement 
   const [isFlagSheetVisible, setIsFlagSheetVisible] = useState(false);
   const isAuthor = action === 'author';
 
-  function vote(kind: VoteKind): void {
+  function castVote(kind: VoteKind): void {
     void outbox.getState().submitVote(reportId, kind);
   }
 
@@ -43,14 +43,14 @@ export function ReportActions({ reportId }: { reportId: string }): ReactElement 
           label={t('report.detail.deny')}
           variant="secondary"
           isDisabled={isAuthor}
-          onPress={() => vote('deny')}
+          onPress={() => castVote('deny')}
         />
         <Button
           label={t('report.detail.confirm')}
           icon="checkmark"
           haptic="success"
           isDisabled={isAuthor}
-          onPress={() => vote('confirm')}
+          onPress={() => castVote('confirm')}
         />
       </ButtonRow>
       {isAuthor ? (
@@ -71,7 +71,7 @@ export function ReportActions({ reportId }: { reportId: string }): ReactElement 
         isDestructive
         onConfirm={() => {
           setIsFlagSheetVisible(false);
-          vote('flag');
+          castVote('flag');
         }}
         onCancel={() => setIsFlagSheetVisible(false)}
       />

@@ -39,7 +39,7 @@ export function ReportFormFooter({ form, onFinished }: ReportFormFooterProps): R
   const fieldError = hasTriedToSend ? Object.values(form.errors).find(Boolean) : null;
   const error = fieldError ?? (submission.errorKey && t(submission.errorKey));
 
-  function send(): void {
+  function sendForm(): void {
     setHasTriedToSend(true);
     if (content === null) {
       playHaptic('error');
@@ -48,7 +48,7 @@ export function ReportFormFooter({ form, onFinished }: ReportFormFooterProps): R
     }
   }
 
-  function confirmInstead(reportId: string): void {
+  function confirmEqualReport(reportId: string): void {
     void outbox.getState().submitVote(reportId, 'confirm');
     toasts.getState().showToast({ messageKey: 'report.detail.confirmedByYou', tone: 'success' });
     onFinished();
@@ -70,15 +70,19 @@ export function ReportFormFooter({ form, onFinished }: ReportFormFooterProps): R
       )}
       {equalReport && canConfirm ? (
         <ButtonRow>
-          <Button label={t('report.form.sendAnyway')} variant="secondary" onPress={send} />
+          <Button label={t('report.form.sendAnyway')} variant="secondary" onPress={sendForm} />
           <Button
             label={t('report.form.equalConfirm')}
             haptic="success"
-            onPress={() => confirmInstead(equalReport.id)}
+            onPress={() => confirmEqualReport(equalReport.id)}
           />
         </ButtonRow>
       ) : (
-        <Button label={t('report.form.send')} isLoading={submission.isSubmitting} onPress={send} />
+        <Button
+          label={t('report.form.send')}
+          isLoading={submission.isSubmitting}
+          onPress={sendForm}
+        />
       )}
     </>
   );

@@ -27,12 +27,15 @@ export function ReportReliability({ report }: { report: Report }): ReactElement 
   return (
     <>
       <View style={styles.facts}>
-        <Fact value={formatAge(getAgeMinutes(report, now), t)} label={t('report.age.posted')} />
-        <Fact
+        <LabeledValue
+          value={formatAge(getAgeMinutes(report, now), t)}
+          label={t('report.age.posted')}
+        />
+        <LabeledValue
           value={String(confirmCount)}
           label={t('report.detail.confirmations', { count: confirmCount })}
         />
-        <Fact value={formatOrigin(report, t)} label={t('report.origin.label')} />
+        <LabeledValue value={formatOrigin(report, t)} label={t('report.origin.label')} />
       </View>
       <Card style={styles.lifetime}>
         <AppText variant="bodyStrong">
@@ -50,7 +53,7 @@ export function ReportReliability({ report }: { report: Report }): ReactElement 
   );
 }
 
-function Fact({ value, label }: { value: string; label: string }): ReactElement {
+function LabeledValue({ value, label }: { value: string; label: string }): ReactElement {
   return (
     <Card style={styles.fact}>
       <View accessible>

@@ -13,7 +13,7 @@ export function WithdrawButton({ reportId }: { reportId: string }): ReactElement
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   const [error, setError] = useState<string | null>(null);
 
-  async function withdraw(): Promise<void> {
+  async function confirmWithdrawal(): Promise<void> {
     setIsWithdrawing(true);
     setError(null);
     try {
@@ -42,7 +42,7 @@ export function WithdrawButton({ reportId }: { reportId: string }): ReactElement
         isDestructive
         isLoading={isWithdrawing}
         error={error}
-        onConfirm={() => void withdraw()}
+        onConfirm={() => void confirmWithdrawal()}
         onCancel={() => setIsSheetVisible(false)}
       />
     </>

@@ -37,13 +37,13 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
   const stations = search.hasQuery ? search.stations : mainStations;
 
   function openStation(station: Station): void {
-    search.complete();
+    search.completeSearch();
     addRecentSearch({ type: 'station', id: station.id });
     navigation.navigate('Station', { stationId: station.id });
   }
 
   function openLine(line: Line): void {
-    search.complete();
+    search.completeSearch();
     addRecentSearch({ type: 'line', id: line.id });
     navigation.navigate('Line', { lineId: line.id });
   }

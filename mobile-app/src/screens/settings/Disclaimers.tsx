@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../i18n/useTranslation';
-import { Statement } from './Statement';
+import { InfoItem } from './InfoItem';
 
 const DISCLAIMERS = [
   { name: 'ticket', icon: 'ticket' },
@@ -15,7 +15,7 @@ export function Disclaimers(): ReactElement {
   return (
     <View style={styles.list}>
       {DISCLAIMERS.map(({ name, icon }) => (
-        <Statement
+        <InfoItem
           key={name}
           icon={icon}
           title={t(`about.disclaimers.${name}.title`)}

@@ -45,9 +45,9 @@ function ChangeLineForm({ trip }: { trip: Trip }): ReactElement {
   const isOnRoute =
     stopIndex !== null && stopIndex >= leg.boardingIndex && stopIndex < leg.exitIndex;
 
-  function applyChange(change: () => void): void {
+  function applyChange(changeTrip: () => void): void {
     playHaptic('success');
-    change();
+    changeTrip();
     openTripTab();
   }
 

@@ -25,7 +25,7 @@ export function UsageDashboardScreen(): ReactElement {
     (state) => state,
   );
   const summary = summaries?.[period];
-  const reload = (): void => void loadSummaries();
+  const reloadSummaries = (): void => void loadSummaries();
 
   useEffect(() => {
     void loadSummaries();
@@ -42,7 +42,7 @@ export function UsageDashboardScreen(): ReactElement {
             message={t('dashboard.denied.message')}
           />
         ) : (
-          <ErrorStateView isOffline={failure === 'offline'} onRetry={reload} />
+          <ErrorStateView isOffline={failure === 'offline'} onRetry={reloadSummaries} />
         )}
       </Screen>
     );
@@ -56,7 +56,7 @@ export function UsageDashboardScreen(): ReactElement {
           icon="refresh"
           label={t('dashboard.refresh')}
           isLoading={isLoading}
-          onPress={reload}
+          onPress={reloadSummaries}
         />
       }
     >

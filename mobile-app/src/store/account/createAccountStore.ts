@@ -75,19 +75,19 @@ export function createAccountStore(
     return session.getState().user?.isRegistered ?? !profile.getState().profile.isAnonymous;
   }
 
-  function changeAccount(action: AccountChange, change: () => Promise<void>): AccountResult {
+  function changeAccount(action: AccountChange, applyChange: () => Promise<void>): AccountResult {
     return runAction(`Account change ${action}`, async () => {
       await waitForSession(session);
-      await change();
+      await applyChange();
       usage.getState().track({ name: 'accountChanged', action });
       toasts.getState().showToast({ messageKey: `account.results.${action}`, tone: 'success' });
       return null;
     });
   }
 
-  async function endSession(end: () => Promise<void>): Promise<void> {
+  async function endSession(terminateSession: () => Promise<void>): Promise<void> {
     isEndingSession = true;
-    await end().finally(() => (isEndingSession = false));
+    await terminateSession().finally(() => (isEndingSession = false));
   }
 
   async function deleteAccount(password: string): Promise<null> {

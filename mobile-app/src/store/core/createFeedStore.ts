@@ -57,7 +57,7 @@ export async function createFeedStore(
       shouldKeepAliveInBackground = shouldKeepAlive;
       updateListener();
     },
-    retry: reconnect,
+    retry: reconnectListener,
   }));
 
   function writeCache(): void {
@@ -72,7 +72,7 @@ export async function createFeedStore(
     cacheWriteTimer ??= setTimeout(writeCache, CACHE_WRITE_DELAY_MS);
   }
 
-  function leaveLiveStatus(status: Exclude<FeedStatus, 'live'>): void {
+  function setDisconnectedStatus(status: Exclude<FeedStatus, 'live'>): void {
     if (store.getState().status === 'live') {
       store.setState({ status, lastUpdatedAt: getNow() });
       writeCache();
@@ -88,21 +88,21 @@ export async function createFeedStore(
     if (isConnected && shouldListen) {
       detachListener ??= subscribeToActiveReports(firestore, {
         onServerSnapshot: handleServerSnapshot,
-        onDisconnect: () => leaveLiveStatus('offline'),
+        onDisconnect: () => setDisconnectedStatus('offline'),
         onError(error) {
           logError('Listening to active reports', error);
           detachListener = null;
-          leaveLiveStatus('error');
+          setDisconnectedStatus('error');
         },
       });
     } else {
       detachListener?.();
       detachListener = null;
-      leaveLiveStatus(isConnected ? 'connecting' : 'offline');
+      setDisconnectedStatus(isConnected ? 'connecting' : 'offline');
     }
   }
 
-  function reconnect(): void {
+  function reconnectListener(): void {
     lastConnectionAttemptAt = getNow();
     if (store.getState().status === 'offline') {
       runInBackground('Restarting the Firestore connection', restartConnection(firestore));
@@ -115,10 +115,10 @@ export async function createFeedStore(
     const hasFailed = status === 'offline' || status === 'error';
     const isAttemptDue = Math.abs(now - lastConnectionAttemptAt) >= RECONNECT_INTERVAL_MS;
     if (hasFailed && isAttemptDue && connectivity.getState().isConnected) {
-      reconnect();
+      reconnectListener();
     }
   });
-  subscribeToResume(connectivity, reconnect);
+  subscribeToResume(connectivity, reconnectListener);
   connectivity.subscribe(updateListener);
   context.addCleanup(() => {
     detachListener?.();

@@ -122,7 +122,7 @@ export async function createProfileStore(
     }
   }
 
-  function synchronize(): void {
+  function synchronizeProfile(): void {
     sendPendingChanges().catch((error: unknown) => {
       if (!isConnectionError(error)) {
         logError('Synchronizing the profile', error);
@@ -135,7 +135,7 @@ export async function createProfileStore(
       profile: { ...profile, ...changes },
       pendingChanges: { ...pendingChanges, ...changes },
     }));
-    synchronize();
+    synchronizeProfile();
   }
 
   function attachToUser({ uid, isRegistered }: SessionUser): Unsubscribe {
@@ -146,7 +146,7 @@ export async function createProfileStore(
     if (isAnotherRider || store.getState().profile.isAnonymous === isRegistered) {
       updatePreferences({ isAnonymous: !isRegistered, locale: settings.getState().locale });
     } else {
-      synchronize();
+      synchronizeProfile();
     }
     return subscribeToProfile(firestore, uid, (serverProfile) => {
       if (serverProfile === null) {
@@ -165,7 +165,7 @@ export async function createProfileStore(
 
   store.subscribe((state) => persistedProfile.saveInBackground(localProfileSchema.parse(state)));
   context.addCleanup(runForEachUser(session, attachToUser));
-  context.addCleanup(subscribeToResume(connectivity, synchronize));
+  context.addCleanup(subscribeToResume(connectivity, synchronizeProfile));
   subscribeToSignOut(session, () => store.setState(createLocalProfile()));
   settings.subscribe(({ locale }, previous) => {
     if (locale !== previous.locale) {

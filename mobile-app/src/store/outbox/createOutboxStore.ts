@@ -90,7 +90,7 @@ export async function createOutboxStore(
   }
 
   /** Resolves to `false`, with nothing queued, if the entry cannot be persisted. */
-  async function enqueue(entry: OutboxEntry): Promise<boolean> {
+  async function enqueueEntry(entry: OutboxEntry): Promise<boolean> {
     const entries = [...store.getState().entries, entry];
     newEntries.add(entry);
     store.setState({ entries });
@@ -117,7 +117,9 @@ export async function createOutboxStore(
     );
     try {
       const fields = createEntryFields(reportId);
-      if (!(await enqueue({ ...fields, kind: 'report', content: roundReportPoint(content) }))) {
+      if (
+        !(await enqueueEntry({ ...fields, kind: 'report', content: roundReportPoint(content) }))
+      ) {
         return 'notSaved';
       }
       usage.getState().track({ name: 'reportSubmitted', type: content.type });
@@ -133,7 +135,7 @@ export async function createOutboxStore(
     if (activity.getState().getAction(reportId) !== null) {
       return;
     }
-    if (await enqueue({ ...createEntryFields(reportId), kind: 'vote', voteKind })) {
+    if (await enqueueEntry({ ...createEntryFields(reportId), kind: 'vote', voteKind })) {
       usage.getState().track({ name: 'voteSubmitted', kind: voteKind });
       flushInBackground();
     } else {
@@ -173,7 +175,7 @@ export async function createOutboxStore(
     }
   }
 
-  async function flush(): Promise<void> {
+  async function flushEntries(): Promise<void> {
     for (let [entry] = store.getState().entries; entry; [entry] = store.getState().entries) {
       const outcome = await deliverEntry(context, sources, entry);
       if (isDisposed) {
@@ -192,7 +194,7 @@ export async function createOutboxStore(
   function flushInBackground(): void {
     if (!isFlushing) {
       isFlushing = true;
-      void flush().finally(() => (isFlushing = false));
+      void flushEntries().finally(() => (isFlushing = false));
     }
   }
 

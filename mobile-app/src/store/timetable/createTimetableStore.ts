@@ -83,7 +83,7 @@ export async function createTimetableStore(
     return record.manifest ? restoreBundledVersion() : commitRecord(null);
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshTimetable(): Promise<void> {
     const manifest = await fetchTimetableManifest(firebase.firestore);
     try {
       await applyManifest(manifest);
@@ -109,7 +109,7 @@ export async function createTimetableStore(
     if (Math.abs(clock.getState().getNow() - record.checkedAt) <= MAX_CACHE_AGE_MS) {
       return;
     }
-    runningRefresh ??= refresh()
+    runningRefresh ??= refreshTimetable()
       .catch(handleFailure)
       .finally(() => {
         runningRefresh = null;

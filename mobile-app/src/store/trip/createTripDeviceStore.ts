@@ -38,14 +38,14 @@ export function createTripDeviceStore(
     permissions: { location: 'undetermined', notifications: 'undetermined' },
     trackingStatus: 'off',
     requestPermission: (permission) =>
-      enqueue(`Requesting the ${permission} permission`, async () => {
+      enqueueOperation(`Requesting the ${permission} permission`, async () => {
         await promptForPermission(permission);
-        await synchronize();
+        await synchronizeTracking();
       }),
   }));
 
   /** Runs one operation at a time, so that a stop cannot overtake a start. */
-  function enqueue(description: string, operation: () => Promise<void>): Promise<void> {
+  function enqueueOperation(description: string, operation: () => Promise<void>): Promise<void> {
     lastOperation = lastOperation
       .then(operation)
       .catch((error: unknown) => logError(description, error));
@@ -86,7 +86,7 @@ export function createTripDeviceStore(
     }
   }
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeTracking(): Promise<void> {
     const permissions = {
       location: await locationProvider.getPermission(),
       notifications: await localNotifier.getPermission(),
@@ -106,11 +106,11 @@ export function createTripDeviceStore(
 
   function synchronizeInBackground(): void {
     feed.getState().setKeepAliveInBackground(trip.getState().trip !== null);
-    void enqueue('Updating location tracking', synchronize);
+    void enqueueOperation('Updating location tracking', synchronizeTracking);
   }
 
   function promptAtTripStart(): void {
-    void enqueue('Requesting the trip permissions', async () => {
+    void enqueueOperation('Requesting the trip permissions', async () => {
       const { hasPromptedForPermissions, recordPermissionPrompt } = tripPreferences.getState();
       for (const permission of ['location', 'notifications'] as const) {
         const status = await providers[permission].getPermission();

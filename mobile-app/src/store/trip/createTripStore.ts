@@ -162,8 +162,8 @@ export async function createTripStore(
     }
   }
 
-  function updateTrip(update: (trip: Trip, now: number) => Trip): void {
-    withTrip((trip) => commitTrip(update(trip, getNow())));
+  function updateTrip(transformTrip: (trip: Trip, now: number) => Trip): void {
+    withTrip((trip) => commitTrip(transformTrip(trip, getNow())));
   }
 
   function continueOnRoute(trip: Trip, route: TripRoute, kind: 'planned' | 'unplanned'): void {

@@ -75,7 +75,7 @@ export async function watchExitReminder(
   let lastOperation = Promise.resolve();
 
   /** Keeps the calls in order, so that a cancellation cannot overtake the reminder it cancels. */
-  function enqueue(operation: () => Promise<void>): void {
+  function enqueueOperation(operation: () => Promise<void>): void {
     lastOperation = lastOperation
       .then(operation)
       .catch((error: unknown) => logError('Updating the exit reminder', error));
@@ -89,11 +89,11 @@ export async function watchExitReminder(
   function cancelReminder(): void {
     if (reminder !== null) {
       setReminder(null);
-      enqueue(() => localNotifier.cancel(NOTIFICATION_ID));
+      enqueueOperation(() => localNotifier.cancel(NOTIFICATION_ID));
     }
   }
 
-  async function presentAtOnce(notification: LocalNotification): Promise<void> {
+  async function presentReminder(notification: LocalNotification): Promise<void> {
     await localNotifier.cancel(NOTIFICATION_ID);
     await localNotifier.present(notification);
   }
@@ -120,10 +120,10 @@ export async function watchExitReminder(
       }
     } else if (current !== null && current.dueAt <= now) {
       setReminder({ ...current, isConfirmed, isDelivered: true });
-      enqueue(async () => {
+      enqueueOperation(async () => {
         // Android 14 delivers late unless the rider has allowed exact alarms.
         if (await localNotifier.isScheduled(NOTIFICATION_ID)) {
-          await presentAtOnce(notification);
+          await presentReminder(notification);
         }
       });
       if (now - current.dueAt <= MAX_BANNER_DELAY_MS) {
@@ -131,11 +131,11 @@ export async function watchExitReminder(
       }
     } else if (dueAt <= now) {
       setReminder({ ...due, isDelivered: true });
-      enqueue(() => presentAtOnce(notification));
+      enqueueOperation(() => presentReminder(notification));
       alerts.getState().showBanner({ ...notification, report: null });
     } else if (current === null || Math.abs(dueAt - current.dueAt) >= RESCHEDULE_THRESHOLD_MS) {
       setReminder({ ...due, isDelivered: false });
-      enqueue(() => localNotifier.schedule(notification, dueAt - now));
+      enqueueOperation(() => localNotifier.schedule(notification, dueAt - now));
     }
   }
 

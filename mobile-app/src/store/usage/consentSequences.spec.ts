@@ -76,16 +76,16 @@ function runStep(device: Device, step: Step): Promise<unknown> | void {
   }
 }
 
-/** Runs `steps`, and calls `observe` before each one and after the last. */
+/** Runs `steps`, and calls `observeDevice` before each one and after the last. */
 async function runSequence(
   steps: Step[],
-  observe: (device: Device, hasConsent: boolean, nextStep?: Step) => void,
+  observeDevice: (device: Device, hasConsent: boolean, nextStep?: Step) => void,
 ) {
   jest.useFakeTimers({ now: START_TIME });
   const device = await createUsageDevice();
   let hasConsent = false;
   for (const step of steps) {
-    observe(device, hasConsent, step);
+    observeDevice(device, hasConsent, step);
     const result = runStep(device, step);
     if (result !== undefined) {
       await result;
@@ -94,7 +94,7 @@ async function runSequence(
   }
   device.server.mode = 'accept';
   await jest.advanceTimersByTimeAsync(HOUR_MS);
-  observe(device, hasConsent);
+  observeDevice(device, hasConsent);
   return device;
 }
 

@@ -8,7 +8,7 @@ export interface VisibleTransfers extends StopTransfers {
   foldedBusCount: number;
 }
 
-interface Situation {
+interface StopContext {
   isExit: boolean;
   isBusRide: boolean;
   impairedLineIds: readonly string[];
@@ -20,7 +20,7 @@ interface Situation {
  */
 export function selectVisibleTransfers(
   transfers: StopTransfers,
-  { isExit, isBusRide, impairedLineIds }: Situation,
+  { isExit, isBusRide, impairedLineIds }: StopContext,
 ): VisibleTransfers {
   const isNotable = ({ id, mode }: Line) =>
     isExit || mode !== 'bus' || impairedLineIds.includes(id);

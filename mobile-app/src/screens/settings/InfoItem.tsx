@@ -5,16 +5,16 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { useHasLargeText, type IconName } from '../../theme';
 
-interface StatementProps {
+interface InfoItemProps {
   icon: IconName;
   title: string;
   body: string;
 }
 
-export function Statement({ icon, title, body }: StatementProps): ReactElement {
+export function InfoItem({ icon, title, body }: InfoItemProps): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
-    <View accessible style={styles.statement}>
+    <View accessible style={styles.item}>
       {!hasLargeText && <IconTile icon={icon} />}
       <View style={styles.text}>
         <AppText variant="headline">{title}</AppText>
@@ -27,6 +27,6 @@ export function Statement({ icon, title, body }: StatementProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  statement: { flexDirection: 'row', gap: 12 },
+  item: { flexDirection: 'row', gap: 12 },
   text: { flex: 1 },
 });

@@ -32,7 +32,7 @@ function isBoxInViewport({ x, y, width, height }: Box, viewport: Viewport): bool
  * Gives each station one label that is wholly inside `viewport` and covers neither a symbol of
  * `markers` nor another label. Earlier markers take precedence.
  */
-export function placeLabels(
+export function positionLabels(
   markers: readonly SelectedMarker[],
   viewport: Viewport,
   { getPlacements, maxOverlap = 0 }: LabelRules,
