@@ -2,6 +2,10 @@ import { addCalendarDays, getCityInstant, getCityTime, getWeekStart } from './ci
 
 const BERLIN = 'Europe/Berlin';
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 it.each([
   ['2026-07-05T22:30:00Z', { date: '2026-07-06', weekday: 0, hour: 0 }],
   ['2026-10-25T00:30:00Z', { date: '2026-10-25', weekday: 6, hour: 2 }],
@@ -10,6 +14,17 @@ it.each([
   ['2026-12-31T23:30:00Z', { date: '2027-01-01', weekday: 4, hour: 0 }],
 ])('getCityTime of %s is %j', (time, expected) => {
   expect(getCityTime(Date.parse(time), BERLIN)).toEqual(expected);
+});
+
+it('getCityTime returns hour 0 if Intl formats it as 24', () => {
+  const { DateTimeFormat } = Intl;
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementationOnce(
+      (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }),
+    );
+
+  expect(getCityTime(Date.parse('2026-07-06T00:30:00+02:00'), BERLIN).hour).toBe(0);
 });
 
 it.each([

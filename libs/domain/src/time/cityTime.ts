@@ -25,7 +25,8 @@ export function getCityTime(instant: number, timeZone: string): CityTime {
     parts.map((part) => [part.type, part.value]),
   );
   const date = `${year}-${month}-${day}`;
-  return { date, weekday: (new Date(date).getUTCDay() + 6) % 7, hour: Number(hour) };
+  // Hermes on Android formats `h23` with the ICU symbol `k`, which returns 24 for hour 0.
+  return { date, weekday: (new Date(date).getUTCDay() + 6) % 7, hour: Number(hour) % 24 };
 }
 
 /** Returns the instant at which `hour` starts on `date` in the city. For the server only. */
