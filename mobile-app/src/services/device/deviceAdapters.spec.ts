@@ -20,6 +20,15 @@ it.each([
   expect(listener).toHaveBeenLastCalledWith(expected);
 });
 
+it('refreshes the network state when the app returns to the foreground', () => {
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
+  createNetworkMonitor().subscribe(jest.fn());
+
+  addEventListener.mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
 it('turns off the reachability requests of NetInfo', () => {
   createNetworkMonitor();
 

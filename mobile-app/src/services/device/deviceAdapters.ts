@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 
 import type { AppLifecycle, Clock, DeviceInfo, NetworkMonitor } from '../../ports';
+import { runInBackground } from '../logError';
 
 export const systemClock: Clock = { getNow: () => Date.now() };
 
@@ -10,8 +11,21 @@ export function createNetworkMonitor(): NetworkMonitor {
   // The default reachability check would send requests to a third party.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    subscribe(listener) {
+      const unsubscribe = NetInfo.addEventListener((state) =>
+        listener(state.isConnected !== false),
+      );
+      // iOS sends no event for a change that happened while the app was in the background.
+      const subscription = AppState.addEventListener('change', (status) => {
+        if (status === 'active') {
+          runInBackground('Refreshing the network state', NetInfo.refresh());
+        }
+      });
+      return () => {
+        unsubscribe();
+        subscription.remove();
+      };
+    },
   };
 }
 
