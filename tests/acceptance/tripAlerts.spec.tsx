@@ -16,6 +16,7 @@ import { waitUntil } from '../support/waitUntil';
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: async () => undefined,
 }));
 
 let project;

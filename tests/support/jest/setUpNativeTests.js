@@ -10,6 +10,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  // jest-expo's mock of the native module lacks this function.
+  performAndroidHapticsAsync: async () => undefined,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
