@@ -109,7 +109,7 @@ export function Screen({
           <View style={[styles.content, hero ? styles.contentBelowHero : null]}>{children}</View>
         </KeyboardAwareScrollView>
       ) : (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           {heading}
           <View style={styles.fill}>{children}</View>
         </KeyboardAvoidingView>

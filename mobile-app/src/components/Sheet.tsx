@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,6 +10,7 @@ import { useTranslation } from '../i18n/useTranslation';
 import { MOTION_DURATION_MS, SCREEN_MARGIN, createStyles } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useOpenSheetRegistration } from './openSheetCount';
 import { IsInsideCardContext } from './useLayerColor';
 
 const ENTRY_OFFSET = 160;
@@ -17,7 +19,7 @@ const TIMING = { duration: MOTION_DURATION_MS };
 
 interface SheetProps {
   isVisible: boolean;
-  /** Called by the close button, the scrim, a downward drag and Android's back button. */
+  /** Called by the close button, the scrim, a downward drag, Android's back button and navigation. */
   onClose: () => void;
   title: string;
   footer?: ReactNode;
@@ -26,10 +28,22 @@ interface SheetProps {
 
 /** A native modal window, so that it covers the tab bar and receives Android's back button. */
 export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
+  const { onClose } = panelProps;
+  // `undefined` for a sheet outside the navigators.
+  const navigation = use(NavigationContext);
+  useOpenSheetRegistration(isVisible);
+
+  // On iOS the window would cover the next screen, such as one opened by a notification. Android
+  // dismisses it without an event, so `isVisible` would stay true and the sheet could not reopen.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', onClose) : undefined),
+    [isVisible, navigation, onClose],
+  );
+
   return (
     <Modal
       visible={isVisible}
-      onRequestClose={panelProps.onClose}
+      onRequestClose={onClose}
       animationType="fade"
       transparent
       statusBarTranslucent
@@ -70,9 +84,14 @@ function SheetPanel({
     });
 
   return (
-    <GestureHandlerRootView style={[styles.scrim, { paddingTop: insets.top + 12 }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.shrinkable}>
+    <GestureHandlerRootView style={styles.scrim}>
+      {/* It fills the window, because it derives its padding from its own frame. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + 12 }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           aria-modal
           onAccessibilityEscape={onClose}
@@ -104,8 +123,8 @@ function SheetPanel({
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  shrinkable: { flexShrink: 1 },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

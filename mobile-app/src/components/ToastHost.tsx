@@ -17,6 +17,7 @@ import { AppText } from './AppText';
 import { useTotalBottomBarHeight } from './bottomBarHeights';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useIsSheetOpen } from './openSheetCount';
 import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 5000;
@@ -51,6 +52,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   const dismissToast = useAppStore('toasts', (state) => state.dismissToast);
   const { id, tone, isPersistent } = toast;
   const message = t(toast.messageKey, toast.parameters);
+  const isCovered = useIsSheetOpen();
   useAnnouncement(message);
 
   useEffect(() => {
@@ -60,12 +62,12 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   }, [tone]);
 
   useEffect(() => {
-    if (isPersistent) {
+    if (isPersistent || isCovered) {
       return undefined;
     }
     const timer = setTimeout(() => dismissToast(id), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [id, isPersistent, dismissToast]);
+  }, [id, isPersistent, isCovered, dismissToast]);
 
   return (
     <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)} style={styles.toast}>
