@@ -1,6 +1,7 @@
 // Hermes has no `crypto.getRandomValues`, which `uuid` requires.
 import 'react-native-get-random-values';
 
+import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -14,6 +15,7 @@ import { RecoveryScreen } from './components/RecoveryScreen';
 import { MapSurfaceContext } from './MapSurfaceContext';
 import { StackNavigator } from './navigation/StackNavigator';
 import type { MapSurface } from './ports';
+import { runInBackground } from './services/logError';
 import type { Stores } from './store/createStores';
 import { StoresContext, useAppStore } from './store/hooks';
 import { APP_FONTS } from './theme/fonts';
@@ -25,6 +27,15 @@ interface AppProps {
 }
 
 export function App({ stores, MapSurface }: AppProps): ReactElement {
+  /** A rejected `stores` stays rejected, so only a reload can repeat the start-up. */
+  function retryRendering(resetErrorBoundary: () => void): void {
+    const retry = stores.then(
+      () => resetErrorBoundary(),
+      () => reloadAppAsync(),
+    );
+    runInBackground('Retrying after an error', retry);
+  }
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
@@ -33,7 +44,7 @@ export function App({ stores, MapSurface }: AppProps): ReactElement {
             onError={hideSplashScreen}
             fallbackRender={({ resetErrorBoundary }) => (
               <AppThemeProvider appearance="system">
-                <RecoveryScreen onRetry={resetErrorBoundary} />
+                <RecoveryScreen onRetry={() => retryRendering(resetErrorBoundary)} />
               </AppThemeProvider>
             )}
           >
