@@ -18,6 +18,11 @@ export const usageRoutes = (
 
 export const dashboardRoutes = (
   <Stack.Group>
-    <Stack.Screen name="UsageDashboard" component={UsageDashboardScreen} />
+    <Stack.Screen
+      name="UsageDashboard"
+      component={UsageDashboardScreen}
+      // From iOS 26 on, a drag to the right across a chart would otherwise close the screen.
+      options={{ fullScreenGestureEnabled: false }}
+    />
   </Stack.Group>
 );
