@@ -150,6 +150,25 @@ it('offers to confirm an equal report instead of sending a second one', async ()
   expect(vote).toMatchObject({ reportId: report.id, kind: 'confirm' });
 });
 
+it('warns of an equal report that is still waiting to be sent', async () => {
+  rider.network.disconnect();
+  const content = createReportContent({ type: 'crowding' });
+  await rider.stores.outbox.getState().submitReport(randomUUID(), content);
+
+  await press('radio', 'Crowding');
+
+  expect(await screen.findByText(/^You’ve already reported this/)).toBeOnTheScreen();
+});
+
+it('opens the point picker at the location of the report', async () => {
+  navigationRef.setParams({ location: { stationId: STATIONS.hermannplatz } });
+  await press('button', /Hermannplatz/);
+
+  await press('button', /^Pick a point on the map/);
+
+  expect(await screen.findByText('Near Hermannplatz')).toBeOnTheScreen();
+});
+
 it('asks before it discards a comment', async () => {
   fireEvent.changeText(await screen.findByLabelText('Add a comment'), 'Door stuck');
   await screen.findByText('10/200');

@@ -5,6 +5,7 @@ import type { Scene } from '../Scene';
 
 const REPORT_ID = '5d0c7f0e-3a52-4c8e-9d0a-6f1f4b7a2c11';
 const U8_SOUTHBOUND = { lineId: 'subway:U8', direction: 'de:11000:900079221' };
+const TEMPELHOFER_FELD = { point: { lat: 52.474, lon: 13.403 } };
 const FORM_PARAMS = { source: 'station', location: { stationId: ALEXANDERPLATZ_ID } } as const;
 const DELAY_FORM_PARAMS = { ...FORM_PARAMS, ...U8_SOUTHBOUND, type: 'delay' } as const;
 
@@ -74,6 +75,27 @@ export const scenes: Scene[] = [
       await goOffline();
       await page.getByRole('button', { name: 'Send report' }).click();
       await page.getByText('Waiting to send').last().waitFor();
+    },
+  },
+  {
+    name: 'report-pending-point',
+    async show({ page, navigate, goOffline }) {
+      await page.getByText('No reports').waitFor();
+      await navigate('NewReport', { source: 'map', type: 'delay', location: TEMPELHOFER_FELD });
+      await goOffline();
+      await page.getByRole('button', { name: 'Send report' }).click();
+      await page.getByText('Not sent yet').waitFor();
+    },
+  },
+  {
+    name: 'new-report-equal-pending',
+    async show({ page, navigate, goOffline }) {
+      await goOffline();
+      await navigate('NewReport', { ...DELAY_FORM_PARAMS, source: 'map' });
+      await page.getByRole('button', { name: 'Send report' }).click();
+      await page.getByTestId('station-screen').waitFor();
+      await navigate('NewReport', DELAY_FORM_PARAMS);
+      await page.getByText('You’ve already reported this').waitFor();
     },
   },
   { name: 'report-detail', seed: seedDelay(), show: showDetail('Still true?') },

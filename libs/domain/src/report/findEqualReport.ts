@@ -8,10 +8,10 @@ type ReportSubject = Omit<ReportContent, 'delayMin' | 'comment'> &
  * Returns a report of the same type, location and line as `draft`. An unspecified direction equals
  * any direction.
  */
-export function findEqualReport(
+export function findEqualReport<T extends ReportSubject>(
   draft: ReportSubject,
-  reports: readonly LocatedReport[],
-): LocatedReport | undefined {
+  reports: readonly T[],
+): T | undefined {
   return reports.find(
     (report) =>
       report.type === draft.type &&

@@ -1,3 +1,5 @@
+import type { Coordinates } from '@gleisfunk/timetable';
+
 import { LineScreen } from '../../screens/line/LineScreen';
 import { PickReportLocationScreen } from '../../screens/map/PickReportLocationScreen';
 import { SearchScreen } from '../../screens/search/SearchScreen';
@@ -10,7 +12,8 @@ export type MapParamList = {
   Line: { lineId: string };
   Search: undefined;
   InspectionHistory: { stationId: string };
-  PickReportLocation: { mode: 'start' | 'change' };
+  /** The point picker starts at `center`, or else at the center of the map. */
+  PickReportLocation: { mode: 'start' | 'change'; center?: Coordinates };
 };
 
 export const mapRoutes = (
@@ -22,7 +25,8 @@ export const mapRoutes = (
     <Stack.Screen
       name="PickReportLocation"
       component={PickReportLocationScreen}
-      options={{ animation: 'slide_from_bottom' }}
+      // From iOS 26 on, the back gesture would otherwise compete with panning the map.
+      options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
     />
   </Stack.Group>
 );

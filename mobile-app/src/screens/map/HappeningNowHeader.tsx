@@ -26,6 +26,7 @@ export function HappeningNowHeader({
   const styles = useStyles();
   const { t } = useTranslation();
   const isLive = useAppStore('feed', (state) => state.status === 'live');
+  const hasQueuedEntries = useAppStore('outbox', (state) => state.entries.length > 0);
   const status =
     reportCount === 0
       ? t('map.sheet.live')
@@ -47,6 +48,11 @@ export function HappeningNowHeader({
         {isLive && (
           <AppText variant="label" color="statusSuccess" maxFontSizeMultiplier={1.4}>
             {status}
+          </AppText>
+        )}
+        {!isLive && hasQueuedEntries && (
+          <AppText variant="label" color="accent" maxFontSizeMultiplier={1.4}>
+            {t('map.sheet.pending')}
           </AppText>
         )}
       </AppPressable>

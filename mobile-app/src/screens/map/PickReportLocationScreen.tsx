@@ -35,7 +35,13 @@ export function PickReportLocationScreen({
   }
 
   if (isPickingPoint) {
-    return <PointPicker onPick={(point) => pickLocation({ point })} onBack={closePointPicker} />;
+    return (
+      <PointPicker
+        startCenter={route.params.center}
+        onPick={(point) => pickLocation({ point })}
+        onBack={closePointPicker}
+      />
+    );
   }
   return (
     <Screen isModal title={t('map.pickLocation.title')}>

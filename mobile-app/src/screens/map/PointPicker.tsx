@@ -21,19 +21,22 @@ import { NetworkMap } from './NetworkMap';
 const PIN_SIZE = 48;
 
 interface PointPickerProps {
+  startCenter: Coordinates | undefined;
   /** Receives the rounded point. */
   onPick(point: Coordinates): void;
   onBack(): void;
 }
 
 /** The rider moves the map under a fixed pin. */
-export function PointPicker({ onPick, onBack }: PointPickerProps): ReactElement {
+export function PointPicker({ startCenter, onPick, onBack }: PointPickerProps): ReactElement {
   const { t } = useTranslation();
   const index = useTimetable();
   const { mapCamera } = useStores();
   const reports = useAppStore('reports', (state) => state.reports);
   const mapRef = useRef<MapSurfaceHandle>(null);
-  const [initialCenter] = useState(mapCamera.getState().center ?? index.timetable.metadata.center);
+  const [initialCenter] = useState(
+    startCenter ?? mapCamera.getState().center ?? index.timetable.metadata.center,
+  );
   const [center, setCenter] = useState(initialCenter);
   const moveCamera = (position: Coordinates) =>
     mapRef.current?.fitBounds(getNeighborhoodBounds(position));

@@ -1,3 +1,4 @@
+import { getReportPoint } from '@gleisfunk/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -16,6 +17,13 @@ export function LocationField({ location }: Pick<ReportForm, 'location'>): React
   const navigation = useNavigation();
   const index = useTimetable();
 
+  function openPicker(): void {
+    const position =
+      location && (getReportPoint(location) ?? index.getStation(location.stationId ?? ''));
+    const center = position ? { lat: position.lat, lon: position.lon } : undefined;
+    navigation.navigate('PickReportLocation', { mode: 'change', center });
+  }
+
   return (
     <Section title={t('report.form.where')}>
       <Card isList>
@@ -33,7 +41,7 @@ export function LocationField({ location }: Pick<ReportForm, 'location'>): React
               </AppText>
             )
           }
-          onPress={() => navigation.navigate('PickReportLocation', { mode: 'change' })}
+          onPress={openPicker}
         />
       </Card>
     </Section>

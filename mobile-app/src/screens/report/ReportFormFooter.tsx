@@ -1,4 +1,3 @@
-import { findEqualReport } from '@gleisfunk/domain';
 import { useState, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
@@ -10,6 +9,7 @@ import { formatReportTitle } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useStores } from '../../store/hooks';
 import { playHaptic } from '../../theme';
+import { useEqualReport } from './useEqualReport';
 import type { ReportForm } from './useReportForm';
 import { useReportSubmission } from './useReportSubmission';
 
@@ -21,21 +21,17 @@ interface ReportFormFooterProps {
 /** Sends the report. If an equal one is active, it offers to confirm that one instead. */
 export function ReportFormFooter({ form, onFinished }: ReportFormFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { outbox, toasts } = useStores();
+  const { feed, outbox, toasts } = useStores();
   const emoji = useAppStore('profile', (state) => state.profile.emoji);
   const submission = useReportSubmission(onFinished);
   const [hasTriedToSend, setHasTriedToSend] = useState(false);
-  const { values, location, content } = form;
-
-  const equalReport = useAppStore('reports', ({ reports }) =>
-    values.type === null || location === null || submission.isSubmitting
-      ? undefined
-      : findEqualReport({ ...values, type: values.type, ...location }, reports),
-  );
-  const canConfirm = useAppStore(
-    'activity',
-    (state) => equalReport !== undefined && state.getAction(equalReport.id) === null,
-  );
+  const { content } = form;
+  const {
+    activeReport: equalReport,
+    canConfirm,
+    isQueued,
+  } = useEqualReport(submission.isSubmitting ? null : form);
+  const isDuplicate = equalReport !== undefined || isQueued;
   const fieldError = hasTriedToSend ? Object.values(form.errors).find(Boolean) : null;
   const error = fieldError ?? (submission.errorKey && t(submission.errorKey));
 
@@ -50,7 +46,12 @@ export function ReportFormFooter({ form, onFinished }: ReportFormFooterProps): R
 
   function confirmEqualReport(reportId: string): void {
     void outbox.getState().submitVote(reportId, 'confirm');
-    toasts.getState().showToast({ messageKey: 'report.detail.confirmedByYou', tone: 'success' });
+    const { showToast } = toasts.getState();
+    if (feed.getState().status === 'offline') {
+      showToast({ messageKey: 'report.detail.votePending', tone: 'info' });
+    } else {
+      showToast({ messageKey: 'report.detail.confirmedByYou', tone: 'success' });
+    }
     onFinished();
   }
 
@@ -63,7 +64,10 @@ export function ReportFormFooter({ form, onFinished }: ReportFormFooterProps): R
           title={t('report.form.equalTitle', { title: formatReportTitle(equalReport, t) })}
         />
       )}
-      {!error && !equalReport && (
+      {!error && !equalReport && isQueued && (
+        <InlineNotice icon="cloud-upload" message={t('report.form.equalQueued')} />
+      )}
+      {!error && !isDuplicate && (
         <AppText variant="caption" color="textSubtle" isCentered>
           {t('report.form.privacy', { emoji })}
         </AppText>
@@ -79,7 +83,7 @@ export function ReportFormFooter({ form, onFinished }: ReportFormFooterProps): R
         </ButtonRow>
       ) : (
         <Button
-          label={t('report.form.send')}
+          label={t(isDuplicate ? 'report.form.sendAnyway' : 'report.form.send')}
           isLoading={submission.isSubmitting}
           onPress={sendForm}
         />

@@ -14,6 +14,7 @@ export const map: Messages['map'] = {
   sheet: {
     title: 'Aktuell',
     live: 'Live',
+    pending: 'Noch nicht gesendet',
     expand: 'Mehr Meldungen zeigen',
     collapse: 'Mehr Karte zeigen',
     filter: 'Nach Art filtern',

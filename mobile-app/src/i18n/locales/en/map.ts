@@ -12,6 +12,7 @@ export const map = {
   sheet: {
     title: 'Happening now',
     live: 'Live',
+    pending: 'Not sent yet',
     expand: 'Show more reports',
     collapse: 'Show more of the map',
     filter: 'Filter by type',

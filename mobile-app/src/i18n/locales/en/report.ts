@@ -56,6 +56,7 @@ export const report = {
     send: 'Send report',
     sendAnyway: 'Send anyway',
     equalTitle: 'Already reported: %{title}',
+    equalQueued: 'You’ve already reported this. It’s waiting to send.',
     equalConfirm: 'Confirm it',
     discardTitle: 'Discard this report?',
     discardMessage: 'Your comment will be lost.',

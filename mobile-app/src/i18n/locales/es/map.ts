@@ -14,6 +14,7 @@ export const map: Messages['map'] = {
   sheet: {
     title: 'Ahora mismo',
     live: 'En vivo',
+    pending: 'Envío pendiente',
     expand: 'Ver más avisos',
     collapse: 'Ver más mapa',
     filter: 'Filtrar por tipo',

@@ -58,6 +58,7 @@ export const report: Messages['report'] = {
     send: 'Enviar aviso',
     sendAnyway: 'Enviar otro',
     equalTitle: 'Ya hay un aviso: %{title}',
+    equalQueued: 'Ya has avisado de esto. Está pendiente de envío.',
     equalConfirm: 'Confirmarlo',
     discardTitle: '¿Descartar el aviso?',
     discardMessage: 'Se perderá tu comentario.',

@@ -14,6 +14,7 @@ export const map: Messages['map'] = {
   sheet: {
     title: 'Şu anda',
     live: 'Canlı',
+    pending: 'Henüz gönderilmedi',
     expand: 'Daha fazla bildirim göster',
     collapse: 'Haritayı daha çok göster',
     filter: 'Türe göre filtrele',

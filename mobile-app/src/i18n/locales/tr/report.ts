@@ -58,6 +58,7 @@ export const report: Messages['report'] = {
     send: 'Bildirimi gönder',
     sendAnyway: 'Yine de gönder',
     equalTitle: 'Zaten bildirilmiş: %{title}',
+    equalQueued: 'Bunu zaten bildirdin. Gönderilmeyi bekliyor.',
     equalConfirm: 'Onayla',
     discardTitle: 'Bildirim silinsin mi?',
     discardMessage: 'Yorumun kaybolacak.',

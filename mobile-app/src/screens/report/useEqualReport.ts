@@ -1,0 +1,34 @@
+import { findEqualReport, resolveStationId, type LocatedReport } from '@gleisfunk/domain';
+
+import { useAppStore, useTimetable } from '../../store/hooks';
+import type { ReportForm } from './useReportForm';
+
+interface EqualReport {
+  activeReport: LocatedReport | undefined;
+  /** False for a report that the rider has written or rated. */
+  canConfirm: boolean;
+  /** Whether the rider's own equal report is still in the outbox. */
+  isQueued: boolean;
+}
+
+/** Finds a report that the form would duplicate. Finds none while `form` is `null`. */
+export function useEqualReport(form: ReportForm | null): EqualReport {
+  const index = useTimetable();
+  const draft =
+    form?.values.type && form.location
+      ? { ...form.values, type: form.values.type, ...form.location }
+      : undefined;
+  const activeReport = useAppStore(
+    'reports',
+    ({ reports }) => draft && findEqualReport(draft, reports),
+  );
+  const canConfirm = useAppStore(
+    'activity',
+    ({ getAction }) => activeReport !== undefined && getAction(activeReport.id) === null,
+  );
+  const queuedReports = useAppStore('outbox', (state) => state.entries)
+    .filter((entry) => entry.kind === 'report')
+    .map(({ content }) => ({ ...content, resolvedStationId: resolveStationId(content, index) }));
+  const isQueued = draft !== undefined && findEqualReport(draft, queuedReports) !== undefined;
+  return { activeReport, canConfirm, isQueued };
+}
