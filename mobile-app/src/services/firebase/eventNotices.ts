@@ -20,7 +20,8 @@ import type { Functions } from 'firebase/functions';
 import type { Unsubscribe } from '../../ports';
 import { logError } from '../logError';
 import { callFunction } from './callFunction';
-import { subscribeToQuery, type QueryObserver } from './subscribeToQuery';
+import type { ServerListener } from './serverListener';
+import { subscribeToQuery } from './subscribeToQuery';
 
 function parseNoticeDocument(snapshot: QueryDocumentSnapshot): EventNotice | null {
   const result = eventNoticeSchema.safeParse({ ...snapshot.data(), id: snapshot.id });
@@ -34,7 +35,7 @@ function parseNoticeDocument(snapshot: QueryDocumentSnapshot): EventNotice | nul
 export function subscribeToEventNotices(
   firestore: Firestore,
   now: number,
-  observer: QueryObserver<EventNotice>,
+  listener: ServerListener<EventNotice[]>,
 ): Unsubscribe {
   const notices = query(
     collection(firestore, COLLECTIONS.eventNotices),
@@ -42,7 +43,7 @@ export function subscribeToEventNotices(
     orderBy('endsAt'),
     limit(MAX_LISTED_NOTICE_COUNT),
   );
-  return subscribeToQuery(notices, parseNoticeDocument, observer);
+  return subscribeToQuery(notices, parseNoticeDocument, listener);
 }
 
 export async function saveEventNotice(

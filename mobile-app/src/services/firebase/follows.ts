@@ -10,31 +10,26 @@ import {
   collection,
   deleteDoc,
   doc,
-  onSnapshot,
   query,
   serverTimestamp,
   setDoc,
   where,
   type Firestore,
-  type QuerySnapshot,
 } from 'firebase/firestore';
 
 import type { Unsubscribe } from '../../ports';
-import { createServerObserver, type ServerListener } from './serverListener';
+import type { ServerListener } from './serverListener';
+import { subscribeToQuery } from './subscribeToQuery';
 
 export function subscribeToFollows(
   firestore: Firestore,
   uid: string,
   listener: ServerListener<Follow[]>,
 ): Unsubscribe {
-  return onSnapshot(
+  return subscribeToQuery(
     query(collection(firestore, COLLECTIONS.follows), where('userId', '==', uid)),
-    { includeMetadataChanges: true },
-    createServerObserver(listener, (snapshot: QuerySnapshot) =>
-      snapshot.docs.map((follow) =>
-        followSchema.parse(follow.data({ serverTimestamps: 'estimate' })),
-      ),
-    ),
+    (follow) => followSchema.parse(follow.data({ serverTimestamps: 'estimate' })),
+    listener,
   );
 }
 

@@ -12,11 +12,12 @@ import type { Functions } from 'firebase/functions';
 import type { Unsubscribe } from '../../ports';
 import { callFunction } from './callFunction';
 import { parseReportDocument } from './reportFeed';
-import { subscribeToQuery, type QueryObserver } from './subscribeToQuery';
+import type { ServerListener } from './serverListener';
+import { subscribeToQuery } from './subscribeToQuery';
 
 export function subscribeToReviewQueue(
   firestore: Firestore,
-  observer: QueryObserver<Report>,
+  listener: ServerListener<Report[]>,
 ): Unsubscribe {
   const flaggedReports = query(
     collection(firestore, COLLECTIONS.reports),
@@ -25,7 +26,7 @@ export function subscribeToReviewQueue(
     orderBy('flagCount', 'desc'),
     limit(MAX_REVIEW_QUEUE_SIZE),
   );
-  return subscribeToQuery(flaggedReports, parseReportDocument, observer);
+  return subscribeToQuery(flaggedReports, parseReportDocument, listener);
 }
 
 /** Resolves to the report's state after the action. */

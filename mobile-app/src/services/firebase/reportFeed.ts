@@ -17,13 +17,7 @@ import {
 import type { Unsubscribe } from '../../ports';
 import { logError } from '../logError';
 import { fetchReadableDocument } from './fetchReadableDocument';
-
-interface ReportFeedObserver {
-  /** An unchanged report keeps its object identity between calls. */
-  onServerSnapshot(reports: Report[]): void;
-  onDisconnect(): void;
-  onError(error: unknown): void;
-}
+import type { ServerListener } from './serverListener';
 
 /** Returns `null` for a document that this release cannot parse, such as one of a newer type. */
 export function parseReportDocument(snapshot: QueryDocumentSnapshot): Report | null {
@@ -40,10 +34,13 @@ export function parseReportDocument(snapshot: QueryDocumentSnapshot): Report | n
   return result.data ?? null;
 }
 
-/** Listens to the whole city, so the query reveals nothing about the rider's position. */
+/**
+ * Listens to the whole city, so the query reveals nothing about the rider's position.
+ * An unchanged report keeps its object identity between calls of `listener`.
+ */
 export function subscribeToActiveReports(
   firestore: Firestore,
-  observer: ReportFeedObserver,
+  listener: ServerListener<Report[]>,
 ): Unsubscribe {
   const activeReports = query(
     collection(firestore, COLLECTIONS.reports),
@@ -66,12 +63,12 @@ export function subscribeToActiveReports(
         }
       }
       if (snapshot.metadata.fromCache) {
-        observer.onDisconnect();
+        listener.onDisconnect();
       } else {
-        observer.onServerSnapshot([...reportsById.values()]);
+        listener.onValue([...reportsById.values()]);
       }
     },
-    observer.onError,
+    listener.onError,
   );
 }
 

@@ -1,33 +1,24 @@
-import { onSnapshot, type Query, type QueryDocumentSnapshot } from 'firebase/firestore';
+import {
+  onSnapshot,
+  type Query,
+  type QueryDocumentSnapshot,
+  type QuerySnapshot,
+} from 'firebase/firestore';
 
 import type { Unsubscribe } from '../../ports';
+import { createServerObserver, type ServerListener } from './serverListener';
 
-export interface QueryObserver<Item> {
-  onServerSnapshot(items: Item[]): void;
-  onDisconnect(): void;
-  /** The listener has ended. */
-  onError(error: unknown): void;
-}
-
-/**
- * Delivers only results that the server has confirmed, because the SDK answers a query from its
- * empty cache while offline. Omits documents for which `parseDocument` returns `null`.
- */
+/** Delivers the server's results, without the documents for which `parseDocument` returns `null`. */
 export function subscribeToQuery<Item>(
   query: Query,
   parseDocument: (snapshot: QueryDocumentSnapshot) => Item | null,
-  observer: QueryObserver<Item>,
+  listener: ServerListener<Item[]>,
 ): Unsubscribe {
   return onSnapshot(
     query,
     { includeMetadataChanges: true },
-    (snapshot) => {
-      if (snapshot.metadata.fromCache) {
-        observer.onDisconnect();
-      } else {
-        observer.onServerSnapshot(snapshot.docs.map(parseDocument).filter((item) => item !== null));
-      }
-    },
-    observer.onError,
+    createServerObserver(listener, (snapshot: QuerySnapshot) =>
+      snapshot.docs.map(parseDocument).filter((item) => item !== null),
+    ),
   );
 }

@@ -37,8 +37,12 @@ export async function createNoticesStore(
 
   const listener = createQueryListener<EventNotice>(connectivity, {
     name: 'event notices',
-    subscribe: (observer) =>
-      subscribeToEventNotices(context.firebase.firestore, clock.getState().getNow(), observer),
+    subscribe: (serverListener) =>
+      subscribeToEventNotices(
+        context.firebase.firestore,
+        clock.getState().getNow(),
+        serverListener,
+      ),
     onItems(notices) {
       store.setState({ notices });
       cache.saveInBackground(notices);

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
 import type { Unsubscribe } from '../../ports';
-import type { QueryObserver } from '../../services/firebase/subscribeToQuery';
+import type { ServerListener } from '../../services/firebase/serverListener';
 import { logError } from '../../services/logError';
 import type { ConnectivityStore } from '../core/createConnectivityStore';
 import type { FeedStatus } from '../core/createFeedStore';
@@ -9,7 +9,7 @@ import type { FeedStatus } from '../core/createFeedStore';
 interface QueryListenerOptions<Item> {
   /** Names the query in the error log. */
   name: string;
-  subscribe(observer: QueryObserver<Item>): Unsubscribe;
+  subscribe(serverListener: ServerListener<Item[]>): Unsubscribe;
   onItems(items: Item[]): void;
   onStatus(status: FeedStatus): void;
 }
@@ -28,8 +28,8 @@ export function createQueryListener<Item>(
   let detachListener: Unsubscribe | undefined;
   let unsubscribeFromConnectivity: Unsubscribe | undefined;
 
-  const observer: QueryObserver<Item> = {
-    onServerSnapshot(items) {
+  const serverListener: ServerListener<Item[]> = {
+    onValue(items) {
       onItems(items);
       onStatus('live');
     },
@@ -44,7 +44,7 @@ export function createQueryListener<Item>(
     const { isConnected, isForeground } = connectivity.getState();
     detachListener?.();
     onStatus(isConnected ? 'connecting' : 'offline');
-    detachListener = isConnected && isForeground ? subscribe(observer) : undefined;
+    detachListener = isConnected && isForeground ? subscribe(serverListener) : undefined;
   }
 
   function stop(): void {

@@ -29,7 +29,8 @@ export function createReviewQueueStore(
 
   const listener = createQueryListener<Report>(connectivity, {
     name: 'the review queue',
-    subscribe: (observer) => subscribeToReviewQueue(context.firebase.firestore, observer),
+    subscribe: (serverListener) =>
+      subscribeToReviewQueue(context.firebase.firestore, serverListener),
     onItems(reports) {
       const { index } = timetable.getState();
       store.setState({

@@ -87,7 +87,7 @@ export async function createFeedStore(
 
     if (isConnected && shouldListen) {
       detachListener ??= subscribeToActiveReports(firestore, {
-        onServerSnapshot: handleServerSnapshot,
+        onValue: handleServerSnapshot,
         onDisconnect: () => setDisconnectedStatus('offline'),
         onError(error) {
           logError('Listening to active reports', error);
