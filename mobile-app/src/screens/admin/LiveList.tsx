@@ -39,7 +39,7 @@ export function LiveList({
       {status === 'error' && (
         <InlineNotice
           variant="error"
-          message={t('admin.outdatedList')}
+          message={t('common.outdatedList')}
           action={{ label: t('common.retry'), onPress: onRetry }}
         />
       )}

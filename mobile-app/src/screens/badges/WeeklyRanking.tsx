@@ -56,7 +56,7 @@ function RankingList(): ReactElement {
       {(status === 'offline' || status === 'error') && (
         <InlineNotice
           variant={status}
-          message={t('badges.weekly.outdated')}
+          message={t('common.outdatedList')}
           action={{ label: t('common.retry'), onPress: reloadRanking }}
         />
       )}

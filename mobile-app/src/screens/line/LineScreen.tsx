@@ -69,7 +69,7 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
           />
         </Section>
       )}
-      <Section title={t('line.stopCount', { count: stations.length })}>
+      <Section title={t('transit.stopCount', { count: stations.length })}>
         <Card isList>
           {stations.map((station, stopIndex) => (
             <LineStopRow

@@ -53,7 +53,7 @@ export function PlatformSection({
         <Card key={platform.id} isList>
           {platform.code !== '' && (
             <AppText variant="label" color="textMuted" style={styles.code}>
-              {t('station.platformCode', { code: platform.code })}
+              {t('transit.platformCode', { code: platform.code })}
             </AppText>
           )}
           {services.map((service) => (

@@ -5,7 +5,6 @@ export const admin: Messages['admin'] = {
   detail: 'Beanstandungen und Hinweise',
   statistics: 'Statistik',
   offlineList: 'Offline – die Liste ist vielleicht veraltet',
-  outdatedList: 'Die Liste konnte nicht aktualisiert werden.',
   queue: {
     title: 'Beanstandet',
     count: {

@@ -56,7 +56,6 @@ export const badges: Messages['badges'] = {
     },
     emptyTitle: 'Noch niemand dabei',
     emptyMessage: 'Die Liste beginnt jeden Montag neu.',
-    outdated: 'Die Liste konnte nicht aktualisiert werden.',
     optIn: 'In der Wochenliste zeigen',
     optInHint: 'Nur dein Emoji und deine Punkte',
     optInSignedOut: 'Nur mit Konto',

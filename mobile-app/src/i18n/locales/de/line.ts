@@ -2,10 +2,6 @@ import type { Messages } from '../en';
 
 export const line: Messages['line'] = {
   direction: 'Richtung',
-  stopCount: {
-    one: '%{count} Halt',
-    other: '%{count} Halte',
-  },
   unknown: {
     title: 'Linie nicht gefunden',
     message: 'Sie steht nicht im aktuellen Fahrplan. Vielleicht fährt sie nicht mehr.',

@@ -7,7 +7,6 @@ export const station: Messages['station'] = {
     other: '%{count} weitere Meldungen zeigen',
   },
   platforms: 'Bahnsteige und Haltestellen',
-  platformCode: 'Steig %{code}',
   morePlatforms: {
     one: '%{count} weiteren zeigen',
     other: '%{count} weitere zeigen',

@@ -5,6 +5,8 @@ export const transit: Messages['transit'] = {
   via: '%{terminusName} über %{viaName}',
   from: '%{name} (von %{originName})',
   loop: { clockwise: 'Ring, im Uhrzeigersinn', counterclockwise: 'Ring, gegen den Uhrzeigersinn' },
+  platformCode: 'Steig %{code}',
+  stopCount: { one: '%{count} Halt', other: '%{count} Halte' },
   modes: {
     subway: 'U-Bahn',
     suburban: 'S-Bahn',

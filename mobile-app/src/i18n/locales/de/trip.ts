@@ -1,10 +1,6 @@
 import type { Messages } from '../en';
 
 export const trip: Messages['trip'] = {
-  stopCount: {
-    one: '%{count} Halt',
-    other: '%{count} Halte',
-  },
   minutes: '%{minutes} Min.',
   aboutMinutes: 'ca. %{minutes} Min.',
   estimated: 'geschätzt',
@@ -52,7 +48,6 @@ export const trip: Messages['trip'] = {
     },
   },
   plan: {
-    platform: 'Steig %{code}',
     impaired: 'Probleme gemeldet',
     editLine: 'Andere Linie wählen',
     exit: 'Ausstieg',

@@ -3,7 +3,6 @@ export const admin = {
   detail: 'Flagged reports and event notices',
   statistics: 'Statistics',
   offlineList: 'Offline – this list may be out of date',
-  outdatedList: 'This list couldn’t be updated.',
   queue: {
     title: 'Flagged',
     count: {

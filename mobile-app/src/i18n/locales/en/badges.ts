@@ -54,7 +54,6 @@ export const badges = {
     },
     emptyTitle: 'Nobody here yet',
     emptyMessage: 'The list starts fresh every Monday.',
-    outdated: 'This list couldn’t be updated.',
     optIn: 'Show me in the weekly list',
     optInHint: 'Only your emoji and score',
     optInSignedOut: 'Needs an account',

@@ -5,7 +5,6 @@ export const station = {
     other: 'Show %{count} more reports',
   },
   platforms: 'Platforms',
-  platformCode: 'Platform %{code}',
   morePlatforms: {
     one: 'Show %{count} more platform',
     other: 'Show %{count} more platforms',

@@ -3,6 +3,8 @@ export const transit = {
   via: '%{terminusName} via %{viaName}',
   from: '%{name} (from %{originName})',
   loop: { clockwise: 'Ring, clockwise', counterclockwise: 'Ring, counterclockwise' },
+  platformCode: 'Platform %{code}',
+  stopCount: { one: '%{count} stop', other: '%{count} stops' },
   modes: {
     subway: 'U-Bahn',
     suburban: 'S-Bahn',

@@ -1,8 +1,4 @@
 export const trip = {
-  stopCount: {
-    one: '%{count} stop',
-    other: '%{count} stops',
-  },
   minutes: '%{minutes} min',
   aboutMinutes: 'about %{minutes} min',
   estimated: 'estimated',
@@ -50,7 +46,6 @@ export const trip = {
     },
   },
   plan: {
-    platform: 'Platform %{code}',
     impaired: 'Problems on this line',
     editLine: 'Pick another line',
     exit: 'Where to get off',

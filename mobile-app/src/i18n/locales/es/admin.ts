@@ -5,7 +5,6 @@ export const admin: Messages['admin'] = {
   detail: 'Denuncias y anuncios de eventos',
   statistics: 'Estadísticas',
   offlineList: 'Sin conexión: la lista puede estar desactualizada',
-  outdatedList: 'No se ha podido actualizar la lista.',
   queue: {
     title: 'Denuncias',
     count: {

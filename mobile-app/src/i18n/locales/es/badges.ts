@@ -56,7 +56,6 @@ export const badges: Messages['badges'] = {
     },
     emptyTitle: 'Aún no hay nadie',
     emptyMessage: 'La lista empieza de cero cada lunes.',
-    outdated: 'No se ha podido actualizar la lista.',
     optIn: 'Aparecer en la lista semanal',
     optInHint: 'Solo tu emoji y tus puntos',
     optInSignedOut: 'Necesitas una cuenta',

@@ -2,10 +2,6 @@ import type { Messages } from '../en';
 
 export const line: Messages['line'] = {
   direction: 'Dirección',
-  stopCount: {
-    one: '%{count} parada',
-    other: '%{count} paradas',
-  },
   unknown: {
     title: 'Línea no encontrada',
     message: 'No está en el horario actual. Puede que ya no circule.',

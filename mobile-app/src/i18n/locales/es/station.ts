@@ -7,7 +7,6 @@ export const station: Messages['station'] = {
     other: 'Ver %{count} avisos más',
   },
   platforms: 'Andenes y paradas',
-  platformCode: 'Andén %{code}',
   morePlatforms: {
     one: 'Ver %{count} andén más',
     other: 'Ver %{count} andenes más',

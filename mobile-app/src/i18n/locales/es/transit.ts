@@ -8,6 +8,8 @@ export const transit: Messages['transit'] = {
     clockwise: 'Circular, sentido horario',
     counterclockwise: 'Circular, sentido antihorario',
   },
+  platformCode: 'Andén %{code}',
+  stopCount: { one: '%{count} parada', other: '%{count} paradas' },
   modes: {
     subway: 'Metro',
     suburban: 'S-Bahn',

@@ -1,10 +1,6 @@
 import type { Messages } from '../en';
 
 export const trip: Messages['trip'] = {
-  stopCount: {
-    one: '%{count} parada',
-    other: '%{count} paradas',
-  },
   minutes: '%{minutes} min',
   aboutMinutes: 'unos %{minutes} min',
   estimated: 'estimado',
@@ -53,7 +49,6 @@ export const trip: Messages['trip'] = {
     },
   },
   plan: {
-    platform: 'Andén %{code}',
     impaired: 'Problemas en la línea',
     editLine: 'Elegir otra línea',
     exit: 'Dónde bajas',

@@ -5,7 +5,6 @@ export const admin: Messages['admin'] = {
   detail: 'Şikâyetler ve etkinlik duyuruları',
   statistics: 'İstatistikler',
   offlineList: 'Çevrimdışı – liste güncel olmayabilir',
-  outdatedList: 'Liste güncellenemedi.',
   queue: {
     title: 'Şikâyetler',
     count: {

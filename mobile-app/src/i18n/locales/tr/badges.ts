@@ -56,7 +56,6 @@ export const badges: Messages['badges'] = {
     },
     emptyTitle: 'Henüz kimse yok',
     emptyMessage: 'Liste her pazartesi sıfırlanır.',
-    outdated: 'Liste güncellenemedi.',
     optIn: 'Haftalık listede görün',
     optInHint: 'Yalnızca emojin ve puanın',
     optInSignedOut: 'Hesap gerekir',

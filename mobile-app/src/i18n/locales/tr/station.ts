@@ -7,7 +7,6 @@ export const station: Messages['station'] = {
     other: '%{count} bildirim daha göster',
   },
   platforms: 'Peronlar ve duraklar',
-  platformCode: 'Peron %{code}',
   morePlatforms: {
     one: '%{count} peron daha göster',
     other: '%{count} peron daha göster',

@@ -5,6 +5,8 @@ export const transit: Messages['transit'] = {
   via: '%{terminusName} (%{viaName} üzerinden)',
   from: '%{name} (%{originName} çıkışlı)',
   loop: { clockwise: 'Ring, saat yönünde', counterclockwise: 'Ring, saat yönünün tersine' },
+  platformCode: 'Peron %{code}',
+  stopCount: { one: '%{count} durak', other: '%{count} durak' },
   modes: {
     subway: 'Metro',
     suburban: 'S-Bahn',

@@ -1,10 +1,6 @@
 import type { Messages } from '../en';
 
 export const trip: Messages['trip'] = {
-  stopCount: {
-    one: '%{count} durak',
-    other: '%{count} durak',
-  },
   minutes: '%{minutes} dk',
   aboutMinutes: 'yaklaşık %{minutes} dk',
   estimated: 'tahmini',
@@ -53,7 +49,6 @@ export const trip: Messages['trip'] = {
     },
   },
   plan: {
-    platform: 'Peron %{code}',
     impaired: 'Hatta sorun var',
     editLine: 'Başka hat seç',
     exit: 'İneceğin durak',

@@ -86,7 +86,7 @@ export function TripHero({
         {stopCount > 0 && (
           <AppText color="onHeroMuted" style={styles.remaining}>
             <AppText variant="bodyStrong" color="onHero">
-              {t('trip.stopCount', { count: stopCount })}
+              {t('transit.stopCount', { count: stopCount })}
             </AppText>
             {` · ${t('trip.aboutMinutes', { minutes }).replaceAll(' ', NO_BREAK_SPACE)}`}
           </AppText>

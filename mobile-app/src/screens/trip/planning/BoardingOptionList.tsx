@@ -54,7 +54,7 @@ function BoardingOptionRow({
   const direction = label === undefined ? line.shortName : formatDirection(label, t);
   const nextStationId = sequence.stationIds[(stopIndex + 1) % sequence.stationIds.length] ?? '';
   const details = [
-    ...(platform.code === '' ? [] : [t('trip.plan.platform', { code: platform.code })]),
+    ...(platform.code === '' ? [] : [t('transit.platformCode', { code: platform.code })]),
     t('trip.bar.next', { station: timetable.getStation(nextStationId)?.name ?? '' }),
   ];
   const warnings = isImpaired ? [t('trip.plan.impaired')] : [];

@@ -59,7 +59,7 @@ export function RoutePlanner({ route, onChangeRoute }: RoutePlannerProps): React
               icon="exit"
               tone="accent"
               title={getStop(leg, leg.exitIndex).name}
-              subtitle={`${t('trip.stopCount', { count: stopCount })} · ${t('trip.aboutMinutes', { minutes })}`}
+              subtitle={`${t('transit.stopCount', { count: stopCount })} · ${t('trip.aboutMinutes', { minutes })}`}
               trailing={
                 <IconButton
                   icon="pencil"
