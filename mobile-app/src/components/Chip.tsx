@@ -13,7 +13,6 @@ interface ChipProps {
   onPress: () => void;
   icon?: IconName;
   isDisabled?: boolean;
-  role?: 'radio' | 'checkbox' | 'button';
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,7 +22,6 @@ export function Chip({
   isSelected,
   icon,
   isDisabled = false,
-  role = 'radio',
   style,
   ...pressableProps
 }: ChipProps): ReactElement {
@@ -33,9 +31,9 @@ export function Chip({
 
   return (
     <AppPressable
-      role={role}
+      role="radio"
       aria-label={label}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      aria-checked={isSelected}
       {...pressableProps}
       disabled={isDisabled}
       style={[

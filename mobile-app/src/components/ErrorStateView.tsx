@@ -5,7 +5,6 @@ import { EmptyStateView } from './EmptyStateView';
 
 interface ErrorStateViewProps {
   onRetry: () => void;
-  title?: string;
   message?: string;
   isOffline?: boolean;
   isCompact?: boolean;
@@ -13,7 +12,6 @@ interface ErrorStateViewProps {
 
 export function ErrorStateView({
   onRetry,
-  title,
   message,
   isOffline = false,
   isCompact,
@@ -24,7 +22,7 @@ export function ErrorStateView({
     <EmptyStateView
       icon={isOffline ? 'cloud-offline' : 'alert-circle'}
       tone={isOffline ? 'neutral' : 'error'}
-      title={title ?? t(`common.${cause}.title`)}
+      title={t(`common.${cause}.title`)}
       message={message ?? t(`common.${cause}.message`)}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
       isCompact={isCompact}

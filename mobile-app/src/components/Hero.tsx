@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -17,7 +17,6 @@ const OVERSCROLL_HEIGHT = 1000;
 interface HeroProps {
   /** A line color. Defaults to the `hero` token. */
   color?: string;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -27,14 +26,14 @@ function useHeroColors(color: string | undefined): { hero: string; onHero: strin
 }
 
 /** A solid header that extends behind the status bar. */
-export function Hero({ color, style, children }: HeroProps): ReactElement {
+export function Hero({ color, children }: HeroProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { hero, onHero } = useHeroColors(color);
 
   return (
-    <View style={[styles.hero, { backgroundColor: hero, paddingTop: insets.top + 12 }, style]}>
+    <View style={[styles.hero, { backgroundColor: hero, paddingTop: insets.top + 12 }]}>
       {isFocused && <StatusBar style={onHero === BRAND_COLORS.white ? 'light' : 'dark'} />}
       <View style={[styles.overscroll, { backgroundColor: hero }]} />
       <HeroColorProvider color={color}>{children}</HeroColorProvider>

@@ -1,6 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
 
 import { useAppTheme, type ColorName, type IconName } from '../theme';
 
@@ -10,7 +9,6 @@ interface IconProps {
   color?: ColorName;
   /** For an icon beside a label: it grows with the system text size. */
   isInline?: boolean;
-  style?: StyleProp<TextStyle>;
 }
 
 /** Decorative: the enclosing control or the adjacent text carries the accessible name. */
@@ -19,7 +17,6 @@ export function Icon({
   size = 20,
   color = 'text',
   isInline = false,
-  style,
 }: IconProps): ReactElement {
   const { colors } = useAppTheme();
   return (
@@ -30,7 +27,6 @@ export function Icon({
       color={colors[color]}
       allowFontScaling={isInline}
       maxFontSizeMultiplier={1.5}
-      style={style}
     />
   );
 }

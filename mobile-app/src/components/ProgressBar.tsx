@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles, useAppTheme, type ColorName } from '../theme';
 
@@ -11,7 +11,6 @@ interface ProgressBarProps {
   height?: number;
   /** If omitted, screen readers skip the bar. */
   'aria-label'?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function ProgressBar({
@@ -20,7 +19,6 @@ export function ProgressBar({
   trackColor = 'surfaceMuted',
   height = 8,
   'aria-label': label,
-  style,
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
@@ -36,7 +34,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.track, { backgroundColor: colors[trackColor] }, style]}
+      style={[styles.track, { backgroundColor: colors[trackColor] }]}
     >
       <View
         style={[styles.track, { width: `${percentage}%`, height, backgroundColor: colors[color] }]}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 
@@ -7,19 +7,12 @@ interface SectionProps {
   title: string;
   trailing?: ReactNode;
   footnote?: string;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Section({
-  title,
-  trailing,
-  footnote,
-  style,
-  children,
-}: SectionProps): ReactElement {
+export function Section({ title, trailing, footnote, children }: SectionProps): ReactElement {
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <View style={styles.header}>
         <AppText role="heading" variant="label" color="textMuted" style={styles.title}>
           {title}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
+import type { DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -15,14 +15,12 @@ interface SkeletonBlockProps {
   width?: DimensionValue;
   height?: number;
   radius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SkeletonBlock({
   width = '100%',
   height = 16,
   radius = 8,
-  style,
 }: SkeletonBlockProps): ReactElement {
   const { colors } = useAppTheme();
   const opacity = useSharedValue(1);
@@ -39,7 +37,6 @@ export function SkeletonBlock({
       style={[
         { width, height, borderRadius: radius, backgroundColor: colors.surfaceMuted },
         pulseStyle,
-        style,
       ]}
     />
   );

@@ -11,7 +11,6 @@ interface SwitchRowProps {
   tone?: Tone;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is one switch: a single touch target and a single screen reader stop. */
