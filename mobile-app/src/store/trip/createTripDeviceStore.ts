@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getTranslator, type Translate } from '../../i18n/translator';
 import type { LocationFix, PermissionStatus } from '../../ports';
+import { createOperationQueue } from '../../services/createOperationQueue';
 import { logError, runInBackground } from '../../services/logError';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
@@ -32,7 +33,8 @@ export function createTripDeviceStore(
   const { clock, connectivity, feed, settings, trip, tripPreferences, usage } = sources;
   const { localNotifier, locationProvider } = context;
   const providers = { location: locationProvider, notifications: localNotifier };
-  let lastOperation = Promise.resolve();
+  // A stop must not overtake the start before it.
+  const enqueueOperation = createOperationQueue();
 
   const store = createStore<TripDeviceState>(() => ({
     permissions: { location: 'undetermined', notifications: 'undetermined' },
@@ -43,14 +45,6 @@ export function createTripDeviceStore(
         await synchronizeTracking();
       }),
   }));
-
-  /** Runs one operation at a time, so that a stop cannot overtake a start. */
-  function enqueueOperation(description: string, operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation
-      .then(operation)
-      .catch((error: unknown) => logError(description, error));
-    return lastOperation;
-  }
 
   function getTranslate(): Translate {
     return getTranslator(settings.getState().locale);

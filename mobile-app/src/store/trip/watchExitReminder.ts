@@ -4,8 +4,8 @@ import * as z from 'zod/mini';
 import { formatDirection } from '../../i18n/formatTransit';
 import { getTranslator, type Translate } from '../../i18n/translator';
 import type { LocalNotification } from '../../ports';
+import { createOperationQueue } from '../../services/createOperationQueue';
 import { createPersistedValue } from '../../services/createPersistedValue';
-import { logError } from '../../services/logError';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
 import type { TripStores } from './createTripStores';
@@ -72,13 +72,11 @@ export async function watchExitReminder(
     schema: reminderSchema,
   });
   let reminder = await persistedReminder.load();
-  let lastOperation = Promise.resolve();
+  const enqueueOperation = createOperationQueue();
 
   /** Keeps the calls in order, so that a cancellation cannot overtake the reminder it cancels. */
-  function enqueueOperation(operation: () => Promise<void>): void {
-    lastOperation = lastOperation
-      .then(operation)
-      .catch((error: unknown) => logError('Updating the exit reminder', error));
+  function enqueueNotifierCall(operation: () => Promise<void>): void {
+    void enqueueOperation('Updating the exit reminder', operation);
   }
 
   function setReminder(value: Reminder): void {
@@ -89,7 +87,7 @@ export async function watchExitReminder(
   function cancelReminder(): void {
     if (reminder !== null) {
       setReminder(null);
-      enqueueOperation(() => localNotifier.cancel(NOTIFICATION_ID));
+      enqueueNotifierCall(() => localNotifier.cancel(NOTIFICATION_ID));
     }
   }
 
@@ -120,7 +118,7 @@ export async function watchExitReminder(
       }
     } else if (current !== null && current.dueAt <= now) {
       setReminder({ ...current, isConfirmed, isDelivered: true });
-      enqueueOperation(async () => {
+      enqueueNotifierCall(async () => {
         // Android 14 delivers late unless the rider has allowed exact alarms.
         if (await localNotifier.isScheduled(NOTIFICATION_ID)) {
           await presentReminder(notification);
@@ -131,11 +129,11 @@ export async function watchExitReminder(
       }
     } else if (dueAt <= now) {
       setReminder({ ...due, isDelivered: true });
-      enqueueOperation(() => presentReminder(notification));
+      enqueueNotifierCall(() => presentReminder(notification));
       alerts.getState().showBanner({ ...notification, report: null });
     } else if (current === null || Math.abs(dueAt - current.dueAt) >= RESCHEDULE_THRESHOLD_MS) {
       setReminder({ ...due, isDelivered: false });
-      enqueueOperation(() => localNotifier.schedule(notification, dueAt - now));
+      enqueueNotifierCall(() => localNotifier.schedule(notification, dueAt - now));
     }
   }
 
