@@ -2,8 +2,8 @@ import {
   BADGE_TIER_POINTS,
   BADGE_TIERS,
   COLLECTIONS,
+  createProfile,
   DAY_MS,
-  DEFAULT_FOLLOW_ALERT_PREFERENCES,
   DOCUMENT_SCHEMA_VERSION,
   getBadgeTier,
   getFollowId,
@@ -27,13 +27,7 @@ export async function seedProfile(
   fields: Partial<Profile> = {},
 ): Promise<void> {
   const profile: Profile = {
-    isAnonymous: false,
-    emoji: RIDER_EMOJIS[0],
-    weeklyOptIn: false,
-    analyticsConsent: false,
-    isModerator: false,
-    locale: 'en',
-    followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
+    ...createProfile({ isAnonymous: false, emoji: RIDER_EMOJIS[0], locale: 'en' }),
     ...fields,
   };
   await firestore

@@ -1,6 +1,6 @@
 import {
+  createProfile,
   createReport,
-  DEFAULT_FOLLOW_ALERT_PREFERENCES,
   selectRiderEmoji,
   type ReportContent,
 } from '@gleisfunk/domain';
@@ -27,15 +27,12 @@ export async function postAsOtherRider(
   });
   try {
     const { uid } = (await signInAnonymously(auth)).user;
-    const { emoji } = await fetchOrCreateProfile(firestore, uid, {
+    const initialProfile = createProfile({
       isAnonymous: true,
       emoji: selectRiderEmoji(Math.random()),
-      weeklyOptIn: false,
-      analyticsConsent: false,
-      isModerator: false,
       locale: 'en',
-      followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
     });
+    const { emoji } = await fetchOrCreateProfile(firestore, uid, initialProfile);
     const now = await fetchServerTime(functions);
     const report = createReport(content, { id, authorEmoji: emoji, createdAt: now });
     const outcome = await sendReport(firestore, { uid, report, now });

@@ -1,6 +1,6 @@
 import { getEmulatorAddresses } from '@gleisfunk/dev/emulators/config';
 import { createEmulatorClients } from '@gleisfunk/dev/emulators/createEmulatorClients';
-import { DEFAULT_FOLLOW_ALERT_PREFERENCES } from '@gleisfunk/domain';
+import { createProfile } from '@gleisfunk/domain';
 import { fetchOrCreateProfile } from '@gleisfunk/mobile-app/src/services/firebase/profile';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInAnonymously } from 'firebase/auth';
@@ -8,15 +8,7 @@ import { inMemoryPersistence, signInAnonymously } from 'firebase/auth';
 import { addCleanup } from '../support/cleanup';
 import { createPrivateProject } from '../support/projects';
 
-const PROFILE = {
-  isAnonymous: true,
-  emoji: '🦊',
-  weeklyOptIn: false,
-  analyticsConsent: false,
-  isModerator: false,
-  locale: 'en',
-  followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
-};
+const PROFILE = createProfile({ isAnonymous: true, emoji: '🦊', locale: 'en' });
 
 it('succeeds when the server receives the commit of a new profile twice', async () => {
   const { projectId } = await createPrivateProject();

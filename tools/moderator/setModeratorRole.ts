@@ -1,6 +1,6 @@
 import {
   COLLECTIONS,
-  DEFAULT_FOLLOW_ALERT_PREFERENCES,
+  createProfile,
   DOCUMENT_SCHEMA_VERSION,
   selectRiderEmoji,
   type Profile,
@@ -34,7 +34,7 @@ export async function setModeratorRole(
       transaction.update(profile.ref, { isModerator });
     } else {
       transaction.create(profile.ref, {
-        ...createProfile(isModerator),
+        ...createMissingProfile(isModerator),
         schemaVersion: DOCUMENT_SCHEMA_VERSION,
       });
     }
@@ -54,14 +54,7 @@ async function getUserByEmail(auth: Auth, email: string): Promise<UserRecord> {
 }
 
 /** For an account that was created in the Firebase console and has not opened the app yet. */
-function createProfile(isModerator: boolean): Profile {
-  return {
-    isAnonymous: false,
-    emoji: selectRiderEmoji(Math.random()),
-    weeklyOptIn: false,
-    analyticsConsent: false,
-    isModerator,
-    locale: 'de',
-    followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
-  };
+function createMissingProfile(isModerator: boolean): Profile {
+  const emoji = selectRiderEmoji(Math.random());
+  return { ...createProfile({ isAnonymous: false, emoji, locale: 'de' }), isModerator };
 }

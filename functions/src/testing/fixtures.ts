@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  DEFAULT_FOLLOW_ALERT_PREFERENCES,
+  createProfile,
   getFollowId,
   getVoteId,
   type FollowTarget,
@@ -20,13 +20,7 @@ export const NOW = Date.parse('2026-07-08T15:30:00Z');
 export function createProfileData(fields: Partial<Profile> = {}) {
   return {
     schemaVersion: 1,
-    isAnonymous: false,
-    emoji: '🦊',
-    weeklyOptIn: false,
-    analyticsConsent: false,
-    isModerator: false,
-    locale: 'en',
-    followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
+    ...createProfile({ isAnonymous: false, emoji: '🦊', locale: 'en' }),
     ...fields,
   };
 }

@@ -36,3 +36,14 @@ export type Profile = z.infer<typeof profileSchema>;
 
 /** The fields that the owner can update. */
 export type ProfilePreferences = Omit<Profile, 'emoji' | 'isModerator'>;
+
+/** Returns a new rider's profile: no role, no opt-in, and the default follow alerts. */
+export function createProfile(fields: Pick<Profile, 'isAnonymous' | 'emoji' | 'locale'>): Profile {
+  return {
+    ...fields,
+    weeklyOptIn: false,
+    analyticsConsent: false,
+    isModerator: false,
+    followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
+  };
+}

@@ -1,5 +1,5 @@
 import {
-  DEFAULT_FOLLOW_ALERT_PREFERENCES,
+  createProfile,
   profileSchema,
   selectRiderEmoji,
   type Profile,
@@ -71,15 +71,11 @@ export async function createProfileStore(
   let creation: { uid: string; result: Promise<Profile> } | null = null;
 
   function createLocalProfile(): LocalProfile {
-    const profile: Profile = {
+    const profile = createProfile({
       isAnonymous: true,
       emoji: selectRiderEmoji(Math.random()),
-      weeklyOptIn: false,
-      analyticsConsent: false,
-      isModerator: false,
       locale: settings.getState().locale,
-      followAlerts: DEFAULT_FOLLOW_ALERT_PREFERENCES,
-    };
+    });
     return { uid: null, profile, isStoredOnServer: false, pendingChanges: {} };
   }
 
