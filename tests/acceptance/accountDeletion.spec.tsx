@@ -9,6 +9,7 @@ import {
   findStorageKeys,
   followTargets,
   waitForCleanup,
+  U8_TARGET,
 } from '../support/accounts';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
@@ -19,8 +20,6 @@ import {
   waitUntilOnline,
 } from '../support/reportData';
 import { enterText, openTab, pressButton } from '../support/screenActions';
-
-const U8 = { targetType: 'line', targetId: 'subway:U8' };
 
 async function publishReport(rider) {
   const reportId = randomUUID();
@@ -41,7 +40,7 @@ async function submitDeletion(rider, password) {
 it('check 11: deleting the account signs out, removes follows and neutralizes the emoji', async () => {
   const project = await acquireSharedProject();
   const { rider, account } = await createRegisteredRider(project);
-  await followTargets(rider, U8);
+  await followTargets(rider, U8_TARGET);
   const reportId = await publishReport(rider);
 
   await submitDeletion(rider, account.password);
@@ -62,7 +61,7 @@ it('leaves the uid only in its tombstone, and nothing of the account on the devi
   const { rider, account } = await createRegisteredRider(project);
   const otherReport = await seedReport(project.firestore, { stationId: STATIONS.moritzplatz });
   rider.stores.usage.getState().setConsent(true);
-  await followTargets(rider, U8);
+  await followTargets(rider, U8_TARGET);
   await rider.stores.outbox.getState().submitVote(otherReport.id, 'confirm');
   await publishReport(rider);
   await rider.stores.account.getState().createSignInCode();
@@ -93,13 +92,13 @@ it.each([
 
 it('deletes nothing offline, and says why', async () => {
   const { rider, account } = await createRegisteredRider(await createPrivateProject());
-  await followTargets(rider, U8);
+  await followTargets(rider, U8_TARGET);
   rider.network.disconnect();
 
   await submitDeletion(rider, account.password);
 
   expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
-  expect(rider.stores.follows.getState().isFollowed(U8)).toBe(true);
+  expect(rider.stores.follows.getState().isFollowed(U8_TARGET)).toBe(true);
 });
 
 it('lets an anonymous rider delete their data without a password', async () => {

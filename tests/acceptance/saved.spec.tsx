@@ -7,15 +7,19 @@ import { createTimetableIndex } from '@gleisfunk/timetable';
 import { createTestTimetable } from '@gleisfunk/timetable/src/testing/createTestTimetable';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createCredentials, createRegisteredRider, followTargets } from '../support/accounts';
+import {
+  createCredentials,
+  createRegisteredRider,
+  followTargets,
+  MORITZPLATZ_TARGET,
+  U8_TARGET,
+} from '../support/accounts';
 import { createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
 import { readDocuments, waitUntilOnline } from '../support/reportData';
 import { enterText, openTab, pressButton } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 
-const U8 = { targetType: 'line', targetId: 'subway:U8' };
-const MORITZPLATZ = { targetType: 'station', targetId: STATIONS.moritzplatz };
 const STADTMITTE = { targetType: 'station', targetId: STATIONS.stadtmitte };
 const EMPTY_TEXT = 'Follow a line or station to see it here.';
 
@@ -36,8 +40,8 @@ function waitForFollowCount(project, followCount) {
 
 describe('the Follow button', () => {
   it.each([
-    ['Station', { stationId: STATIONS.moritzplatz }, MORITZPLATZ],
-    ['Line', { lineId: 'subway:U8' }, U8],
+    ['Station', { stationId: STATIONS.moritzplatz }, MORITZPLATZ_TARGET],
+    ['Line', { lineId: 'subway:U8' }, U8_TARGET],
   ])('follows and unfollows on %s', async (routeName, params, target) => {
     const { project } = await launchFollower([]);
     navigationRef.navigate(routeName, params);
@@ -68,7 +72,7 @@ describe('the Follow button', () => {
       await pressButton(actionName);
 
       expect(await screen.findByRole('button', { name: 'Following' })).toBeOnTheScreen();
-      expect(await waitForFollowCount(project, 1)).toMatchObject([MORITZPLATZ]);
+      expect(await waitForFollowCount(project, 1)).toMatchObject([MORITZPLATZ_TARGET]);
     },
   );
 });
@@ -83,7 +87,7 @@ describe('Saved', () => {
   });
 
   it('moves an item to the top and outlines it when it gets a report', async () => {
-    const { project } = await launchFollower([U8, MORITZPLATZ, STADTMITTE]);
+    const { project } = await launchFollower([U8_TARGET, MORITZPLATZ_TARGET, STADTMITTE]);
     await openTab('Saved');
     await screen.findAllByTestId('saved-item');
 
@@ -97,7 +101,7 @@ describe('Saved', () => {
   });
 
   it('counts each report for followed items once on the tab', async () => {
-    const { project } = await launchFollower([U8, MORITZPLATZ]);
+    const { project } = await launchFollower([U8_TARGET, MORITZPLATZ_TARGET]);
 
     await seedReports(project.firestore, [
       { ...U8_SOUTHBOUND, stationId: STATIONS.moritzplatz },
@@ -109,7 +113,7 @@ describe('Saved', () => {
   });
 
   it('shows the follows after an offline start', async () => {
-    const { rider } = await launchFollower([MORITZPLATZ]);
+    const { rider } = await launchFollower([MORITZPLATZ_TARGET]);
 
     await rider.restart(rider.network.disconnect);
     await renderApp(rider);
@@ -120,7 +124,7 @@ describe('Saved', () => {
   });
 
   it('shows a station that a refresh removed as unavailable, and removes it', async () => {
-    const { project, rider } = await launchFollower([MORITZPLATZ]);
+    const { project, rider } = await launchFollower([MORITZPLATZ_TARGET]);
     await openTab('Saved');
     const timetable = createTestTimetable({ lines: [{ id: 'U1', directions: { a: ['A', 'B'] } }] });
 
@@ -134,7 +138,7 @@ describe('Saved', () => {
 });
 
 it('ranks a report on a followed line above a fresher report', async () => {
-  const { project } = await launchFollower([U8]);
+  const { project } = await launchFollower([U8_TARGET]);
   const stationId = STATIONS.alexanderplatz;
   // The scores are 1.5 × 0.6, 1 × 1 and 1.5 × 0.8.
   await seedReports(project.firestore, [
@@ -155,7 +159,7 @@ it('ranks a report on a followed line above a fresher report', async () => {
 });
 
 it('shows a banner for a followed line, and opens the report from the recent alerts', async () => {
-  const { project } = await launchFollower([U8]);
+  const { project } = await launchFollower([U8_TARGET]);
   const title = '8 min late on U8 toward Hermannstr.';
 
   const seed = { ...U8_SOUTHBOUND, stationId: STATIONS.moritzplatz, delayMin: 8 };
@@ -170,7 +174,7 @@ it('shows a banner for a followed line, and opens the report from the recent ale
 });
 
 it('does not count a row of the recent alerts as an opened alert', async () => {
-  const { project, rider } = await launchFollower([U8]);
+  const { project, rider } = await launchFollower([U8_TARGET]);
   rider.stores.usage.getState().setConsent(true);
   await seedReport(project.firestore, {
     ...U8_SOUTHBOUND,

@@ -14,6 +14,7 @@ import {
   signInOnNewDevice,
   waitForCleanup,
   waitForPushToken,
+  U8_TARGET,
 } from '../support/accounts';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import {
@@ -24,8 +25,6 @@ import {
 } from '../support/reportData';
 import { createRider } from '../support/rider';
 import { waitUntil } from '../support/waitUntil';
-
-const U8 = { targetType: 'line', targetId: 'subway:U8' };
 
 const getAccount = (rider) => rider.stores.account.getState();
 const getUser = (rider) => rider.stores.session.getState().user;
@@ -152,7 +151,10 @@ describe('signing out', () => {
   it('leaves nothing of the account in storage', async () => {
     const project = await createPrivateProject();
     const { rider, account } = await createRegisteredRider(project);
-    await followTargets(rider, U8, { targetType: 'station', targetId: STATIONS.moritzplatz });
+    await followTargets(rider, U8_TARGET, {
+      targetType: 'station',
+      targetId: STATIONS.moritzplatz,
+    });
     await seedBadgeProgress(project.firestore, account.userId, 38);
     await seedReport(project.firestore, { stationId: STATIONS.moritzplatz });
     await waitUntil(() => rider.stores.alerts.getState().recentAlerts.length === 1);
@@ -176,7 +178,7 @@ describe('signing out', () => {
       dependencies: { pushGateway: unconfiguredPushGateway },
     });
     rider.network.disconnect();
-    rider.stores.follows.getState().setFollowed(U8, true);
+    rider.stores.follows.getState().setFollowed(U8_TARGET, true);
 
     expect(await getAccount(rider).signOut()).toBeNull();
     expect(findStorageKeys(rider, [account.userId, 'subway:U8'])).toEqual([]);
@@ -201,7 +203,7 @@ describe('signing out', () => {
   it('erases the cached account when the session has ended while the app was closed', async () => {
     const project = await createPrivateProject();
     const { rider, account } = await createRegisteredRider(project);
-    await followTargets(rider, U8);
+    await followTargets(rider, U8_TARGET);
     await seedReport(project.firestore, { stationId: STATIONS.moritzplatz, lineId: 'subway:U8' });
     await waitUntil(() => rider.stores.alerts.getState().recentAlerts.length === 1);
     rider.stores.dispose();
@@ -220,7 +222,7 @@ describe('an account that another device deletes', () => {
   it('is signed out and erased on this device', async () => {
     const project = await acquireSharedProject();
     const { rider, account } = await createRegisteredRider(project);
-    await followTargets(rider, U8);
+    await followTargets(rider, U8_TARGET);
     await waitForPushToken(project, account, rider);
     const otherDevice = await signInOnNewDevice(project, account);
 

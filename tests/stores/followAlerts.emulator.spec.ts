@@ -12,14 +12,14 @@ import {
   followTargets,
   readPushTokens,
   signInOnNewDevice,
+  MORITZPLATZ_TARGET,
+  U8_TARGET,
 } from '../support/accounts';
 import { addCleanup } from '../support/cleanup';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { createReportContent, waitUntilOnline } from '../support/reportData';
 import { waitUntil } from '../support/waitUntil';
 
-const U8 = { targetType: 'line', targetId: 'subway:U8' };
-const MORITZPLATZ = { targetType: 'station', targetId: STATIONS.moritzplatz };
 const U8_DELAY = { ...U8_SOUTHBOUND, stationId: STATIONS.moritzplatz, delayMin: 8 };
 /** Longer than the delay between a report's arrival and its alert. */
 const SETTLE_MS = 600;
@@ -28,7 +28,7 @@ const getAlerts = (rider) => rider.stores.alerts.getState();
 
 async function createFollower(project, options?) {
   const { rider, account } = await createRegisteredRider(project, options);
-  await followTargets(rider, U8, MORITZPLATZ);
+  await followTargets(rider, U8_TARGET, MORITZPLATZ_TARGET);
   return { rider, account };
 }
 

@@ -1,3 +1,4 @@
+import { STATIONS, U8_SOUTHBOUND } from '@gleisfunk/dev/seed/berlin';
 import { pushTokensSchema, type FollowTarget } from '@gleisfunk/domain';
 import { findUserId } from '@gleisfunk/functions/src/testing/findUserId';
 import type { Credentials } from '@gleisfunk/mobile-app/src/services/firebase/account';
@@ -7,6 +8,12 @@ import type { TestProject } from './projects';
 import { waitUntilOnline } from './reportData';
 import { createRider, type Rider, type RiderOptions } from './rider';
 import { waitUntil } from './waitUntil';
+
+export const U8_TARGET: FollowTarget = { targetType: 'line', targetId: U8_SOUTHBOUND.lineId };
+export const MORITZPLATZ_TARGET: FollowTarget = {
+  targetType: 'station',
+  targetId: STATIONS.moritzplatz,
+};
 
 export interface TestAccount extends Credentials {
   userId: string;

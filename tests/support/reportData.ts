@@ -1,4 +1,5 @@
 import { COLLECTIONS, type ReportContent } from '@gleisfunk/domain';
+import { createTestContent } from '@gleisfunk/domain/src/testing/fixtures';
 import type { DocumentData } from 'firebase-admin/firestore';
 
 import type { TestProject } from './projects';
@@ -8,17 +9,7 @@ import { waitUntil } from './waitUntil';
 export const ALEXANDERPLATZ_ID = 'de:11000:900100003';
 
 export function createReportContent(fields: Partial<ReportContent> = {}): ReportContent {
-  return {
-    type: 'delay',
-    stationId: ALEXANDERPLATZ_ID,
-    pointLat: null,
-    pointLon: null,
-    lineId: null,
-    direction: null,
-    delayMin: null,
-    comment: null,
-    ...fields,
-  };
+  return createTestContent({ stationId: ALEXANDERPLATZ_ID, ...fields });
 }
 
 export async function readDocuments(

@@ -5,6 +5,7 @@ import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { createPrivateProject } from '../../../tests/support/projects';
 import {
   ALEXANDERPLATZ_ID,
+  HERMANNPLATZ_ID,
   NOW,
   readCollection,
   readDocument,
@@ -95,7 +96,7 @@ describe('inspection history', () => {
     const point = { stationId: null, pointLat: 52.487, pointLon: 13.425 };
     await seedReport(firestore, createInspection(31, { confirmCount: 1, ...point }));
     await runExpiry();
-    expect(await readStats()).toMatchObject([{ stationId: 'de:11000:900078101' }]);
+    expect(await readStats()).toMatchObject([{ stationId: HERMANNPLATZ_ID }]);
   });
 
   it.each<[string, ReportSeed]>([

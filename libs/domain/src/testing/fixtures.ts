@@ -1,14 +1,12 @@
 import type { EventNoticeDraft, NoticeText } from '../notice';
 import type { Locale } from '../profile';
-import { getExpiresAt, type Report } from '../report';
+import { getExpiresAt, type Report, type ReportContent } from '../report';
 
 export const CREATED_AT = Date.parse('2026-07-08T15:30:00Z');
 
-/** An active delay report at station A, unless `fields` say otherwise. */
-export function createTestReport(fields: Partial<Report> = {}): Report {
-  const report: Omit<Report, 'expiresAt'> = {
-    id: 'report',
-    authorEmoji: '🦊',
+/** A delay at station A, unless `fields` say otherwise. */
+export function createTestContent(fields: Partial<ReportContent> = {}): ReportContent {
+  return {
     type: 'delay',
     stationId: 'A',
     pointLat: null,
@@ -17,6 +15,16 @@ export function createTestReport(fields: Partial<Report> = {}): Report {
     direction: null,
     delayMin: null,
     comment: null,
+    ...fields,
+  };
+}
+
+/** An active delay report at station A, unless `fields` say otherwise. */
+export function createTestReport(fields: Partial<Report> = {}): Report {
+  const report: Omit<Report, 'expiresAt'> = {
+    id: 'report',
+    authorEmoji: '🦊',
+    ...createTestContent(),
     createdAt: CREATED_AT,
     confirmCount: 0,
     denyCount: 0,

@@ -6,6 +6,7 @@ import {
 } from '@gleisfunk/timetable';
 
 import { createReport, locateReport, type LocatedReport, type ReportContent } from '../../report';
+import { createTestContent } from '../../testing/fixtures';
 import type { Viewport } from '../viewport';
 
 const PHONE_MAP_SIZE = { width: 390, height: 600 };
@@ -33,20 +34,11 @@ export function createLocatedReport(
   index: TimetableIndex,
 ): LocatedReport {
   reportCounter += 1;
-  const report = createReport(
-    {
-      type: 'delay',
-      stationId: null,
-      pointLat: null,
-      pointLon: null,
-      lineId: null,
-      direction: null,
-      delayMin: null,
-      comment: null,
-      ...content,
-    },
-    { id: `report-${reportCounter}`, authorEmoji: '🦊', createdAt: reportCounter },
-  );
+  const report = createReport(createTestContent({ stationId: null, ...content }), {
+    id: `report-${reportCounter}`,
+    authorEmoji: '🦊',
+    createdAt: reportCounter,
+  });
   return locateReport(report, index);
 }
 
