@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
@@ -17,7 +17,7 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactEl
 
   return (
     <Screen title={t('about.licenses.title')} isScrollable={false}>
-      <FlashList
+      <FlatList
         data={licenses.packages}
         keyExtractor={({ name }) => name}
         contentContainerStyle={{
