@@ -10,7 +10,7 @@ import { createCredentials, createRegisteredRider } from '../support/accounts';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
 import { waitUntilOnline } from '../support/reportData';
-import { enterText, openTab, pressButton } from '../support/screenActions';
+import { enterText, openTab, pressButton, selectRadio } from '../support/screenActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -68,7 +68,7 @@ describe('creating an account', () => {
 
     await submitCredentials('Create account', credentials);
     await screen.findByText('This address already has an account. Sign in instead.');
-    fireEvent.press(screen.getByRole('radio', { name: 'Sign in' }));
+    await selectRadio('Sign in');
     await screen.findByText('Welcome back');
     await pressButton('Sign in');
 

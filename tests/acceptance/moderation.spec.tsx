@@ -8,9 +8,8 @@ import { createRegisteredRider } from '../support/accounts';
 import { signInAsModerator } from '../support/moderator';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
-import { waitUntilOnline } from '../support/reportData';
-import { createRider } from '../support/rider';
-import { enterText, openTab, pressButton } from '../support/screenActions';
+import { createOnlineRider, waitUntilOnline } from '../support/reportData';
+import { enterText, openTab, pressButton, selectRadio } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 
 const FLAGGED_REPORT = {
@@ -26,12 +25,6 @@ async function openAdmin(project) {
   fireEvent.press(await screen.findByText('Moderation'));
   await screen.findByRole('radio', { name: 'Flagged' });
   return { moderator, credentials };
-}
-
-async function createOnlineRider(project) {
-  const rider = await createRider(project);
-  await waitUntilOnline(rider);
-  return rider;
 }
 
 function isListed(rider, reportId) {
@@ -230,7 +223,7 @@ describe('a decision', () => {
 it('check 12: sends no event from the moderator screens without consent', async () => {
   const { moderator } = await openAdmin(await createPrivateProject());
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Notices' }));
+  await selectRadio('Notices');
   await pressButton('New notice');
   await pressButton('Add a station');
   await enterText('Search stations', 'olympiastadion');

@@ -7,28 +7,25 @@ import { signInAsModerator } from '../support/moderator';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
 import { readDocuments } from '../support/reportData';
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
+import { openTab, pressButton, selectRadio } from '../support/screenActions';
 
 async function openNoticeList(project) {
   const moderator = await launchApp(project);
   await signInAsModerator(project, moderator);
-  fireEvent.press(await screen.findByTestId('tab-Settings'));
+  await openTab('Settings');
   fireEvent.press(await screen.findByText('Moderation'));
-  await press('Notices', 'radio');
+  await selectRadio('Notices');
   return moderator;
 }
 
 async function openNewNotice(project) {
   const moderator = await openNoticeList(project);
-  await press('New notice');
+  await pressButton('New notice');
   await screen.findByLabelText('Title');
   return moderator;
 }
 
-function enterText(title, body) {
+function enterNoticeText(title, body) {
   fireEvent.changeText(screen.getByLabelText('Title'), title);
   fireEvent.changeText(screen.getByLabelText('Details'), body);
 }
@@ -36,12 +33,12 @@ function enterText(title, body) {
 it('publishes a notice with a searched station', async () => {
   const project = await acquireSharedProject();
   await openNewNotice(project);
-  enterText('Marathon', 'Viele Busse fahren anders.');
-  await press('Add a station');
+  enterNoticeText('Marathon', 'Viele Busse fahren anders.');
+  await pressButton('Add a station');
   fireEvent.changeText(await screen.findByLabelText('Search stations'), 'moritzplatz');
   fireEvent.press(await screen.findByText('Moritzplatz'));
 
-  await press('Publish notice');
+  await pressButton('Publish notice');
 
   await screen.findByText('Showing now');
   expect(await readDocuments(project, 'eventNotices')).toMatchObject([
@@ -54,12 +51,12 @@ it('publishes a notice with a searched station', async () => {
 
 it('lists a notice for a day of the next month as upcoming', async () => {
   await openNewNotice(await acquireSharedProject());
-  enterText('Marathon', 'Viele Busse fahren anders.');
-  await press(/All day/);
-  await press('Next month');
-  await press(/ 15, /, 'radio');
+  enterNoticeText('Marathon', 'Viele Busse fahren anders.');
+  await pressButton(/All day/);
+  await pressButton('Next month');
+  await selectRadio(/ 15, /);
 
-  await press('Publish notice');
+  await pressButton('Publish notice');
 
   expect(await screen.findByText('Upcoming')).toBeOnTheScreen();
 });
@@ -68,11 +65,11 @@ it('edits a notice in place', async () => {
   const project = await acquireSharedProject();
   await seedEventNotice(project.firestore);
   await openNoticeList(project);
-  await press(/Cup match/);
+  await pressButton(/Cup match/);
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Finale');
-  await press('Remove Berlin Hauptbahnhof');
+  await pressButton('Remove Berlin Hauptbahnhof');
 
-  await press('Save');
+  await pressButton('Save');
 
   await screen.findByText('Notice saved');
   expect(await readDocuments(project, 'eventNotices')).toMatchObject([
@@ -84,10 +81,10 @@ it('deletes a notice after a confirmation', async () => {
   const project = await acquireSharedProject();
   await seedEventNotice(project.firestore);
   await openNoticeList(project);
-  await press(/Cup match/);
+  await pressButton(/Cup match/);
 
-  await press('Delete notice');
-  await press('Delete');
+  await pressButton('Delete notice');
+  await pressButton('Delete');
 
   expect(await screen.findByText('No event notices')).toBeOnTheScreen();
 });
@@ -95,7 +92,7 @@ it('deletes a notice after a confirmation', async () => {
 it('previews the text while it is typed', async () => {
   await openNewNotice(await createPrivateProject());
 
-  enterText('Marathon', 'Viele Busse fahren anders.');
+  enterNoticeText('Marathon', 'Viele Busse fahren anders.');
 
   const preview = within(screen.getByTestId('notice-preview'));
   expect(preview.getByRole('heading', { name: 'Marathon' })).toBeOnTheScreen();
@@ -104,10 +101,10 @@ it('previews the text while it is typed', async () => {
 
 it('returns to the German fields when only English is filled in', async () => {
   await openNewNotice(await createPrivateProject());
-  await press('English', 'radio');
-  enterText('Marathon', 'Many buses are diverted.');
+  await selectRadio('English');
+  enterNoticeText('Marathon', 'Many buses are diverted.');
 
-  await press('Publish notice');
+  await pressButton('Publish notice');
 
   expect(await screen.findAllByText('Fill in this field.')).toHaveLength(2);
   expect(screen.getByRole('radio', { name: 'Deutsch' })).toBeChecked();
@@ -115,19 +112,19 @@ it('returns to the German fields when only English is filled in', async () => {
 
 it('names the limit of a title that is too long', async () => {
   await openNewNotice(await createPrivateProject());
-  enterText('x'.repeat(81), 'Text');
+  enterNoticeText('x'.repeat(81), 'Text');
 
-  await press('Publish notice');
+  await pressButton('Publish notice');
 
   expect(await screen.findByText('Shorten this to 80 characters.')).toBeOnTheScreen();
 });
 
 it('keeps the input when saving fails offline', async () => {
   const moderator = await openNewNotice(await createPrivateProject());
-  enterText('Marathon', 'Viele Busse fahren anders.');
+  enterNoticeText('Marathon', 'Viele Busse fahren anders.');
   moderator.network.disconnect();
 
-  await press('Publish notice');
+  await pressButton('Publish notice');
 
   expect(await screen.findByText(/The server can’t be reached/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Marathon');
@@ -135,9 +132,9 @@ it('keeps the input when saving fails offline', async () => {
 
 it('asks before unsaved input is discarded', async () => {
   await openNewNotice(await createPrivateProject());
-  enterText('Marathon', '');
+  enterNoticeText('Marathon', '');
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   expect(navigationRef.getCurrentRoute()?.name).toBe('NoticeEditor');

@@ -6,6 +6,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
+import { openTab } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 
 const TITLE = 'Cup match at Olympiastadion';
@@ -104,7 +105,7 @@ it('shows on a trip through an affected station, after a restart offline', async
 
   await rider.restart(() => rider.network.disconnect());
   await renderApp(rider);
-  fireEvent.press(await screen.findByTestId('tab-Trip'));
+  await openTab('Trip');
 
   await screen.findByText('End trip');
   expect(screen.getByText(TITLE)).toBeOnTheScreen();

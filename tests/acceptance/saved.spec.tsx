@@ -17,7 +17,7 @@ import {
 import { createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
 import { readDocuments, waitUntilOnline } from '../support/reportData';
-import { enterText, openTab, pressButton } from '../support/screenActions';
+import { enterText, openTab, pressButton, selectRadio } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 
 const STADTMITTE = { targetType: 'station', targetId: STATIONS.stadtmitte };
@@ -234,7 +234,7 @@ describe('the follow alert settings', () => {
 
     fireEvent.press(screen.getByRole('switch', { name: 'Quiet hours' }));
     await pressButton('22:00');
-    fireEvent.press(await screen.findByRole('radio', { name: '23:00' }));
+    await selectRadio('23:00');
 
     expect(await readPreferences(follower)).toMatchObject({
       quietHours: { startHour: 23, endHour: 7 },

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 
 import { createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
+import { openTab, pressButton, selectRadio } from '../support/screenActions';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: null } }));
 
@@ -12,7 +13,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function openSettings() {
   const rider = await launchApp(await createPrivateProject());
-  fireEvent.press(await screen.findByTestId('tab-Settings'));
+  await openTab('Settings');
   await screen.findByText('Appearance');
   return rider;
 }
@@ -55,7 +56,7 @@ describe('onboarding', () => {
 
   it('leads to the map, also after a restart', async () => {
     const rider = await launchFirstTime();
-    fireEvent.press(await screen.findByRole('button', { name: 'Open the map' }));
+    await pressButton('Open the map');
     await screen.findByTestId('map-surface');
 
     await rider.restart();
@@ -69,7 +70,7 @@ describe('settings', () => {
   it('changes the language at once', async () => {
     await openSettings();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
+    await selectRadio('Deutsch');
 
     expect(await screen.findByText('Darstellung')).toBeOnTheScreen();
   });
@@ -77,19 +78,19 @@ describe('settings', () => {
   it('changes the appearance at once', async () => {
     await openSettings();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+    await selectRadio('Dark');
 
     expect(screen.getByText('Account')).toHaveStyle({ color: '#f4f6fc' });
   });
 
   it('keeps the language and the appearance after a restart', async () => {
     const rider = await openSettings();
-    fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
-    fireEvent.press(screen.getByRole('radio', { name: 'Español' }));
+    await selectRadio('Dark');
+    await selectRadio('Español');
 
     await rider.restart();
     await renderApp(rider);
-    fireEvent.press(await screen.findByTestId('tab-Settings'));
+    await openTab('Settings');
 
     expect(await screen.findByRole('radio', { name: 'Oscuro' })).toBeChecked();
   });
@@ -158,7 +159,7 @@ it('recovers from a render error through the recovery screen', async () => {
   await launchApp(await createPrivateProject());
   navigationRef.navigate('License', { packageName: 'unknown-package' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByTestId('map-surface')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { acquireSharedProject, type TestProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
 import { waitUntilOnline } from '../support/reportData';
 import type { Rider } from '../support/rider';
+import { selectRadio } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 
 let project: TestProject;
@@ -83,7 +84,7 @@ it('says that only consenting riders are counted', async () => {
 it('includes older days in the period of 30 days', async () => {
   await openDashboard();
 
-  fireEvent.press(screen.getByRole('radio', { name: '30 days' }));
+  await selectRadio('30 days');
 
   expect(await screen.findByLabelText('Started: 1,200, 100%')).toBeOnTheScreen();
 });

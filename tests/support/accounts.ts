@@ -5,7 +5,7 @@ import type { Credentials } from '@gleisfunk/mobile-app/src/services/firebase/ac
 import { randomUUID } from 'node:crypto';
 
 import type { TestProject } from './projects';
-import { waitUntilOnline } from './reportData';
+import { createOnlineRider, waitUntilOnline } from './reportData';
 import { createRider, type Rider, type RiderOptions } from './rider';
 import { waitUntil } from './waitUntil';
 
@@ -59,8 +59,7 @@ export async function signInOnNewDevice(
   project: TestProject,
   account: Credentials,
 ): Promise<Rider> {
-  const rider = await createRider(project);
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(project);
   const failure = await rider.stores.account.getState().signIn(account);
   if (failure !== null) {
     throw new Error(`signIn for email ${account.email} failed with ${failure}`);

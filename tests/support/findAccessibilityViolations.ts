@@ -1,6 +1,7 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 
 type TestElement = typeof screen.root;
+type HiddenStateCache = WeakMap<TestElement, boolean>;
 
 /** The role of these host components is implicit. */
 const NATIVE_CONTROL_TYPES = ['TextInput', 'RCTSwitch', 'AndroidSwitch'];
@@ -20,17 +21,17 @@ function isControl(element: TestElement): boolean {
 }
 
 /** The label, or else the text of the descendants that a screen reader reads. */
-function getAccessibleName(element: TestElement | string): string {
+function getAccessibleName(element: TestElement | string, cache: HiddenStateCache): string {
   if (typeof element === 'string') {
     return element;
   }
-  if (isHostElement(element) && isHiddenFromAccessibility(element)) {
+  if (isHostElement(element) && isHiddenFromAccessibility(element, { cache })) {
     return '';
   }
   const label: unknown = element.props['aria-label'] ?? element.props.accessibilityLabel;
   return isHostElement(element) && typeof label === 'string'
     ? label
-    : element.children.map(getAccessibleName).join('');
+    : element.children.map((child) => getAccessibleName(child, cache)).join('');
 }
 
 function hasAccessibleAncestor({ parent }: TestElement): boolean {
@@ -40,9 +41,9 @@ function hasAccessibleAncestor({ parent }: TestElement): boolean {
   );
 }
 
-function findControlViolations(control: TestElement): string[] {
+function findControlViolations(control: TestElement, cache: HiddenStateCache): string[] {
   const role: unknown = control.props.role ?? control.props.accessibilityRole;
-  const name = getAccessibleName(control).trim();
+  const name = getAccessibleName(control, cache).trim();
   const description = JSON.stringify({
     type: control.type,
     role,
@@ -58,7 +59,8 @@ function findControlViolations(control: TestElement): string[] {
 
 /** Checks each pressable, switch and text field that is currently exposed to a screen reader. */
 export function findAccessibilityViolations(): string[] {
+  const cache: HiddenStateCache = new WeakMap();
   return screen.UNSAFE_root.findAll(isControl)
-    .filter((control) => !isHiddenFromAccessibility(control))
-    .flatMap(findControlViolations);
+    .filter((control) => !isHiddenFromAccessibility(control, { cache }))
+    .flatMap((control) => findControlViolations(control, cache));
 }

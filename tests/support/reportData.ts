@@ -1,12 +1,13 @@
+import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { COLLECTIONS, type ReportContent } from '@gleisfunk/domain';
 import { createTestContent } from '@gleisfunk/domain/src/testing/fixtures';
 import type { DocumentData } from 'firebase-admin/firestore';
 
 import type { TestProject } from './projects';
-import type { Rider } from './rider';
+import { createRider, type Rider, type RiderOptions } from './rider';
 import { waitUntil } from './waitUntil';
 
-export const ALEXANDERPLATZ_ID = 'de:11000:900100003';
+export const ALEXANDERPLATZ_ID = STATIONS.alexanderplatz;
 
 export function createReportContent(fields: Partial<ReportContent> = {}): ReportContent {
   return createTestContent({ stationId: ALEXANDERPLATZ_ID, ...fields });
@@ -24,6 +25,15 @@ export async function readDocuments(
 export async function waitUntilOnline(rider: Rider): Promise<void> {
   await waitUntil(() => rider.stores.profile.getState().isStoredOnServer);
   await waitUntil(() => rider.stores.feed.getState().status === 'live');
+}
+
+export async function createOnlineRider(
+  project: TestProject,
+  options?: RiderOptions,
+): Promise<Rider> {
+  const rider = await createRider(project, options);
+  await waitUntilOnline(rider);
+  return rider;
 }
 
 export async function waitForEmptyOutbox(rider: Rider): Promise<void> {

@@ -3,8 +3,8 @@ import { DAY_MS } from '@gleisfunk/domain';
 import type { User } from 'firebase/auth';
 
 import { acquireSharedProject, createPrivateProject, type TestProject } from '../support/projects';
-import { readDocuments, waitUntilOnline } from '../support/reportData';
-import { createRider, type Rider } from '../support/rider';
+import { createOnlineRider, readDocuments, waitUntilOnline } from '../support/reportData';
+import type { Rider } from '../support/rider';
 import { waitUntil } from '../support/waitUntil';
 import { startFunctionsRecorder, type FunctionsRecorder } from './functionsRecorder';
 import {
@@ -23,8 +23,7 @@ beforeEach(async () => {
 });
 
 async function createConsentingRider(project: TestProject) {
-  const rider = await createRider(project, getProductionOptions(recorder));
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(project, getProductionOptions(recorder));
   rider.stores.usage.getState().setConsent(true);
   rider.stores.usage.getState().track({ name: 'tierReached' });
   return rider;

@@ -2,12 +2,10 @@ import { MINUTE_MS } from '@gleisfunk/domain';
 import { randomUUID } from 'node:crypto';
 
 import { acquireSharedProject, createPrivateProject, type TestProject } from '../support/projects';
-import { createReportContent, waitForEmptyOutbox, waitUntilOnline } from '../support/reportData';
-import { createRider } from '../support/rider';
+import { createOnlineRider, createReportContent, waitForEmptyOutbox } from '../support/reportData';
 
 async function createConsentingRider(project: TestProject) {
-  const rider = await createRider(project);
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(project);
   rider.stores.usage.getState().setConsent(true);
   return rider;
 }

@@ -9,7 +9,7 @@ import { signInAsModerator } from '../support/moderator';
 import type { TestProject } from '../support/projects';
 import { waitForEmptyOutbox, waitUntilOnline } from '../support/reportData';
 import type { Rider } from '../support/rider';
-import { enterText, openTab, pressButton } from '../support/screenActions';
+import { enterText, openTab, pressButton, selectRadio } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 
 const stationId = STATIONS.alexanderplatz;
@@ -36,7 +36,7 @@ async function findStation(rider: Rider): Promise<void> {
 
 async function postReport(rider: Rider): Promise<void> {
   await pressButton('New report');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Crowding' }));
+  await selectRadio('Crowding');
   await pressButton('Send report');
   await waitForRoute('Station');
   await waitForEmptyOutbox(rider);
@@ -44,7 +44,7 @@ async function postReport(rider: Rider): Promise<void> {
 
 async function startTrip(rider: Rider): Promise<void> {
   await openRoute('StartTrip', { stationId, ...U8_SOUTHBOUND });
-  fireEvent.press(await screen.findByRole('radio', { name: 'Kottbusser Tor' }));
+  await selectRadio('Kottbusser Tor');
   fireEvent.press(await screen.findByTestId('start-trip'));
   await waitForRoute('Trip');
   await waitUntil(() => rider.notifier.getPromptCount() === 1);

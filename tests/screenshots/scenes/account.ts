@@ -1,9 +1,6 @@
 import { createSceneAccount } from '../createSceneAccount';
 import type { Scene, SceneContext } from '../Scene';
-
-async function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
+import { pressButton } from '../sceneActions';
 
 async function openSignedInAccount(context: SceneContext): Promise<void> {
   await createSceneAccount(context);

@@ -1,11 +1,5 @@
 import type { Scene } from '../Scene';
-
-function showRoute(routeName: string, expectedText: string, params?: object): Scene['show'] {
-  return async ({ page, navigate }) => {
-    await navigate(routeName, params);
-    await page.getByText(expectedText).last().waitFor();
-  };
-}
+import { showRoute } from '../sceneActions';
 
 export const scenes: Scene[] = [
   {

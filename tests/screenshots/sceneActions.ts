@@ -1,0 +1,13 @@
+import type { Scene, SceneContext } from './Scene';
+
+/** Presses the last match, which is the one in a sheet if a sheet is open. */
+export async function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name }).last().click();
+}
+
+export function showRoute(routeName: string, expectedText: string, params?: object): Scene['show'] {
+  return async ({ page, navigate }) => {
+    await navigate(routeName, params);
+    await page.getByText(expectedText).last().waitFor();
+  };
+}
