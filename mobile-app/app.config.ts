@@ -29,10 +29,21 @@ function withLocationBackgroundModeOnly(config: ExpoConfig): ExpoConfig {
   });
 }
 
+function readBuildNumber(): number {
+  const { APP_BUILD_NUMBER = '1' } = process.env;
+  if (!/^[1-9]\d{0,8}$/.test(APP_BUILD_NUMBER)) {
+    throw new RangeError(
+      `APP_BUILD_NUMBER "${APP_BUILD_NUMBER}" is not an integer from 1 to 999999999`,
+    );
+  }
+  return Number(APP_BUILD_NUMBER);
+}
+
 /** `assetDirectory` is the path of mobile-app/assets from the Expo project that is being built. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
   const { APP_BUNDLE_IDENTIFIER, GOOGLE_MAPS_API_KEY, PUBLISHER_CONTACT, PUBLISHER_NAME } =
     process.env;
+  const buildNumber = readBuildNumber();
   const notificationIcon = `${assetDirectory}/notification-icon.png`;
 
   return withLocationBackgroundModeOnly({
@@ -51,6 +62,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     ),
     ios: {
       bundleIdentifier: APP_BUNDLE_IDENTIFIER,
+      buildNumber: String(buildNumber),
       infoPlist: {
         CFBundleAllowMixedLocalizations: true,
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -58,6 +70,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     },
     android: {
       package: APP_BUNDLE_IDENTIFIER,
+      versionCode: buildNumber,
       // A backup would copy recent trips and the sign-in off the device.
       allowBackup: false,
       adaptiveIcon: {

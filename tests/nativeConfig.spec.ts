@@ -4,21 +4,24 @@ import path from 'node:path';
 
 const APP_DIRECTORY = path.join(__dirname, '../mobile-app');
 
-function runExpoTool(scriptPath, commandArguments) {
+function runExpoTool(scriptPath, commandArguments, variables = {}) {
   const output = execFileSync(
     process.execPath,
     [require.resolve(scriptPath), ...commandArguments],
     {
       cwd: APP_DIRECTORY,
       encoding: 'utf8',
+      stdio: 'pipe',
       maxBuffer: 16 * 1024 * 1024,
       env: {
         ...process.env,
+        APP_BUILD_NUMBER: '42',
         APP_BUNDLE_IDENTIFIER: 'org.example.gleisfunk',
         EXPO_NO_DOTENV: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_OFFLINE: '1',
         GOOGLE_MAPS_API_KEY: 'test-maps-key',
+        ...variables,
       },
     },
   );
@@ -29,6 +32,19 @@ let config;
 
 beforeAll(() => {
   config = runExpoTool('expo/bin/cli', ['config', '--type', 'introspect', '--json']);
+});
+
+describe('APP_BUILD_NUMBER', () => {
+  it('sets the iOS build number and the Android version code', () => {
+    expect(config._internal.modResults.ios.infoPlist.CFBundleVersion).toBe('42');
+    expect(config.android.versionCode).toBe(42);
+  });
+
+  it('is refused unless it is a positive integer', () => {
+    expect(() => runExpoTool('expo/bin/cli', ['config'], { APP_BUILD_NUMBER: '1.2' })).toThrow(
+      'APP_BUILD_NUMBER "1.2" is not an integer',
+    );
+  });
 });
 
 describe('Info.plist', () => {
