@@ -3,7 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { runCommand } from '../timetable/runCommand';
+import { runCommand } from '../shared/runCommand';
 import { setModeratorRole } from './setModeratorRole';
 
 /** With an empty id, the Admin SDK would change the default project of the credentials. */

@@ -9,7 +9,7 @@ import type { Auth, UserRecord } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
-import { InputError } from '../timetable/InputError';
+import { InputError } from '../shared/InputError';
 
 export interface ProjectClients {
   auth: Auth;

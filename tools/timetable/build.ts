@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 
-import { runCommand } from './runCommand';
+import { runCommand } from '../shared/runCommand';
 import { buildBerlinTimetable, BUNDLED_SNAPSHOT_PATH } from './vbb/buildBerlinTimetable';
 import { writeSnapshot } from './writeSnapshot';
 

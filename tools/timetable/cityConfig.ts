@@ -1,7 +1,7 @@
 import { colorSchema, metadataSchema, MODES } from '@gleisfunk/timetable';
 import * as z from 'zod/mini';
 
-import { InputError } from './InputError';
+import { InputError } from '../shared/InputError';
 import { readJsonFile } from './jsonFile';
 
 const regExpSchema = z.pipe(

@@ -2,11 +2,11 @@ import { SingleBar } from 'cli-progress';
 import { Command, InvalidArgumentError } from 'commander';
 import * as z from 'zod/mini';
 
+import { runCommand } from '../shared/runCommand';
 import { readCityConfig } from './cityConfig';
 import { formatCount } from './formatSummary';
 import { importGtfs } from './gtfs/importGtfs';
 import { IMPORT_LIMITS } from './gtfs/limits';
-import { runCommand } from './runCommand';
 import { writeSnapshot } from './writeSnapshot';
 
 interface ImportCommandOptions {

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
-import { InputError } from './InputError';
+import { InputError } from '../shared/InputError';
 
 export async function readJsonFile(path: string): Promise<unknown> {
   try {

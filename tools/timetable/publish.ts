@@ -4,9 +4,9 @@ import { Command, Option } from 'commander';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { runCommand } from '../shared/runCommand';
 import { readJsonFile } from './jsonFile';
 import { publishTimetable } from './publishing/publishTimetable';
-import { runCommand } from './runCommand';
 
 async function runPublish(
   file: string,

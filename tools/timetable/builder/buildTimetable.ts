@@ -1,7 +1,7 @@
 import { getMapValue, linkTimetable, type Timetable } from '@gleisfunk/timetable';
 
+import { InputError } from '../../shared/InputError';
 import type { CityConfig } from '../cityConfig';
-import { InputError } from '../InputError';
 import { createMetadata } from './createMetadata';
 import { createStopSequences } from './createStopSequences';
 import { findWalkingTransfers } from './findWalkingTransfers';

@@ -1,4 +1,4 @@
-import { InputError } from '../InputError';
+import { InputError } from '../../shared/InputError';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
 const MAX_INTEGER = 2 ** 31 - 1;

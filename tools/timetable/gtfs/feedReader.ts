@@ -1,5 +1,5 @@
+import { InputError } from '../../shared/InputError';
 import { addToTotal, sumBy } from '../builder/aggregates';
-import { InputError } from '../InputError';
 import type { ImportLimits } from './limits';
 import { REQUIRED_FILE_NAMES, type Feed, type FeedFileName } from './openFeed';
 import { readCsv } from './readCsv';

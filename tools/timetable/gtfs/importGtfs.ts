@@ -1,7 +1,7 @@
+import { InputError } from '../../shared/InputError';
 import { buildTimetable, type BuildResult } from '../builder/buildTimetable';
 import type { SourceNetwork } from '../builder/sourceNetwork';
 import type { CityConfig } from '../cityConfig';
-import { InputError } from '../InputError';
 import { collectPatterns } from './collectPatterns';
 import { createFeedReader, type FeedReader, type ImportProgress } from './feedReader';
 import { IMPORT_LIMITS, type ImportLimits } from './limits';

@@ -5,7 +5,7 @@ import { crc32 } from 'node:zlib';
 
 import { openPromise, type Entry, type ZipFile } from 'yauzl';
 
-import { InputError } from '../InputError';
+import { InputError } from '../../shared/InputError';
 
 export const REQUIRED_FILE_NAMES = [
   'agency.txt',

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 
 import Papa from 'papaparse';
 
-import { InputError } from '../InputError';
+import { InputError } from '../../shared/InputError';
 import {
   createFeedError,
   hasSpaceBeforeQuote,

@@ -14,7 +14,7 @@ import {
 } from '@gleisfunk/timetable';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
-import { InputError } from '../InputError';
+import { InputError } from '../../shared/InputError';
 import { compareTimetables } from './compareTimetables';
 
 export interface PublishOptions {
