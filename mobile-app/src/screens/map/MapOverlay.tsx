@@ -7,7 +7,6 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { InlineNotice } from '../../components/InlineNotice';
 import { LocationFailureNotice } from '../../components/search/LocationFailureNotice';
 import type { LocationRequest } from '../../components/search/useLocationRequest';
@@ -15,6 +14,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useStores } from '../../store/hooks';
 import { createStyles, SCREEN_MARGIN } from '../../theme';
 import { NoticeBanners } from '../notices/NoticeBanners';
+import { LocateButton } from './LocateButton';
 
 const CONTROL_HEIGHT = 52;
 const CONTROL_MARGIN = 8;
@@ -63,14 +63,7 @@ export function MapOverlay({ locationRequest, bottomInset }: MapOverlayProps): R
         {!hasLocationFailure && !isSignInRefused && <NoticeBanners />}
       </View>
       <View style={styles.buttons}>
-        <IconButton
-          icon="locate"
-          label={t('map.locateMe')}
-          variant="floating"
-          isLoading={locationRequest.isPending}
-          onPress={locationRequest.start}
-          style={styles.locateButton}
-        />
+        <LocateButton request={locationRequest} style={styles.locateButton} />
         <Button
           icon="add"
           label={t('map.report')}

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { LocationFailureNotice } from '../../components/search/LocationFailureNotice';
 import { useLocationRequest } from '../../components/search/useLocationRequest';
@@ -16,6 +15,7 @@ import type { MapSurfaceHandle } from '../../ports';
 import { useAppStore, useStores, useTimetable } from '../../store/hooks';
 import { SCREEN_MARGIN } from '../../theme';
 import { getNeighborhoodBounds } from './cameraBounds';
+import { LocateButton } from './LocateButton';
 import { NetworkMap } from './NetworkMap';
 
 const PIN_SIZE = 48;
@@ -90,14 +90,7 @@ export function PointPicker({ startCenter, onPick, onBack }: PointPickerProps): 
       <View style={styles.notice}>
         <LocationFailureNotice request={locationRequest} />
       </View>
-      <IconButton
-        icon="locate"
-        label={t('map.locateMe')}
-        variant="floating"
-        isLoading={locationRequest.isPending}
-        onPress={locationRequest.start}
-        style={styles.locateButton}
-      />
+      <LocateButton request={locationRequest} style={styles.locateButton} />
     </Screen>
   );
 }
