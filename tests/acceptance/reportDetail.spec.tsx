@@ -1,7 +1,7 @@
 import { seedReport } from '@gleisfunk/dev/seed/reports';
 import { MINUTE_MS } from '@gleisfunk/domain';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
@@ -13,12 +13,8 @@ import {
   waitForEmptyOutbox,
   waitUntilOnline,
 } from '../support/reportData';
+import { pressButton } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
-
-async function press(name) {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons.at(-1));
-}
 
 async function openSeededReport(fields?) {
   const project = await createPrivateProject();
@@ -66,7 +62,7 @@ it.each([
 ])('stores a tap on "%s" as a vote of kind %s', async (label, kind) => {
   const { project } = await openSeededReport();
 
-  await press(label);
+  await pressButton(label);
 
   const vote = await waitUntil(async () => (await readDocuments(project, 'votes'))[0]);
   expect(vote.kind).toBe(kind);
@@ -76,7 +72,7 @@ it('shows an offline vote as pending, with the time of the last update', async (
   const { rider } = await openSeededReport();
   rider.network.disconnect();
 
-  await press('Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByText(/goes out as soon as you’re connected/)).toBeOnTheScreen();
   expect(screen.getByText(/^Offline – last updated \d\d:\d\d$/)).toBeOnTheScreen();
@@ -85,9 +81,9 @@ it('shows an offline vote as pending, with the time of the last update', async (
 it('removes a flagged report for the rider who flagged it', async () => {
   const { rider } = await openSeededReport();
 
-  await press('Flag');
+  await pressButton('Flag');
   await screen.findByText('Flag this report?');
-  await press('Flag');
+  await pressButton('Flag');
 
   expect(await screen.findByText('Thanks for flagging')).toBeOnTheScreen();
   expect(rider.stores.reports.getState().reports).toEqual([]);
@@ -128,9 +124,9 @@ it('lets the author withdraw a report', async () => {
   const { reportId } = await publishOwnReport(project);
   navigationRef.navigate('ReportDetail', { reportId });
 
-  await press('Withdraw report');
+  await pressButton('Withdraw report');
   await screen.findByText('Withdraw your report?');
-  await press('Withdraw report');
+  await pressButton('Withdraw report');
 
   expect(await screen.findByText('Report withdrawn')).toBeOnTheScreen();
   expect(await readDocuments(project, 'reports')).toMatchObject([{ state: 'resolved' }]);

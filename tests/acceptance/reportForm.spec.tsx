@@ -14,6 +14,7 @@ import {
   waitForEmptyOutbox,
   waitUntilOnline,
 } from '../support/reportData';
+import { pressButton, selectRadio } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 
 let project;
@@ -24,21 +25,17 @@ beforeEach(async () => {
   rider = await launchApp(project);
   await waitUntilOnline(rider);
   navigationRef.navigate('Station', { stationId: ALEXANDERPLATZ_ID });
-  await press('button', 'New report');
+  await pressButton('New report');
 });
 
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function sendAndReadReport() {
-  await press('button', 'Send report');
+  await pressButton('Send report');
   return waitUntil(async () => (await readDocuments(project, 'reports'))[0]);
 }
 
 async function typeDelay(text) {
-  await press('radio', 'Delay');
-  await press('radio', 'Other');
+  await selectRadio('Delay');
+  await selectRadio('Other');
   fireEvent.changeText(await screen.findByLabelText('Minutes'), text);
 }
 
@@ -48,8 +45,8 @@ function waitForStationScreen() {
 
 it('check 9: publishes an offline report with its original time after a reconnect', async () => {
   rider.network.disconnect();
-  await press('radio', 'Crowding');
-  await press('button', 'Send report');
+  await selectRadio('Crowding');
+  await pressButton('Send report');
   await waitForStationScreen();
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
 
@@ -61,17 +58,17 @@ it('check 9: publishes an offline report with its original time after a reconnec
 });
 
 it('stores every input and returns to the station', async () => {
-  await press('radio', 'Delay');
-  await press('radio', 'U-Bahn U8');
-  await press('radio', 'Hermannstr.');
-  await press('radio', '10');
+  await selectRadio('Delay');
+  await selectRadio('U-Bahn U8');
+  await selectRadio('Hermannstr.');
+  await selectRadio('10');
   fireEvent.changeText(screen.getByLabelText('Add a comment'), ' Door stuck ');
 
   expect(await sendAndReadReport()).toMatchObject({
     type: 'delay',
     stationId: ALEXANDERPLATZ_ID,
     lineId: 'subway:U8',
-    direction: 'de:11000:900079221',
+    direction: STATIONS.hermannstrasse,
     delayMin: 10,
     comment: 'Door stuck',
   });
@@ -91,7 +88,7 @@ it('names the allowed range for a delay typed as "2,5"', async () => {
 });
 
 it('asks for the type if none is chosen', async () => {
-  await press('button', 'Send report');
+  await pressButton('Send report');
 
   expect(await screen.findByText('Choose what’s happening.')).toBeOnTheScreen();
 });
@@ -102,8 +99,8 @@ it('keeps the form and asks the rider to wait at the 7th report in an hour', asy
   }
   await waitForEmptyOutbox(rider);
 
-  await press('radio', 'Crowding');
-  await press('button', 'Send report');
+  await selectRadio('Crowding');
+  await pressButton('Send report');
 
   expect(await screen.findByText('Please wait before reporting again')).toBeOnTheScreen();
   expect(await readDocuments(project, 'reports')).toHaveLength(6);
@@ -114,10 +111,10 @@ it('shows the refusal of a report whose form was closed while sending', async ()
     await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent());
   }
   await waitForEmptyOutbox(rider);
-  await press('radio', 'Crowding');
+  await selectRadio('Crowding');
   const closeButton = screen.getByRole('button', { name: 'Close' });
 
-  await press('button', 'Send report');
+  await pressButton('Send report');
   fireEvent.press(closeButton);
 
   await waitForStationScreen();
@@ -126,12 +123,12 @@ it('shows the refusal of a report whose form was closed while sending', async ()
 
 it('shows the pending report at its station after the location was changed', async () => {
   rider.network.disconnect();
-  await press('radio', 'Crowding');
-  await press('button', /Change/);
+  await selectRadio('Crowding');
+  await pressButton(/Change/);
   fireEvent.changeText(await screen.findByLabelText('Search stations'), 'stadtmitte');
   fireEvent.press(await screen.findByTestId(`station-row-${STATIONS.stadtmitte}`));
 
-  await press('button', 'Send report');
+  await pressButton('Send report');
 
   await waitForStationScreen();
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
@@ -142,9 +139,9 @@ it('offers to confirm an equal report instead of sending a second one', async ()
     type: 'crowding',
     stationId: ALEXANDERPLATZ_ID,
   });
-  await press('radio', 'Crowding');
+  await selectRadio('Crowding');
 
-  await press('button', 'Confirm it');
+  await pressButton('Confirm it');
 
   const vote = await waitUntil(async () => (await readDocuments(project, 'votes'))[0]);
   expect(vote).toMatchObject({ reportId: report.id, kind: 'confirm' });
@@ -155,16 +152,16 @@ it('warns of an equal report that is still waiting to be sent', async () => {
   const content = createReportContent({ type: 'crowding' });
   await rider.stores.outbox.getState().submitReport(randomUUID(), content);
 
-  await press('radio', 'Crowding');
+  await selectRadio('Crowding');
 
   expect(await screen.findByText(/^You’ve already reported this/)).toBeOnTheScreen();
 });
 
 it('opens the point picker at the location of the report', async () => {
   navigationRef.setParams({ location: { stationId: STATIONS.hermannplatz } });
-  await press('button', /Hermannplatz/);
+  await pressButton(/Hermannplatz/);
 
-  await press('button', /^Pick a point on the map/);
+  await pressButton(/^Pick a point on the map/);
 
   expect(await screen.findByText('Near Hermannplatz')).toBeOnTheScreen();
 });
@@ -173,7 +170,7 @@ it('asks before it discards a comment', async () => {
   fireEvent.changeText(await screen.findByLabelText('Add a comment'), 'Door stuck');
   await screen.findByText('10/200');
 
-  await press('button', 'Close');
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard this report?')).toBeOnTheScreen();
   expect(navigationRef.getCurrentRoute().name).toBe('NewReport');

@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { createPrivateProject } from '../support/projects';
 import {
   ALEXANDERPLATZ_ID,
+  createOnlineRider,
   createReportContent,
   readDocuments,
   waitForEmptyOutbox,
@@ -14,7 +15,6 @@ import { createRider } from '../support/rider';
 import { waitUntil } from '../support/waitUntil';
 import {
   TIME_TOLERANCE_MS,
-  createOnlineRider,
   getToastKeys,
   readReportAgeMs,
   submitReport,

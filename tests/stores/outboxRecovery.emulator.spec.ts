@@ -1,11 +1,10 @@
 import { MINUTE_MS } from '@gleisfunk/domain';
 
 import { createPrivateProject } from '../support/projects';
-import { readDocuments, waitForEmptyOutbox } from '../support/reportData';
+import { createOnlineRider, readDocuments, waitForEmptyOutbox } from '../support/reportData';
 import { waitUntil } from '../support/waitUntil';
 import {
   TIME_TOLERANCE_MS,
-  createOnlineRider,
   getToastKeys,
   readReportAgeMs,
   submitReport,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import {
   createProfile,
   getFollowId,
@@ -10,8 +11,8 @@ import {
 } from '@gleisfunk/domain';
 import { Timestamp, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
 
-export const ALEXANDERPLATZ_ID = 'de:11000:900100003';
-export const HERMANNPLATZ_ID = 'de:11000:900078101';
+export const ALEXANDERPLATZ_ID = STATIONS.alexanderplatz;
+export const HERMANNPLATZ_ID = STATIONS.hermannplatz;
 export const U8_ID = 'subway:U8';
 
 /** Wednesday, 17:30 in Berlin. */

@@ -7,6 +7,7 @@ import { getRoutePoint } from '@gleisfunk/domain/src/trip/testing/tripFixtures';
 import type { TestProject } from '../../support/projects';
 import { U1_PLAN, U8_PLAN, getLeg } from '../../support/tripData';
 import type { Scene, SceneContext } from '../Scene';
+import { pressButton } from '../sceneActions';
 import { startTrip } from '../tripSetup';
 
 const FROM_BERNAUER_STRASSE = { ...U8_PLAN, stationId: 'de:11000:900007110' };
@@ -59,10 +60,6 @@ async function moveRider({ preview }: SceneContext, stopCount: number): Promise<
   await preview.evaluate(({ location }, position) => location.setPosition(position), point);
 }
 
-async function press({ page }: SceneContext, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
-
 async function showRide(context: SceneContext): Promise<void> {
   await openTrip(context, FROM_BERNAUER_STRASSE);
   await passStops(context, 2);
@@ -77,7 +74,7 @@ async function showStartTrip(context: SceneContext): Promise<void> {
 async function showChangeLine(context: SceneContext): Promise<void> {
   await openTrip(context, U8_PLAN, U1_PLAN);
   await passStops(context, 1);
-  await press(context, 'Change line');
+  await pressButton(context, 'Change line');
   await context.page.getByText('Continue by replacement bus').waitFor();
 }
 
@@ -103,8 +100,8 @@ const PLANNING_SCENES: Scene[] = [
     async show(context) {
       await showStartTrip(context);
       await context.page.getByRole('radio', { name: 'Kottbusser Tor' }).click();
-      await press(context, /Add a line/);
-      await press(context, /^U-Bahn U1 toward Warschauer/);
+      await pressButton(context, /Add a line/);
+      await pressButton(context, /^U-Bahn U1 toward Warschauer/);
       await context.page.getByText('Uhlandstr.').waitFor({ state: 'hidden' });
     },
   },
@@ -122,7 +119,7 @@ const PLANNING_SCENES: Scene[] = [
     name: 'change-line-station',
     async show(context) {
       await showChangeLine(context);
-      await press(context, 'Change current station');
+      await pressButton(context, 'Change current station');
       await context.page.getByText('Where are you?').waitFor();
     },
   },
@@ -165,7 +162,7 @@ const RIDE_SCENES: Scene[] = [
     name: 'ride-deviation-off-route',
     async show(context) {
       await openTrip(context, U8_PLAN);
-      await press(context, 'I’m on board');
+      await pressButton(context, 'I’m on board');
       await advanceTime(context, 2);
       await moveRider(context, -1);
       await context.page.getByText('Not on this route?').waitFor();
@@ -175,9 +172,9 @@ const RIDE_SCENES: Scene[] = [
     name: 'ride-deviation-past-exit',
     async show(context) {
       await openTrip(context, U8_PLAN);
-      await press(context, 'I’m on board');
+      await pressButton(context, 'I’m on board');
       await moveRider(context, 5);
-      await press(context, 'Dismiss alert');
+      await pressButton(context, 'Dismiss alert');
       await context.page.getByText('Missed stop').waitFor();
     },
   },
@@ -196,8 +193,8 @@ const RIDE_SCENES: Scene[] = [
     name: 'ride-offline-replacement-bus',
     async show(context) {
       await openTrip(context, U8_PLAN);
-      await press(context, 'Change line');
-      await press(context, /Continue by replacement bus/);
+      await pressButton(context, 'Change line');
+      await pressButton(context, /Continue by replacement bus/);
       await context.preview.evaluate(({ network }) => network.setConnected(false));
       await context.page
         .getByTestId('active-trip')

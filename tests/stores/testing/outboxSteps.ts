@@ -4,19 +4,10 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import type { TestProject } from '../../support/projects';
-import { createReportContent, readDocuments, waitUntilOnline } from '../../support/reportData';
-import { createRider, type Rider, type RiderOptions } from '../../support/rider';
+import { createReportContent, readDocuments } from '../../support/reportData';
+import type { Rider } from '../../support/rider';
 
 export const TIME_TOLERANCE_MS = 30_000;
-
-export async function createOnlineRider(
-  project: TestProject,
-  options?: RiderOptions,
-): Promise<Rider> {
-  const rider = await createRider(project, options);
-  await waitUntilOnline(rider);
-  return rider;
-}
 
 export function submitReport(rider: Rider, reportId: string = randomUUID()): Promise<SubmitResult> {
   return rider.stores.outbox.getState().submitReport(reportId, createReportContent());
