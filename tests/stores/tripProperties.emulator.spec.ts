@@ -21,15 +21,15 @@ const SEED = 20261005;
 
 const commandArbitrary = fc.record({
   kind: fc.constantFrom(
-    'fix',
-    'fix',
-    'tap',
-    'board',
-    'wait',
-    'report',
-    'report',
-    'confirm',
-    'change',
+    'deliverFix',
+    'deliverFix',
+    'confirmStop',
+    'boardVehicle',
+    'advanceClock',
+    'addReport',
+    'addReport',
+    'confirmReports',
+    'changeLine',
     'restart',
   ),
   value: fc.nat(999),
@@ -76,19 +76,19 @@ function runCommand(rider, runner, { kind, value }) {
   const { serverReports } = feed.getState();
   const stop = leg.stops[value % leg.stops.length];
   const commands = {
-    fix() {
+    deliverFix() {
       const point = getRoutePoint(leg, (value / 999) * (leg.stops.length - 1), timetableIndex);
       const fix = { ...movePoint(point, value % 90, 0), accuracyMeters: value % 150 };
       actions.applyFix({ ...fix, timestamp: rider.clock.getNow() });
     },
-    tap: () =>
+    confirmStop: () =>
       actions.confirmStop(leg.boardingIndex + (value % (leg.exitIndex - leg.boardingIndex))),
-    board: actions.boardVehicle,
-    wait() {
+    boardVehicle: actions.boardVehicle,
+    advanceClock() {
       rider.clock.advance(value * 300);
       clock.getState().tick();
     },
-    report() {
+    addReport() {
       const content = createReportContent({
         stationId: stop.stationId,
         lineId: value % 2 ? leg.line.id : null,
@@ -100,14 +100,14 @@ function runCommand(rider, runner, { kind, value }) {
       };
       feed.setState({ serverReports: [...serverReports, createReport(content, fields)] });
     },
-    confirm: () =>
+    confirmReports: () =>
       feed.setState({
         serverReports: serverReports.map((report) => ({
           ...report,
           confirmCount: report.confirmCount + 1,
         })),
       }),
-    change() {
+    changeLine() {
       const options = getChangeOptions(stop.stationId, null, timetableIndex).flatMap(
         (group) => group.options,
       );

@@ -21,7 +21,7 @@ export const DELAY_AHEAD = {
 export function getTrip(rider: Rider): Trip {
   const { trip } = rider.stores.trip.getState();
   if (trip === null) {
-    throw new Error('The rider has no active trip');
+    throw new Error('Expected an active trip, but stores.trip has trip null');
   }
   return trip;
 }

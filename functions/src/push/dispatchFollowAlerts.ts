@@ -27,7 +27,7 @@ export async function dispatchFollowAlerts(
   reportId: string,
 ): Promise<void> {
   const { firestore, now } = context;
-  // Without a push vendor no device registers a token, so reading the followers would only cost.
+  // Without a push vendor no device registers a token, so the followers need not be read.
   if (!(await hasAnyPushToken(firestore))) {
     return;
   }

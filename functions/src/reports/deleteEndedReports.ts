@@ -26,7 +26,7 @@ async function deleteReports(
     firestore.collection(COLLECTIONS.votes).where('reportId', 'in', reportIds),
   );
   await firestore.runTransaction(async (transaction) => {
-    // All slots of such a quota are free. The transaction spares one that is reused meanwhile.
+    // All slots of such a quota are free. The transaction keeps one that is reused meanwhile.
     const quotas = await transaction.get(
       firestore.collection(COLLECTIONS.reportQuotas).where('lastReportId', 'in', reportIds),
     );

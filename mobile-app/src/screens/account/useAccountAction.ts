@@ -48,7 +48,7 @@ export function useAccountAction(): AccountAction {
   // A second tap can arrive before the render that disables the button.
   const isRunningRef = useRef(false);
 
-  async function run(action: () => AccountResult): Promise<boolean> {
+  async function runAction(action: () => AccountResult): Promise<boolean> {
     if (isRunningRef.current) {
       return false;
     }
@@ -69,5 +69,5 @@ export function useAccountAction(): AccountAction {
     failure === null
       ? {}
       : { [FIELDS_BY_FAILURE[failure] ?? 'form']: formatAccountFailure(failure, t) };
-  return { isRunning, errors, run, clearErrors: () => setFailure(null) };
+  return { isRunning, errors, run: runAction, clearErrors: () => setFailure(null) };
 }

@@ -14,7 +14,7 @@ interface DeleteNoticeButtonProps {
 export function DeleteNoticeButton({ noticeId, onDeleted }: DeleteNoticeButtonProps): ReactElement {
   const { t } = useTranslation();
   const deleteNotice = useAppStore('moderation', (state) => state.deleteNotice);
-  const { isPending, failure, run, clearFailure } = useModeratorAction();
+  const { isPending, failure, runAction, clearFailure } = useModeratorAction();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function closeSheet(): void {
@@ -43,7 +43,7 @@ export function DeleteNoticeButton({ noticeId, onDeleted }: DeleteNoticeButtonPr
         isDestructive
         isLoading={isPending}
         error={failure}
-        onConfirm={() => run(() => deleteNotice(noticeId), handleDeleted)}
+        onConfirm={() => runAction(() => deleteNotice(noticeId), handleDeleted)}
         onCancel={closeSheet}
       />
     </>

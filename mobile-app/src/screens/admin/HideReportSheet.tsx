@@ -18,7 +18,7 @@ export function HideReportSheet({
 }: HideReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const moderateReport = useAppStore('moderation', (state) => state.moderateReport);
-  const { isPending, failure, run, clearFailure } = useModeratorAction();
+  const { isPending, failure, runAction, clearFailure } = useModeratorAction();
 
   function handleCancel(): void {
     clearFailure();
@@ -34,7 +34,7 @@ export function HideReportSheet({
       isDestructive
       isLoading={isPending}
       error={failure}
-      onConfirm={() => run(() => moderateReport(reportId, 'hide'), onClose)}
+      onConfirm={() => runAction(() => moderateReport(reportId, 'hide'), onClose)}
       onCancel={handleCancel}
     />
   );

@@ -38,7 +38,7 @@ export function NoticeEditorScreen({
   const today = getCityTime(now, timeZone).date;
   const notices = useAppStore('notices', (state) => state.notices);
   const saveNotice = useAppStore('moderation', (state) => state.saveNotice);
-  const { isPending, failure, run } = useModeratorAction();
+  const { isPending, failure, runAction } = useModeratorAction();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   const [noticeId] = useState(() => params.noticeId ?? createUuid());
@@ -72,7 +72,7 @@ export function NoticeEditorScreen({
 
   function saveDraft(): void {
     if (Object.keys(errors).length === 0) {
-      run(() => saveNotice(noticeId, draft), finishEditing);
+      runAction(() => saveNotice(noticeId, draft), finishEditing);
       return;
     }
     const invalidLocale = LOCALES.find((code) => errors[`${code}.title`] ?? errors[`${code}.body`]);

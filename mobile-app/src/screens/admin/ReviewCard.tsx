@@ -42,7 +42,7 @@ export function ReviewCard({ report }: { report: LocatedReport }): ReactElement 
   const ageMinutes = useAgeMinutes(report);
   const isExpired = useAppStore('clock', ({ now }) => now >= report.expiresAt);
   const moderateReport = useAppStore('moderation', (state) => state.moderateReport);
-  const { isPending, failure, run } = useModeratorAction();
+  const { isPending, failure, runAction } = useModeratorAction();
   const [isConfirmingHide, setIsConfirmingHide] = useState(false);
 
   return (
@@ -92,7 +92,7 @@ export function ReviewCard({ report }: { report: LocatedReport }): ReactElement 
           variant="secondary"
           isCompact
           isLoading={isPending}
-          onPress={() => run(() => moderateReport(report.id, 'keep'))}
+          onPress={() => runAction(() => moderateReport(report.id, 'keep'))}
         />
       </ButtonRow>
       <HideReportSheet

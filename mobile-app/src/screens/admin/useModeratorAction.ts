@@ -9,7 +9,7 @@ interface ModeratorAction {
   /** The translated reason why the last attempt failed. */
   failure: string | null;
   /** Runs an action of the moderation store, and calls `onSuccess` if it succeeds. */
-  run(action: () => Promise<MessageKey | null>, onSuccess?: () => void): void;
+  runAction(action: () => Promise<MessageKey | null>, onSuccess?: () => void): void;
   clearFailure(): void;
 }
 
@@ -21,7 +21,7 @@ export function useModeratorAction(): ModeratorAction {
   return {
     isPending,
     failure: failureKey && t(failureKey),
-    run(action, onSuccess) {
+    runAction(action, onSuccess) {
       setIsPending(true);
       setFailureKey(null);
       void action().then((messageKey) => {

@@ -17,7 +17,7 @@ const BURST_SIZE = 200;
 const BURST_CENTER = BURST_SIZE / 2;
 const RAY_ANGLES = Array.from({ length: 16 }, (_, index) => index * 22.5);
 
-/** Opens once for a new tier, when the rider is looking at My badges. */
+/** Opens once for a new tier, when My badges is focused. */
 export function TierCelebration(): ReactElement | null {
   const { t } = useTranslation();
   const { dismissCelebration } = useStores().badges.getState();

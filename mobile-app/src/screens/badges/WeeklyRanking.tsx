@@ -22,7 +22,7 @@ export function WeeklyRanking(): ReactElement {
   // A reconnect and a new point are reasons to load the list again.
   useEffect(() => {
     if (isFocused && isForeground) {
-      void weeklyRanking.getState().refresh();
+      void weeklyRanking.getState().refreshRanking();
     }
   }, [weeklyRanking, isFocused, isForeground, isConnected, reliablePoints]);
 
@@ -39,7 +39,7 @@ export function WeeklyRanking(): ReactElement {
 function RankingList(): ReactElement {
   const { t } = useTranslation();
   const { entries, status, refresh } = useAppStore('weeklyRanking', (state) => state);
-  const reloadRanking = (): void => void refresh();
+  const reloadRanking = (): void => void refreshRanking();
 
   if (entries === null) {
     return status === 'loading' ? (

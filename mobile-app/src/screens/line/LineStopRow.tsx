@@ -37,7 +37,7 @@ export const LineStopRow = memo(function LineStopRow({
   const styles = useStyles();
   const { t } = useTranslation();
   const color = getLineStrokeColor(line.color, useAppTheme());
-  // Buses stop almost everywhere and would crowd out the transfers that riders look for.
+  // Buses stop almost everywhere, so their badges would displace those of the rail transfers.
   const transferLines = useTimetable()
     .getStationLines(station.id)
     .filter(({ id, mode }) => id !== line.id && mode !== 'bus');

@@ -10,7 +10,7 @@ import { SCREEN_MARGIN } from '../../theme';
 
 const SKELETON_TITLE_WIDTHS = [150, 190, 120];
 
-/** Stands in for an empty list. It is low enough for the collapsed sheet. */
+/** Replaces an empty list. It fits the height of the collapsed sheet. */
 export function HappeningNowPlaceholder({
   isFiltered,
 }: {

@@ -39,7 +39,7 @@ const TOPIC_GROUPS = [
   },
 ] as const;
 
-/** The texts quote the constants that the server deletes by, so they cannot drift apart. */
+/** The texts quote the constants that the server deletes by, so both always agree. */
 const RETENTION_PARAMETERS = {
   reportDays: RETENTION_DAYS.report,
   weeklyScoreDays: RETENTION_DAYS.weeklyScore,

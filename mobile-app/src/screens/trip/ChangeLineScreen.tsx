@@ -36,7 +36,7 @@ function ChangeLineForm({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
   const actions = stores.trip.getState();
-  // Fixed at opening, so that the list does not change under the rider's finger.
+  // Fixed at opening, so that the list does not change during a tap.
   const [{ leg, nextLeg, position }] = useState(trip);
   const [progress] = useState(() => getTripProgress(trip, stores.clock.getState().getNow()));
   const [station, setStation] = useState(() => getStopAsStation(leg, progress.stopIndex));

@@ -4,7 +4,7 @@ import type { Theme } from '../../theme/themes';
 
 const HIDDEN = [{ visibility: 'off' }];
 
-/** Mutes Android's base map. It hides Google's own stations and tracks, which the app draws. */
+/** Desaturates Android's base map. It hides Google's own stations and tracks, which the app draws. */
 export function createGoogleMapStyle({ colors }: Theme): MapStyleElement[] {
   return [
     { elementType: 'geometry', stylers: [{ color: colors.mapLand }] },

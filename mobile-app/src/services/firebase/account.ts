@@ -99,7 +99,7 @@ export async function deleteCurrentUser(auth: Auth, password: string): Promise<v
     return;
   }
   if (user.email !== null) {
-    // For an account that is already deleted, this signs out instead of blaming the password.
+    // For an account that is already deleted, this signs out instead of reporting a wrong password.
     await reload(user);
     await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
   }

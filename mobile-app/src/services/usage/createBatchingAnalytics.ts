@@ -63,7 +63,7 @@ export function createBatchingAnalytics({
     return dropExpiredCounts(queueStore.getState(), session.getToday());
   }
 
-  /** Returns whether the batch is finished with: the server has it, or will never accept it. */
+  /** Returns whether the batch can be deleted: the server has it, or will never accept it. */
   async function deliverBatch(batch: UsageBatch, signal: AbortSignal): Promise<boolean> {
     try {
       return await sendBatch(batch, signal);

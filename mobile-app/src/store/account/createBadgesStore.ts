@@ -57,7 +57,7 @@ export async function createBadgesStore(
   function applyProgress(progress: BadgeProgress): void {
     const previousProgress = cache.getState().progress;
     if (previousProgress === null) {
-      // After a sign-in, an older tier is not news, and no tier counts as reached again.
+      // After a sign-in, an older tier is not celebrated, and no tier counts as reached again.
       const tierToCelebrate = getRecentTier(progress, clock.getState().getNow());
       cache.setState({ progress, tierToCelebrate });
     } else if (progress.tier !== null && progress.tier !== previousProgress.tier) {

@@ -14,7 +14,7 @@ interface WeeklyRankingState {
   entries: WeeklyRankingEntry[] | null;
   status: LoadStatus;
   /** Keeps the previous entries while it loads and if it fails. */
-  refresh(): Promise<void>;
+  refreshRanking(): Promise<void>;
   setOptIn(isOptedIn: boolean): void;
 }
 
@@ -27,7 +27,7 @@ export function createWeeklyRankingStore(
   const store = createStore<WeeklyRankingState>(() => ({
     entries: null,
     status: 'loading',
-    refresh,
+    refreshRanking,
     setOptIn(isOptedIn) {
       profile.getState().updatePreferences({ weeklyOptIn: isOptedIn });
       usage.getState().track({ name: 'weeklyOptInChanged', choice: isOptedIn ? 'on' : 'off' });
@@ -36,7 +36,7 @@ export function createWeeklyRankingStore(
   // Only the response to the latest request is applied.
   let latestRequestId = 0;
 
-  /** The server can still list the rider while the opt-out is on its way. */
+  /** The server can still list the rider while the opt-out is unsent. */
   function applyOptOut(entries: WeeklyRankingEntry[]): WeeklyRankingEntry[] {
     const { weeklyOptIn } = profile.getState().profile;
     return entries.filter((entry) => weeklyOptIn || !entry.isCaller);
@@ -55,7 +55,7 @@ export function createWeeklyRankingStore(
     }
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshRanking(): Promise<void> {
     const requestId = ++latestRequestId;
     store.setState({ status: 'loading' });
     const result = await loadRanking();
@@ -73,7 +73,7 @@ export function createWeeklyRankingStore(
       store.setState({ entries: applyOptOut(entries) });
     }
     if ('weeklyOptIn' in previous.pendingChanges && !('weeklyOptIn' in state.pendingChanges)) {
-      void refresh();
+      void refreshRanking();
     }
   });
   subscribeToSignOut(session, () => {

@@ -22,7 +22,7 @@ interface ClockState {
   /** Resolves when `offsetMs` is current, or when an attempt to update it has failed. */
   waitForSynchronization(): Promise<void>;
   /** Updates `offsetMs` now. Rejects if the server cannot be reached. */
-  synchronize(): Promise<void>;
+  synchronizeOffset(): Promise<void>;
 }
 
 export type ClockStore = StoreApi<ClockState>;
@@ -47,10 +47,10 @@ export async function createClockStore(
     getNow: () => deviceClock.getNow() + get().offsetMs,
     tick: () => set({ now: get().getNow() }),
     waitForSynchronization: () => (synchronization ??= attemptSynchronization()),
-    synchronize,
+    synchronizeOffset,
   }));
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeOffset(): Promise<void> {
     const now = await fetchServerTime(firebase.functions);
     // Ignoring the response's transit time keeps the corrected clock from running ahead of the
     // server, which would refuse a `createdAt` in the future.
@@ -61,7 +61,7 @@ export async function createClockStore(
 
   async function attemptSynchronization(): Promise<void> {
     try {
-      await synchronize();
+      await synchronizeOffset();
     } catch (error) {
       synchronization = null;
       if (!isConnectionError(error)) {

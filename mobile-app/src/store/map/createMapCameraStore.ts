@@ -6,7 +6,7 @@ import type { StoreContext } from '../StoreContext';
 
 interface MapCameraState {
   /**
-   * Where the Map tab looks, so that the point picker starts there. It is rounded and not
+   * The center of the Map tab's camera, so that the point picker starts there. It is rounded and not
    * persisted, because after "Locate me" it is the rider's position.
    */
   center: Coordinates | null;

@@ -11,7 +11,7 @@ import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
 
 const MAX_RECENT_SEARCH_COUNT = 6;
-/** Leaves the JS thread to the first screen. */
+/** Keeps the JS thread free for the first screen. */
 const INDEXING_DELAY_MS = 1500;
 /** Small enough that a batch blocks neither a gesture nor a keystroke. */
 const INDEXING_BATCH_SIZE = 40;

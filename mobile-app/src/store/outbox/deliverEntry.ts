@@ -77,6 +77,6 @@ async function sendEntry(
   }
   // The rules also reject a `createdAt` from a wrong clock, a repeat after a lost acknowledgment,
   // and a quota slot that another device has just taken. A second attempt rules these out.
-  await clock.getState().synchronize();
+  await clock.getState().synchronizeOffset();
   return publishReport();
 }

@@ -24,7 +24,7 @@ function areMatchesEqual(first: TripMatches, second: TripMatches): boolean {
   );
 }
 
-/** The selector returns the same map while its content is unchanged, which spares re-renders. */
+/** The selector returns the same map while its content is unchanged, which avoids re-renders. */
 export function createMatchSelector(): MatchSelector {
   let scopeInputs: unknown[] = [];
   let scope: MatchScope = [];

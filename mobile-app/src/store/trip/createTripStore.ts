@@ -182,7 +182,7 @@ export async function createTripStore(
     ) {
       commitTrip(movedTrip);
     } else if (movedTrip !== trip) {
-      // Progress between two stops stays in memory, which spares a storage write for every fix.
+      // Progress between two stops stays in memory, which avoids a storage write for every fix.
       store.setState({ trip: movedTrip });
     }
   }

@@ -19,7 +19,7 @@ export function watchTripAlerts(context: StoreContext, stores: CoreStores & Trip
   const { activity, alerts, clock, reports, settings, timetable, tripPreferences } = stores;
 
   function shouldAlert(report: LocatedReport, trip: Trip): boolean {
-    // A confirmation by others is news only to a rider who has not acted on the report or denied it.
+    // A confirmation by others alerts only a rider who has not acted on the report or denied it.
     const action = activity.getState().getAction(report.id);
     return (
       stores.trip.getState().matchesByReportId.has(report.id) &&

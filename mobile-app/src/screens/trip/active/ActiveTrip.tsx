@@ -20,7 +20,7 @@ import { StillTrueCard } from './StillTrueCard';
 import { TripActions } from './TripActions';
 import { TripHero } from './TripHero';
 
-/** A timeline with more stops than this would bury the reports listed below it. */
+/** A timeline with more stops than this would push the reports below it off the screen. */
 const LONG_TIMELINE_STOP_COUNT = 8;
 
 export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {

@@ -15,7 +15,7 @@ interface StopContext {
 }
 
 /**
- * Almost every stop has buses, whose badges would drown out the rail lines. They are listed where
+ * Almost every stop has buses, whose badges would outnumber those of rail lines. They are listed where
  * the rider gets off, at the stops of a bus ride, and when they have a disruption or a delay.
  */
 export function selectVisibleTransfers(

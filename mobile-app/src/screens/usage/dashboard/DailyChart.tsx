@@ -14,7 +14,7 @@ interface DailyChartProps {
   days: UsageSeries['days'];
   color: ColorName;
   height: number;
-  /** The day under the finger. */
+  /** The day at the touch position. */
   selectedIndex: number | null;
   onSelect(index: number | null): void;
 }
