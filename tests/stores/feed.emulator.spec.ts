@@ -74,6 +74,33 @@ it('lists a report from the time in the background on resume', async () => {
   expect(getReports(rider)[0].id).toBe(report.id);
 });
 
+it('does not report being offline while it reconnects on resume', async () => {
+  await seedStationReport();
+  const rider = await createRider(project);
+  await waitUntilOnline(rider);
+  rider.lifecycle.setForeground(false);
+  const statuses = new Set();
+  rider.stores.feed.subscribe(({ status }) => statuses.add(status));
+
+  rider.lifecycle.setForeground(true);
+  await waitUntilOnline(rider);
+
+  expect(statuses).not.toContain('offline');
+});
+
+it('reports being offline if the server does not answer on resume', async () => {
+  await seedStationReport();
+  const rider = await createRider(project);
+  await waitUntilOnline(rider);
+  rider.lifecycle.setForeground(false);
+  rider.network.proxies.firestore.setMode('stall');
+
+  rider.lifecycle.setForeground(true);
+  await waitUntil(() => rider.stores.feed.getState().status === 'offline');
+
+  expect(getReports(rider)).toHaveLength(1);
+});
+
 it('receives a report from the time offline on reconnect', async () => {
   const rider = await createRider(project);
   await waitUntilOnline(rider);

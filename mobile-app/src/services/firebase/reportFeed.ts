@@ -19,6 +19,8 @@ import { logError } from '../logError';
 import { fetchReadableDocument } from './fetchReadableDocument';
 import type { ServerListener } from './serverListener';
 
+const FIRST_SERVER_SNAPSHOT_TIMEOUT_MS = 3000;
+
 /** Returns `null` for a document that this release cannot parse, such as one of a newer type. */
 export function parseReportDocument(snapshot: QueryDocumentSnapshot): Report | null {
   const data = snapshot.data() as { createdAt?: Timestamp; expiresAt?: Timestamp };
@@ -49,8 +51,10 @@ export function subscribeToActiveReports(
     limit(MAX_LISTED_REPORT_COUNT),
   );
   const reportsById = new Map<string, Report>();
+  let isAwaitingServer = true;
+  let disconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-  return onSnapshot(
+  const unsubscribe = onSnapshot(
     activeReports,
     { includeMetadataChanges: true },
     (snapshot) => {
@@ -62,14 +66,26 @@ export function subscribeToActiveReports(
           reportsById.set(report.id, report);
         }
       }
-      if (snapshot.metadata.fromCache) {
-        listener.onDisconnect();
-      } else {
+      clearTimeout(disconnectTimer);
+      if (!snapshot.metadata.fromCache) {
+        isAwaitingServer = false;
         listener.onValue([...reportsById.values()]);
+      } else if (isAwaitingServer) {
+        // After a return from the background, the SDK answers from its cache even while online.
+        disconnectTimer = setTimeout(listener.onDisconnect, FIRST_SERVER_SNAPSHOT_TIMEOUT_MS);
+      } else {
+        listener.onDisconnect();
       }
     },
-    listener.onError,
+    (error) => {
+      clearTimeout(disconnectTimer);
+      listener.onError(error);
+    },
   );
+  return () => {
+    clearTimeout(disconnectTimer);
+    unsubscribe();
+  };
 }
 
 /** Resolves to `null` for a report that is hidden or deleted. */
