@@ -67,7 +67,7 @@ it('removes the rider from the weekly list at once on an opt-out, also offline',
   const project = await acquireSharedProject();
   const { rider, account } = await createRegisteredRider(project);
   await seedWeeklyScore(project.firestore, account.userId, 3);
-  await getRanking(rider).refresh();
+  await getRanking(rider).refreshRanking();
   getRanking(rider).setOptIn(true);
   await waitUntil(() => getRanking(rider).entries.length === 1);
   rider.network.disconnect();

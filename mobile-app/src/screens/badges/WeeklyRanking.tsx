@@ -38,7 +38,7 @@ export function WeeklyRanking(): ReactElement {
 
 function RankingList(): ReactElement {
   const { t } = useTranslation();
-  const { entries, status, refresh } = useAppStore('weeklyRanking', (state) => state);
+  const { entries, status, refreshRanking } = useAppStore('weeklyRanking', (state) => state);
   const reloadRanking = (): void => void refreshRanking();
 
   if (entries === null) {
