@@ -17,7 +17,7 @@ export function Toggle({ isOn }: { isOn: boolean }): ReactElement {
 
   return (
     <View aria-hidden style={[styles.track, isOn && styles.trackOn]}>
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+      <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
     </View>
   );
 }
@@ -26,9 +26,12 @@ const useStyles = createStyles(({ colors, radii }) => ({
   track: {
     width: 30 + THUMB_TRAVEL,
     padding: 3,
+    borderWidth: 2,
     borderRadius: radii.full,
-    backgroundColor: colors.textSubtle,
+    borderColor: colors.textSubtle,
+    backgroundColor: colors.surfaceMuted,
   },
-  trackOn: { backgroundColor: colors.accent },
-  thumb: { width: 24, height: 24, borderRadius: radii.full, backgroundColor: colors.onAccent },
+  trackOn: { borderColor: colors.accent, backgroundColor: colors.accent },
+  thumb: { width: 20, height: 20, borderRadius: radii.full, backgroundColor: colors.textSubtle },
+  thumbOn: { backgroundColor: colors.onAccent },
 }));
