@@ -64,7 +64,7 @@ function Tier({ tier, earnedAt }: { tier: BadgeTier; earnedAt?: number }): React
         {name}
       </AppText>
       <AppText variant="caption" color="textMuted" isCentered>
-        {date ?? points}
+        {date ?? t('badges.threshold', { points })}
       </AppText>
     </View>
   );

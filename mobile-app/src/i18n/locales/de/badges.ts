@@ -19,6 +19,7 @@ export const badges: Messages['badges'] = {
     other: 'Noch %{count} bis zur Stufe %{tier}',
   },
   highestTier: 'Du hast die höchste Stufe erreicht. Danke!',
+  threshold: '%{points} Punkte',
   earnedLabel: '%{tier}, erreicht am %{date}',
   lockedLabel: '%{tier}, ab %{points} Punkten',
   signedOut: {

@@ -17,6 +17,7 @@ export const badges = {
     other: '%{count} more to %{tier}',
   },
   highestTier: 'You’ve reached the highest tier. Thank you!',
+  threshold: '%{points} points',
   earnedLabel: '%{tier}, earned on %{date}',
   lockedLabel: '%{tier}, unlocks at %{points} points',
   signedOut: {

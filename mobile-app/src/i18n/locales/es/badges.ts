@@ -19,6 +19,7 @@ export const badges: Messages['badges'] = {
     other: 'Faltan %{count} para %{tier}',
   },
   highestTier: 'Has llegado al nivel más alto. ¡Gracias!',
+  threshold: '%{points} puntos',
   earnedLabel: '%{tier}, conseguida el %{date}',
   lockedLabel: '%{tier}, se consigue con %{points} puntos',
   signedOut: {

@@ -19,6 +19,7 @@ export const badges: Messages['badges'] = {
     other: '%{tier} için %{count} tane daha',
   },
   highestTier: 'En yüksek seviyeye ulaştın. Teşekkürler!',
+  threshold: '%{points} puan',
   earnedLabel: '%{tier}, %{date} tarihinde kazanıldı',
   lockedLabel: '%{tier}, %{points} puanda açılır',
   signedOut: {
