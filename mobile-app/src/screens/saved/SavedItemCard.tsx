@@ -84,7 +84,7 @@ function StationHeader({
       style={styles.header}
       onPress={() => navigation.navigate('Station', { stationId: station.id })}
     >
-      <View style={styles.titleRow}>
+      <View style={reportCount === 0 ? styles.titleColumn : styles.titleRow}>
         <AppText variant="headline" style={styles.title}>
           {station.name}
         </AppText>
@@ -96,6 +96,7 @@ function StationHeader({
           />
         )}
       </View>
+      {reportCount === 0 && <Icon name="chevron-forward" size={18} color="textSubtle" />}
     </AppPressable>
   );
 }
@@ -125,6 +126,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 6,
   },
+  titleColumn: { flex: 1, gap: 6 },
   title: { flexShrink: 1 },
   report: { marginTop: -4, paddingHorizontal: 16, paddingBottom: 16 },
 });
