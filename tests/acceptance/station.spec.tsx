@@ -10,6 +10,7 @@ import { pressButton } from '../support/screenActions';
 
 const stationId = STATIONS.alexanderplatz;
 const CHARLOTTENBURG = 'de:11000:900024101';
+const SEGLERWEG = 'de:11000:900053251';
 const WILMERSDORFER_STRASSE = 'de:11000:900024202';
 
 async function launchWithReports(reports: ReportSeed[] = []) {
@@ -59,6 +60,18 @@ describe('Station', () => {
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'StartTrip',
       params: { stationId, ...U8_SOUTHBOUND },
+    });
+  });
+
+  it('does not assume the first visit of a line that stops twice', async () => {
+    await launchWithReports();
+    openStation(SEGLERWEG);
+
+    await pressButton(/114 .*Next: Conradstr\./);
+
+    expect(navigationRef.getCurrentRoute()?.params).toEqual({
+      stationId: SEGLERWEG,
+      lineId: 'bus:114',
     });
   });
 

@@ -12,8 +12,8 @@ import type { Report } from '../report';
 export interface PlatformService {
   line: Line;
   direction: string;
-  /** False where the line only ends. */
-  canBoard: boolean;
+  /** `null` where the line ends. Tells apart the visits of a line that stops twice. */
+  nextStationId: string | null;
 }
 
 export interface ServedPlatform {
@@ -30,6 +30,10 @@ function findStopIndexes({ stationIds }: StopSequence, stationId: string): numbe
   return stopIndexes;
 }
 
+function getNextStationId({ stationIds, isLoop }: StopSequence, stopIndex: number): string | null {
+  return stationIds[isLoop ? (stopIndex + 1) % stationIds.length : stopIndex + 1] ?? null;
+}
+
 /** Returns the platforms of a station in the display order of their lines. */
 export function getServedPlatforms(stationId: string, index: TimetableIndex): ServedPlatform[] {
   const stops = index.getStationLines(stationId).flatMap((line) =>
@@ -38,20 +42,27 @@ export function getServedPlatforms(stationId: string, index: TimetableIndex): Se
         platformId: getElement(sequence.platformIds, stopIndex),
         line,
         direction: sequence.direction,
-        canBoard: sequence.isLoop || stopIndex < sequence.stationIds.length - 1,
+        nextStationId: getNextStationId(sequence, stopIndex),
       })),
     ),
   );
   return [...groupByKey(stops, (stop) => stop.platformId)].flatMap(([platformId, services]) => {
     const platform = index.getPlatform(platformId);
-    // A sequence that visits the same platform twice is one service.
-    const isFirstVisit = (service: PlatformService): boolean =>
-      service ===
-      services.find(
-        ({ line, direction }) => line === service.line && direction === service.direction,
-      );
-    return platform ? [{ platform, services: services.filter(isFirstVisit) }] : [];
+    return platform ? [{ platform, services }] : [];
   });
+}
+
+/** Returns whether `platforms` hold another visit of the line and direction of `service`. */
+export function isRepeatedService(
+  service: PlatformService,
+  platforms: readonly ServedPlatform[],
+): boolean {
+  return platforms
+    .flatMap(({ services }) => services)
+    .some(
+      (other) =>
+        other !== service && other.line === service.line && other.direction === service.direction,
+    );
 }
 
 export function isReportOnService(
@@ -84,7 +95,7 @@ export function getBoardingPlatforms(stationId: string, index: TimetableIndex): 
   return getServedPlatforms(stationId, index)
     .map(({ platform, services }) => ({
       platform,
-      services: services.filter(({ canBoard }) => canBoard),
+      services: services.filter(({ nextStationId }) => nextStationId !== null),
     }))
     .filter(({ services }) => services.length > 0);
 }

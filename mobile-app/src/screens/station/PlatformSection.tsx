@@ -1,5 +1,6 @@
 import {
   getMostSevereType,
+  isRepeatedService,
   isReportOnService,
   type LocatedReport,
   type PlatformService,
@@ -21,6 +22,7 @@ import { Section } from '../../components/Section';
 import { formatDirection, formatLineName } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
+import { useHasLargeText } from '../../theme';
 
 /** A longer list starts collapsed to `INITIAL_PLATFORM_COUNT` platforms. */
 const MAX_UNCOLLAPSED_COUNT = 10;
@@ -58,7 +60,8 @@ export function PlatformSection({
           )}
           {services.map((service) => (
             <ServiceRow
-              key={`${service.line.id} ${service.direction}`}
+              key={`${service.line.id} ${service.direction} ${service.nextStationId}`}
+              showsNextStation={isRepeatedService(service, platforms)}
               service={service}
               reports={reports.filter((report) => isReportOnService(report, service))}
               onSelectService={onSelectService}
@@ -79,39 +82,60 @@ export function PlatformSection({
 
 interface ServiceRowProps extends Omit<PlatformSectionProps, 'platforms'> {
   service: PlatformService;
+  showsNextStation: boolean;
 }
 
 const ServiceRow = memo(function ServiceRow({
   service,
+  showsNextStation,
   reports,
   onSelectService,
 }: ServiceRowProps): ReactElement {
   const { t } = useTranslation();
-  const label = useTimetable().getDirectionLabel(service.line.id, service.direction);
+  const index = useTimetable();
+  const hasLargeText = useHasLargeText();
+  const label = index.getDirectionLabel(service.line.id, service.direction);
   const count = reports.length;
   const type = getMostSevereType(reports);
   const title = label ? formatDirection(label, t) : service.line.shortName;
-  const name = `${formatLineName(service.line, t)} ${title}`;
+  const nextStation = showsNextStation ? index.getStation(service.nextStationId ?? '') : undefined;
+  const subtitle = nextStation && t('trip.bar.next', { station: nextStation.name });
+  const spokenParts = [
+    `${formatLineName(service.line, t)} ${title}`,
+    subtitle,
+    count > 0 && t('common.reportCount', { count }),
+  ];
+  const lineBadge = <LineBadge line={service.line} />;
+  const countBadge = type && <CountBadge count={count} type={type} />;
 
   return (
     <ListRow
       testID={`platform-row-${service.line.id}-${service.direction}`}
-      leading={<LineBadge line={service.line} />}
+      leading={!hasLargeText && lineBadge}
       title={title}
-      aria-label={count === 0 ? name : `${name}, ${t('common.reportCount', { count })}`}
+      subtitle={subtitle}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
       accessibilityHint={t('station.boardingHint')}
       onPress={() => onSelectService(service)}
       trailing={
         <View style={styles.trailing}>
-          {type && <CountBadge count={count} type={type} />}
+          {!hasLargeText && countBadge}
           <Icon name="navigate" size={18} color="accent" />
         </View>
       }
-    />
+    >
+      {hasLargeText && (
+        <View style={styles.badges}>
+          {lineBadge}
+          {countBadge}
+        </View>
+      )}
+    </ListRow>
   );
 }, areRowPropsEqual);
 
 const styles = StyleSheet.create({
   code: { paddingHorizontal: 16, paddingTop: 10 },
+  badges: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 2 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 10, marginVertical: -4 },
 });

@@ -27,6 +27,9 @@ export function ReportSection({ reports, subject }: ReportSectionProps): ReactEl
   const rankedReports = useRankedReports(reports);
   const isLoading = useFeedLoading();
   const hasData = useAppStore('feed', (state) => state.lastUpdatedAt !== null);
+  const hasQueuedReport = useAppStore('outbox', ({ entries }) =>
+    entries.some(({ kind }) => kind === 'report'),
+  );
   const [visibleCount, setVisibleCount] = useState(REPORT_PAGE_SIZE);
   const nextPageSize = Math.min(REPORT_PAGE_SIZE, reports.length - visibleCount);
   const isLine = 'lineId' in subject;
@@ -52,7 +55,7 @@ export function ReportSection({ reports, subject }: ReportSectionProps): ReactEl
             icon="radio-outline"
             tone="accent"
             title={t('common.noReports')}
-            subtitle={t('map.noReportsMessage')}
+            subtitle={hasQueuedReport ? undefined : t('map.noReportsMessage')}
           />
         </Card>
       )}

@@ -1,4 +1,4 @@
-import { getBoardingPlatforms, type PlatformService } from '@gleisfunk/domain';
+import { getBoardingPlatforms, isRepeatedService, type PlatformService } from '@gleisfunk/domain';
 import { useCallback, useMemo, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
@@ -31,9 +31,12 @@ export function StationScreen({ navigation, route }: ScreenProps<'Station'>): Re
   const platforms = useMemo(() => getBoardingPlatforms(stationId, index), [index, stationId]);
   const stationIds = useMemo(() => [stationId], [stationId]);
   const planTrip = useCallback(
-    ({ line, direction }: PlatformService) =>
-      navigation.navigate('StartTrip', { stationId, lineId: line.id, direction }),
-    [navigation, stationId],
+    (service: PlatformService) => {
+      // A direction alone would select the first visit; without one, StartTrip offers each visit.
+      const direction = isRepeatedService(service, platforms) ? undefined : service.direction;
+      navigation.navigate('StartTrip', { stationId, lineId: service.line.id, direction });
+    },
+    [navigation, platforms, stationId],
   );
 
   const station = index.getStation(stationId);
