@@ -2,9 +2,11 @@ import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { seedReports, type ReportSeed } from '@gleisfunk/dev/seed/reports';
 import { getCenter, getEnclosingBounds } from '@gleisfunk/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import { createPrivateProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
+import { createReportContent } from '../support/reportData';
 import { pressButton } from '../support/screenActions';
 
 const { alexanderplatz, jannowitzbruecke, stadtmitte } = STATIONS;
@@ -204,6 +206,15 @@ describe('Happening now', () => {
 
     await screen.findByText(/^Offline – last updated \d\d:\d\d$/);
     expect(getListedStationIds()).toHaveLength(3);
+  });
+
+  it('says in its header that a queued report is not sent yet', async () => {
+    const rider = await launchWithReports(REPORTS);
+    rider.network.disconnect();
+
+    await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent());
+
+    expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
   });
 
   it('does not claim "No reports" on a first start offline', async () => {

@@ -82,7 +82,9 @@ export function MapScreen(): ReactElement {
         onChangeTypeFilter={setTypeFilter}
         onSelectGroup={openLocation}
       />
-      <PointReportsSheet groupId={openGroupId} onClose={() => setOpenGroupId(null)} />
+      {openGroupId !== null && (
+        <PointReportsSheet groupId={openGroupId} onClose={() => setOpenGroupId(null)} />
+      )}
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import { getReportGroupId } from '@gleisfunk/domain';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { ReportRow } from '../../components/report/ReportRow';
@@ -10,24 +9,19 @@ import { Sheet } from '../../components/Sheet';
 import { useTranslation } from '../../i18n/useTranslation';
 
 interface PointReportsSheetProps {
-  /** `null` hides the sheet. */
-  groupId: string | null;
+  groupId: string;
   onClose(): void;
 }
 
 /** Lists the reports of a map point, which has no Station screen. */
 export function PointReportsSheet({ groupId, onClose }: PointReportsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const reports = useRankedReports(
     useFilteredReports((report) => getReportGroupId(report) === groupId),
   );
 
-  // A row opens the report's screen, which the sheet would cover.
-  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
-
   return (
-    <Sheet isVisible={groupId !== null} title={t('report.location.point')} onClose={onClose}>
+    <Sheet isVisible title={t('report.location.point')} onClose={onClose}>
       {reports.map((report) => (
         <ReportRow key={report.id} report={report} context="station" />
       ))}
