@@ -23,8 +23,12 @@ const CORRIDOR_BASE_METERS = 120;
 const CORRIDOR_WIDENING = 0.5;
 const MAX_CORRIDOR_METERS = 1000;
 
-/** Decides between the visits of a route that passes a location twice. */
-const PENALTY_METERS_PER_STOP = 20;
+/**
+ * A penalty for each stop away from the current one decides between the visits of a route that
+ * passes a location twice. It grows with the fix's inaccuracy, so that noise cannot outweigh it.
+ */
+const MIN_STOP_PENALTY_METERS = 20;
+const STOP_PENALTY_ACCURACY_FACTOR = 2;
 
 export interface TripFix extends Coordinates {
   accuracyMeters: number;
@@ -82,6 +86,10 @@ export function locateOnLeg(
   currentIndex: number,
   timetable: TimetableIndex,
 ): LegLocation | null {
+  const stopPenaltyMeters = Math.max(
+    MIN_STOP_PENALTY_METERS,
+    STOP_PENALTY_ACCURACY_FACTOR * fix.accuracyMeters,
+  );
   let bestLocation: LegLocation | null = null;
   let bestCost = Infinity;
   for (let index = leg.boardingIndex; index < leg.stops.length - 1; index += 1) {
@@ -93,7 +101,7 @@ export function locateOnLeg(
     const projection = projectOntoSegment(fix, start, end);
     // A step back costs more, so a route that returns the way it came is read forward.
     const stepCount = index >= currentIndex ? index - currentIndex : 3 * (currentIndex - index);
-    const cost = projection.offsetMeters + PENALTY_METERS_PER_STOP * stepCount;
+    const cost = projection.offsetMeters + stopPenaltyMeters * stepCount;
     if (cost < bestCost && isInCorridor(projection, fix.accuracyMeters)) {
       bestCost = cost;
       bestLocation = getLegLocation(index, projection, leg.line.mode);

@@ -102,6 +102,23 @@ describe.each([1, 2, 3, 4, 5])('bus M29 with 40 m noise, seed %d', (seed) => {
   });
 });
 
+it.each([
+  ['bus:396', 'Ilsestr.', 'Rummelsburger Str.'],
+  ['bus:X37', 'Teltower Str.', 'Machandelweg'],
+])(
+  'follows %s, which doubles back, to its exit with 40 m noise',
+  (lineId, originName, exitName) => {
+    const trip = createBerlinTrip(lineId, originName, exitName);
+    const seeds = Array.from({ length: 20 }, (_, index) => index + 1);
+    const failedSeeds = seeds.filter((seed) => {
+      const samples = replayTrace(trip, { seed, noiseMeters: 40 });
+      const hasDeviated = samples.some((sample) => sample.trip.position.deviation !== undefined);
+      return hasDeviated || samples.at(-1).position < trip.leg.exitIndex - 1;
+    });
+    expect(failedSeeds).toEqual([]);
+  },
+);
+
 // Two ferry crossings are shorter than the distance at which a fix counts as a departure.
 it('follows every bundled rail and bus sequence to its end without arriving early', () => {
   const sequences = berlin.timetable.stopSequences.filter(
