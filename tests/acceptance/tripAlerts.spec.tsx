@@ -69,6 +69,23 @@ describe('the in-app banner', () => {
     ]);
   });
 
+  it('starts no timeout while a sheet covers it', async () => {
+    await startTrip(rider);
+    await openTab('Trip');
+    await pressButton('End trip');
+    await screen.findByText('End this trip?');
+    const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+    const { dismissBanner } = rider.stores.alerts.getState();
+    const hasTimeout = () =>
+      setTimeoutSpy.mock.calls.some(([handler]) => handler === dismissBanner);
+    await receiveReport(project, rider, DELAY_AHEAD);
+    await screen.findByTestId('alert-banner', { includeHiddenElements: true });
+    expect(hasTimeout()).toBe(false);
+    await pressButton('Keep riding');
+    await waitUntil(hasTimeout);
+    setTimeoutSpy.mockRestore();
+  });
+
   it('works with notifications denied', async () => {
     rider.notifier.setPromptAnswer('blocked');
     await startTrip(rider);

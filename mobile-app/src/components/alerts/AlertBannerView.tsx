@@ -11,6 +11,7 @@ import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
+import { useIsSheetOpen } from '../openSheetCount';
 import { ReportTypeTile } from '../ReportTypeTile';
 import { useAnnouncement } from '../useAnnouncement';
 
@@ -20,6 +21,7 @@ export function AlertBannerView({ banner }: { banner: AlertBanner }): ReactEleme
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isSheetOpen = useIsSheetOpen();
   const { dismissBanner, openTarget } = useStores().alerts.getState();
   const { title, body, report, target } = banner;
   useAnnouncement(`${title}. ${body}`);
@@ -28,9 +30,13 @@ export function AlertBannerView({ banner }: { banner: AlertBanner }): ReactEleme
     if (!banner.isSilent) {
       playHaptic('warning');
     }
-    const timer = setTimeout(dismissBanner, BANNER_DURATION_MS);
+  }, [banner]);
+
+  useEffect(() => {
+    // A sheet covers the banner, so the timer starts when the sheet closes.
+    const timer = isSheetOpen ? undefined : setTimeout(dismissBanner, BANNER_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [banner, dismissBanner]);
+  }, [banner, dismissBanner, isSheetOpen]);
 
   return (
     <Animated.View

@@ -6,6 +6,7 @@ import { AppPressable } from '../../../components/AppPressable';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { LineBadgeList } from '../../../components/LineBadgeList';
+import { useRowLimit } from '../../../components/useRowLimit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTimetable } from '../../../store/hooks';
 import { getLineStrokeColor, useAppTheme } from '../../../theme';
@@ -26,6 +27,7 @@ export function StopList(props: StopListProps): ReactElement {
   const { leg, firstIndex, selectedIndex, showsMinutes = true, onSelectStop } = props;
   const { t } = useTranslation();
   const timetable = useTimetable();
+  const rowLimit = useRowLimit();
   const color = getLineStrokeColor(leg.line.color, useAppTheme());
 
   function formatMinutes(stopIndex: number): string {
@@ -35,37 +37,40 @@ export function StopList(props: StopListProps): ReactElement {
 
   return (
     <Card isList style={styles.card}>
-      {leg.stops.slice(firstIndex).map(({ name, stationId }, listIndex) => {
-        const stopIndex = firstIndex + listIndex;
-        const isSelected = stopIndex === selectedIndex;
-        const lines = timetable
-          .getStationLines(stationId)
-          .filter(({ id, mode }) => id !== leg.line.id && mode !== 'bus');
-        const unselectedMarker = lines.length > 0 ? 'interchange' : 'stop';
-        return (
-          <AppPressable
-            key={stopIndex}
-            role="radio"
-            aria-label={name}
-            aria-checked={isSelected}
-            onPress={() => onSelectStop(stopIndex)}
-            style={styles.row}
-          >
-            <Track
-              color={color}
-              above={listIndex === 0 ? 'none' : 'ahead'}
-              below={stopIndex === leg.stops.length - 1 ? 'none' : 'ahead'}
-              marker={isSelected ? 'current' : unselectedMarker}
-            />
-            <View style={styles.content}>
-              <StopHeader title={name} time={showsMinutes ? formatMinutes(stopIndex) : null}>
-                {isSelected && <Icon name="checkmark-circle" color="accent" />}
-              </StopHeader>
-              {lines.length > 0 && <LineBadgeList lines={lines} style={styles.lines} />}
-            </View>
-          </AppPressable>
-        );
-      })}
+      {leg.stops
+        .slice(firstIndex)
+        .slice(0, rowLimit)
+        .map(({ name, stationId }, listIndex) => {
+          const stopIndex = firstIndex + listIndex;
+          const isSelected = stopIndex === selectedIndex;
+          const lines = timetable
+            .getStationLines(stationId)
+            .filter(({ id, mode }) => id !== leg.line.id && mode !== 'bus');
+          const unselectedMarker = lines.length > 0 ? 'interchange' : 'stop';
+          return (
+            <AppPressable
+              key={stopIndex}
+              role="radio"
+              aria-label={name}
+              aria-checked={isSelected}
+              onPress={() => onSelectStop(stopIndex)}
+              style={styles.row}
+            >
+              <Track
+                color={color}
+                above={listIndex === 0 ? 'none' : 'ahead'}
+                below={stopIndex === leg.stops.length - 1 ? 'none' : 'ahead'}
+                marker={isSelected ? 'current' : unselectedMarker}
+              />
+              <View style={styles.content}>
+                <StopHeader title={name} time={showsMinutes ? formatMinutes(stopIndex) : null}>
+                  {isSelected && <Icon name="checkmark-circle" color="accent" />}
+                </StopHeader>
+                {lines.length > 0 && <LineBadgeList lines={lines} style={styles.lines} />}
+              </View>
+            </AppPressable>
+          );
+        })}
     </Card>
   );
 }

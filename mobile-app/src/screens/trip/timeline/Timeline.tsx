@@ -16,6 +16,7 @@ import { useShallow } from 'zustand/shallow';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { useRowLimit } from '../../../components/useRowLimit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore, useNow, useTimetable } from '../../../store/hooks';
 import { PassedStopsRow } from './PassedStopsRow';
@@ -40,7 +41,9 @@ function filterTransferLineIds(
 export function Timeline({ trip, reports }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const timetable = useTimetable();
-  const progress = getTripProgress(trip, useNow());
+  const now = useNow();
+  const rowLimit = useRowLimit();
+  const progress = getTripProgress(trip, now);
   const matches = useAppStore('trip', (state) => state.matchesByReportId);
   const confirmStop = useAppStore('trip', (state) => state.confirmStop);
   const impairedLineIds = useAppStore(
@@ -74,7 +77,13 @@ export function Timeline({ trip, reports }: TimelineProps): ReactElement {
         confirmStop(stopIndex);
       }
     },
-    [confirmStop, hasPlannedChange, leg.exitIndex],
+    [
+      confirmStop,
+      hasPlannedChange,
+      leg.exitIndex,
+      setArePassedStopsVisible,
+      setIsArrivalSheetVisible,
+    ],
   );
 
   const stopIndexes = leg.stops
@@ -97,6 +106,7 @@ export function Timeline({ trip, reports }: TimelineProps): ReactElement {
         )}
         {stopIndexes
           .filter((index) => arePassedStopsVisible || !isCollapsible(index))
+          .slice(0, rowLimit)
           .map((index) => (
             <StopRow
               key={index}
