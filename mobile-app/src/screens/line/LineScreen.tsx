@@ -7,6 +7,7 @@ import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { useFilteredReports } from '../../components/report/useFilteredReports';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useRowLimit } from '../../components/useRowLimit';
 import { formatDirectionName } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -20,6 +21,7 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
   const { lineId } = route.params;
   const { t } = useTranslation();
   const index = useTimetable();
+  const rowLimit = useRowLimit();
   const [chosenDirection, setChosenDirection] = useState<string | null>(null);
   const reports = useFilteredReports((report) => report.lineId === lineId);
   const openStation = useCallback(
@@ -71,7 +73,7 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
       )}
       <Section title={t('transit.stopCount', { count: stations.length })}>
         <Card isList>
-          {stations.map((station, stopIndex) => (
+          {stations.slice(0, rowLimit).map((station, stopIndex) => (
             <LineStopRow
               key={`${stopIndex} ${station.id}`}
               line={line}

@@ -89,7 +89,7 @@ export function HappeningNowSheet({
           renderItem={({ item }: { item: ReportGroup }) => (
             <ReportGroupRow {...item} onPress={onSelectGroup} />
           )}
-          windowSize={5}
+          windowSize={isExpanded ? 5 : 1}
           ListHeaderComponent={
             <>
               <View style={styles.notice}>
