@@ -79,9 +79,9 @@ describe('the in-app banner', () => {
     const hasTimeout = () =>
       setTimeoutSpy.mock.calls.some(([handler]) => handler === dismissBanner);
     await receiveReport(project, rider, DELAY_AHEAD);
-    await screen.findByTestId('alert-banner', { includeHiddenElements: true });
+    await waitUntil(() => screen.queryByTestId('alert-banner', { includeHiddenElements: true }));
     expect(hasTimeout()).toBe(false);
-    await pressButton('Keep riding');
+    fireEvent.press(screen.getByRole('button', { name: 'Keep riding' }));
     await waitUntil(hasTimeout);
     setTimeoutSpy.mockRestore();
   });
