@@ -45,7 +45,7 @@ function createNodeProject(displayName, testMatch) {
 function createNativeProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
-  const extraPackages = [...ES_MODULE_PACKAGES, '@shopify/flash-list', '@gorhom'].join('|');
+  const extraPackages = [...ES_MODULE_PACKAGES, '@gorhom'].join('|');
   return {
     ...preset,
     displayName: platform,
