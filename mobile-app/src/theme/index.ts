@@ -8,3 +8,4 @@ export { MIN_TARGET_SIZE, MOTION_DURATION_MS, SCREEN_MARGIN, type Tone } from '.
 export { FONT_FAMILIES, TEXT_STYLES, getMaxFontScale, type TextVariant } from './typography';
 export { useAppTheme } from './useAppTheme';
 export { useHasLargeText } from './useHasLargeText';
+export { useIsNarrowWindow } from './useIsNarrowWindow';

@@ -1,15 +1,12 @@
 import { REPORT_TYPES, type ReportType } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { ReportTypeTile } from '../../components/ReportTypeTile';
 import { useTranslation } from '../../i18n/useTranslation';
-import { createStyles, useAppTheme } from '../../theme';
-
-/** Below this window width, divided by the font scale, a label does not fit beside its icon. */
-const MIN_WIDTH_FOR_ROW_LAYOUT = 360;
+import { createStyles, useAppTheme, useIsNarrowWindow } from '../../theme';
 
 interface ReportTypePickerProps {
   value: ReportType | null;
@@ -20,8 +17,7 @@ export function ReportTypePicker({ value, onChange }: ReportTypePickerProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_WIDTH_FOR_ROW_LAYOUT;
+  const isStacked = useIsNarrowWindow();
 
   return (
     <View role="radiogroup" aria-label={t('report.form.typeLabel')} style={styles.grid}>

@@ -9,7 +9,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { formatDirection } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore } from '../../../store/hooks';
-import { useHasLargeText } from '../../../theme';
+import { useHasLargeText, useIsNarrowWindow } from '../../../theme';
 import { getHeadline } from '../getHeadline';
 import { LegBadge } from '../LegBadge';
 import type { DisplayedStop } from '../useDisplayedStop';
@@ -26,6 +26,7 @@ export function TripHero({
 }): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   const navigation = useNavigation();
   const endTrip = useAppStore('trip', (state) => state.endTrip);
   const [isEndSheetVisible, setIsEndSheetVisible] = useState(false);
@@ -88,7 +89,7 @@ export function TripHero({
             <AppText variant="bodyStrong" color="onHero">
               {t('transit.stopCount', { count: stopCount })}
             </AppText>
-            {` · ${t('trip.aboutMinutes', { minutes }).replaceAll(' ', NO_BREAK_SPACE)}`}
+            {separator + t('trip.aboutMinutes', { minutes }).replaceAll(' ', NO_BREAK_SPACE)}
           </AppText>
         )}
       </View>
