@@ -37,15 +37,12 @@ export interface PreviewPage {
 
 /**
  * The Firestore emulator closes a connection after each listener response without announcing it.
- * If Chromium has already reused that connection for a POST request, it sends the request again
- * and logs the refusal of the duplicate. Playwright's own HTTP client shares no connection with
- * the listeners' GET requests.
+ * If Chromium has already reused that connection for a commit, it sends the commit again and logs
+ * the refusal of the duplicate. Playwright's own HTTP client shares no connection with listeners.
  */
-async function isolatePostConnections(context: BrowserContext): Promise<void> {
-  await context.route(/\/documents:commit|\/channel\?/, async (route) =>
-    route.request().method() === 'POST'
-      ? route.fulfill({ response: await route.fetch() })
-      : route.fallback(),
+async function isolateCommitConnections(context: BrowserContext): Promise<void> {
+  await context.route(/\/documents:commit/, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
   );
   addCleanup(() => context.unrouteAll({ behavior: 'ignoreErrors' }));
 }
@@ -70,7 +67,7 @@ export async function openPreviewPage(
   await context.addInitScript('window.__name = (target) => target');
   // Keeps Metro from reloading the page when a source file changes.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
-  await isolatePostConnections(context);
+  await isolateCommitConnections(context);
 
   const page = await context.newPage();
   const errors: string[] = [];
