@@ -14,7 +14,7 @@ import {
 
 import { acquireSharedProject, type TestProject } from '../../tests/support/projects';
 import { waitUntil } from '../../tests/support/waitUntil';
-import { findUserId } from './testing/findUserId';
+import { findUserId } from '../testing/findUserId';
 import {
   ALEXANDERPLATZ_ID,
   createProfileData,
@@ -24,8 +24,8 @@ import {
   seedFollowers,
   seedVotes,
   U8_ID,
-} from './testing/fixtures';
-import { createFunctionsClient } from './testing/functionsClient';
+} from '../testing/fixtures';
+import { createFunctionsClient } from '../testing/functionsClient';
 
 // These tests go through the Functions emulator. The specs beside each handler cover its logic.
 

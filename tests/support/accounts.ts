@@ -1,6 +1,6 @@
 import { STATIONS, U8_SOUTHBOUND } from '@gleisfunk/dev/seed/berlin';
 import { pushTokensSchema, type FollowTarget } from '@gleisfunk/domain';
-import { findUserId } from '@gleisfunk/functions/src/testing/findUserId';
+import { findUserId } from '@gleisfunk/functions/testing/findUserId';
 import type { Credentials } from '@gleisfunk/mobile-app/src/services/firebase/account';
 import { randomUUID } from 'node:crypto';
 

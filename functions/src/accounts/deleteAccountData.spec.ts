@@ -7,7 +7,7 @@ import { awardReliablePoint } from '../badges/awardReliablePoint';
 import { moderateReport } from '../moderation/moderateReport';
 import { countVotes } from '../reports/countVotes';
 import { commitUnlessConflict } from '../shared/writes';
-import { findUserId } from '../testing/findUserId';
+import { findUserId } from '../../testing/findUserId';
 import {
   ALEXANDERPLATZ_ID,
   createVoteData,
@@ -16,7 +16,7 @@ import {
   readDocument,
   seedFollowers,
   seedVotes,
-} from '../testing/fixtures';
+} from '../../testing/fixtures';
 import { createSignInCode } from './createSignInCode';
 import { deleteAccountData } from './deleteAccountData';
 

@@ -4,8 +4,8 @@ import type { Auth } from 'firebase-admin/auth';
 import { signInAnonymously } from 'firebase/auth';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { describeRefusal } from '../testing/fixtures';
-import { createFunctionsClient } from '../testing/functionsClient';
+import { describeRefusal } from '../../testing/fixtures';
+import { createFunctionsClient } from '../../testing/functionsClient';
 import { deleteAnonymousUser } from './deleteAnonymousUser';
 
 let auth: Auth;

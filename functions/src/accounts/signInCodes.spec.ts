@@ -3,7 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { describeRefusal, NOW } from '../testing/fixtures';
+import { describeRefusal, NOW } from '../../testing/fixtures';
 import { createSignInCode } from './createSignInCode';
 import { redeemSignInCode } from './redeemSignInCode';
 

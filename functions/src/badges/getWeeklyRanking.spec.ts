@@ -2,7 +2,7 @@ import type { Profile } from '@gleisfunk/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { createProfileData, NOW } from '../testing/fixtures';
+import { createProfileData, NOW } from '../../testing/fixtures';
 import { getWeeklyRanking } from './getWeeklyRanking';
 
 let firestore: Firestore;

@@ -13,7 +13,7 @@ import {
   readDocument,
   repeatVote,
   seedVotes,
-} from '../testing/fixtures';
+} from '../../testing/fixtures';
 import { moderateReport } from './moderateReport';
 
 const AFTER_EXPIRY = NOW + HOUR_MS;

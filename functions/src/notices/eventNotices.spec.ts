@@ -3,7 +3,7 @@ import { eventNoticeSchema } from '@gleisfunk/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { describeRefusal, NOW, readCollection } from '../testing/fixtures';
+import { describeRefusal, NOW, readCollection } from '../../testing/fixtures';
 import { deleteEventNotice, saveEventNotice } from './eventNotices';
 
 let firestore: Firestore;

@@ -3,7 +3,7 @@ import { createTestReport } from '@gleisfunk/domain/src/testing/fixtures';
 import { createTimetableIndex, decodeTimetable } from '@gleisfunk/timetable';
 import snapshot from '@gleisfunk/timetable/data/berlin.json';
 
-import { HERMANNPLATZ_ID, U8_ID } from '../testing/fixtures';
+import { HERMANNPLATZ_ID, U8_ID } from '../../testing/fixtures';
 import { composePushPayload } from './composePushPayload';
 
 const timetableIndex = createTimetableIndex(decodeTimetable(snapshot));

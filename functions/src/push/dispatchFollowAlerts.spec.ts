@@ -18,7 +18,7 @@ import {
   readDocument,
   seedFollowers,
   U8_ID,
-} from '../testing/fixtures';
+} from '../../testing/fixtures';
 import { dispatchFollowAlerts } from './dispatchFollowAlerts';
 import { claimFollowerPage } from './dispatchCursor';
 import { FOLLOWER_PAGE_SIZE, readFollowerPage } from './followerPages';

@@ -10,7 +10,7 @@ import {
   readDocument,
   repeatVote,
   seedVotes,
-} from '../testing/fixtures';
+} from '../../testing/fixtures';
 import { countVotes } from './countVotes';
 
 let firestore: Firestore;

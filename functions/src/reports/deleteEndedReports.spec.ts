@@ -3,7 +3,13 @@ import { DAY_MS } from '@gleisfunk/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { ALEXANDERPLATZ_ID, NOW, readCollection, repeatVote, seedVotes } from '../testing/fixtures';
+import {
+  ALEXANDERPLATZ_ID,
+  NOW,
+  readCollection,
+  repeatVote,
+  seedVotes,
+} from '../../testing/fixtures';
 import { deleteEndedReports } from './deleteEndedReports';
 
 let firestore: Firestore;

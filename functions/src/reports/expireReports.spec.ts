@@ -10,7 +10,7 @@ import {
   readCollection,
   readDocument,
   seedVotes,
-} from '../testing/fixtures';
+} from '../../testing/fixtures';
 import { expireReports } from './expireReports';
 
 let firestore: Firestore;

@@ -8,7 +8,7 @@ import snapshot from '@gleisfunk/timetable/data/berlin.json';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { NOW } from '../testing/fixtures';
+import { NOW } from '../../testing/fixtures';
 import { loadTimeZone } from './timetable';
 
 let firestore: Firestore;

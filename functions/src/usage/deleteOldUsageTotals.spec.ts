@@ -1,7 +1,7 @@
 import { writeUsageTotals } from '@gleisfunk/dev/seed/usageTotals';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { NOW, readCollection } from '../testing/fixtures';
+import { NOW, readCollection } from '../../testing/fixtures';
 import { deleteOldUsageTotals } from './deleteOldUsageTotals';
 
 it('deletes the totals of a day once it is 13 months old', async () => {

@@ -2,7 +2,7 @@ import { writeUsageTotals } from '@gleisfunk/dev/seed/usageTotals';
 import type { DailyUsageCounts } from '@gleisfunk/domain';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { NOW } from '../testing/fixtures';
+import { NOW } from '../../testing/fixtures';
 import { getUsageSummaries } from './getUsageSummaries';
 
 const TODAY = '2026-07-08';

@@ -4,8 +4,8 @@ import * as logger from 'firebase-functions/logger';
 import { randomUUID } from 'node:crypto';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { findUserId } from '../testing/findUserId';
-import { describeRefusal, NOW, readCollection, readDocument } from '../testing/fixtures';
+import { findUserId } from '../../testing/findUserId';
+import { describeRefusal, NOW, readCollection, readDocument } from '../../testing/fixtures';
 import { recordUsageBatch } from './recordUsageBatch';
 
 jest.mock('firebase-functions/logger');

@@ -5,13 +5,13 @@ import { createMemoryStorage } from '@gleisfunk/dev/fakes/memoryStorage';
 import type { UsageEvent } from '@gleisfunk/domain';
 import { createStore } from 'zustand/vanilla';
 
-import type { SessionUser } from '../../../services/firebase/session';
-import { createBatchingAnalytics } from '../../../services/usage/createBatchingAnalytics';
-import { createFakeUsageServer } from '../../../services/usage/testing/fakeUsageServer';
-import { createConnectivityStore } from '../../core/createConnectivityStore';
-import { createToastStore } from '../../core/createToastStore';
-import type { StoreContext } from '../../StoreContext';
-import { createUsageStore } from '../createUsageStore';
+import type { SessionUser } from '@gleisfunk/mobile-app/src/services/firebase/session';
+import { createBatchingAnalytics } from '@gleisfunk/mobile-app/src/services/usage/createBatchingAnalytics';
+import { createFakeUsageServer } from '@gleisfunk/mobile-app/src/services/usage/testing/fakeUsageServer';
+import { createConnectivityStore } from '@gleisfunk/mobile-app/src/store/core/createConnectivityStore';
+import { createToastStore } from '@gleisfunk/mobile-app/src/store/core/createToastStore';
+import type { StoreContext } from '@gleisfunk/mobile-app/src/store/StoreContext';
+import { createUsageStore } from '@gleisfunk/mobile-app/src/store/usage/createUsageStore';
 
 type UsageSources = Parameters<typeof createUsageStore>[1];
 

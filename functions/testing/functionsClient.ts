@@ -6,7 +6,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
-import { addCleanup } from '../../../tests/support/cleanup';
+import { addCleanup } from '../../tests/support/cleanup';
 
 /** Returns a signed-out client of the Auth and Functions emulators, without the app's code. */
 export function createFunctionsClient() {
