@@ -8,7 +8,7 @@ import {
 import fc from 'fast-check';
 
 import { SERVER_MODES } from '../../services/usage/testing/fakeUsageServer';
-import { createUsageDevice } from '../../../../tests/usage/createUsageDevice';
+import { createUsageDevice } from '../../../testing/createUsageDevice';
 
 /** Early enough that no sequence reaches midnight. */
 const START_TIME = Date.parse('2027-01-11T00:00:00Z');

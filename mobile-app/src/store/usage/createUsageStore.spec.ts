@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type UsageEvent } from '@gleisfunk/domain';
 
-import { createUsageDevice } from '../../../../tests/usage/createUsageDevice';
+import { createUsageDevice } from '../../../testing/createUsageDevice';
 
 const NOW = Date.parse('2027-01-11T07:12:00Z');
 const EVENT: UsageEvent = { name: 'tierReached' };

@@ -5,13 +5,13 @@ import { createMemoryStorage } from '@gleisfunk/dev/fakes/memoryStorage';
 import type { UsageEvent } from '@gleisfunk/domain';
 import { createStore } from 'zustand/vanilla';
 
-import type { SessionUser } from '@gleisfunk/mobile-app/src/services/firebase/session';
-import { createBatchingAnalytics } from '@gleisfunk/mobile-app/src/services/usage/createBatchingAnalytics';
-import { createFakeUsageServer } from '@gleisfunk/mobile-app/src/services/usage/testing/fakeUsageServer';
-import { createConnectivityStore } from '@gleisfunk/mobile-app/src/store/core/createConnectivityStore';
-import { createToastStore } from '@gleisfunk/mobile-app/src/store/core/createToastStore';
-import type { StoreContext } from '@gleisfunk/mobile-app/src/store/StoreContext';
-import { createUsageStore } from '@gleisfunk/mobile-app/src/store/usage/createUsageStore';
+import type { SessionUser } from '../src/services/firebase/session';
+import { createBatchingAnalytics } from '../src/services/usage/createBatchingAnalytics';
+import { createFakeUsageServer } from '../src/services/usage/testing/fakeUsageServer';
+import { createConnectivityStore } from '../src/store/core/createConnectivityStore';
+import { createToastStore } from '../src/store/core/createToastStore';
+import type { StoreContext } from '../src/store/StoreContext';
+import { createUsageStore } from '../src/store/usage/createUsageStore';
 
 type UsageSources = Parameters<typeof createUsageStore>[1];
 
