@@ -203,6 +203,8 @@ describe('signing out', () => {
   it('erases the cached account when the session has ended while the app was closed', async () => {
     const project = await createPrivateProject();
     const { rider, account } = await createRegisteredRider(project);
+    // The emulator can stream concurrent commits out of order, and the SDK then drops one.
+    await waitForPushToken(project, account, rider);
     await followTargets(rider, U8_TARGET);
     await seedReport(project.firestore, { stationId: STATIONS.moritzplatz, lineId: 'subway:U8' });
     await waitUntil(() => rider.stores.alerts.getState().recentAlerts.length === 1);
