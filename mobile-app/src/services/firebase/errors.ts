@@ -1,5 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 
+import { logError } from '../logError';
 import { TimeoutError } from '../withTimeout';
 
 /** The Functions SDK reports a failed `fetch` as `functions/internal`. */
@@ -24,4 +25,11 @@ export function isPermissionDenied(error: unknown): boolean {
 
 export function isConnectionError(error: unknown): boolean {
   return error instanceof TimeoutError || CONNECTION_ERROR_CODES.has(getErrorCode(error) ?? '');
+}
+
+/** For an operation that is repeated on reconnect, where a connection error is expected. */
+export function logUnlessConnectionError(operation: string, error: unknown): void {
+  if (!isConnectionError(error)) {
+    logError(operation, error);
+  }
 }

@@ -18,17 +18,13 @@ import {
 import type { Functions } from 'firebase/functions';
 
 import type { Unsubscribe } from '../../ports';
-import { logError } from '../logError';
 import { callFunction } from './callFunction';
+import { parseDocumentData } from './parseDocumentData';
 import type { ServerListener } from './serverListener';
 import { subscribeToQuery } from './subscribeToQuery';
 
 function parseNoticeDocument(snapshot: QueryDocumentSnapshot): EventNotice | null {
-  const result = eventNoticeSchema.safeParse({ ...snapshot.data(), id: snapshot.id });
-  if (!result.success) {
-    logError(`Parsing event notice ${snapshot.id}`, result.error);
-  }
-  return result.data ?? null;
+  return parseDocumentData(eventNoticeSchema, snapshot, snapshot.data());
 }
 
 /** Includes future notices, so that they are cached before their day. Earliest first. */

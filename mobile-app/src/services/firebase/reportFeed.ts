@@ -15,8 +15,8 @@ import {
 } from 'firebase/firestore';
 
 import type { Unsubscribe } from '../../ports';
-import { logError } from '../logError';
 import { fetchReadableDocument } from './fetchReadableDocument';
+import { parseDocumentData } from './parseDocumentData';
 import type { ServerListener } from './serverListener';
 
 const FIRST_SERVER_SNAPSHOT_TIMEOUT_MS = 3000;
@@ -24,16 +24,11 @@ const FIRST_SERVER_SNAPSHOT_TIMEOUT_MS = 3000;
 /** Returns `null` for a document that this release cannot parse, such as one of a newer type. */
 export function parseReportDocument(snapshot: QueryDocumentSnapshot): Report | null {
   const data = snapshot.data() as { createdAt?: Timestamp; expiresAt?: Timestamp };
-  const result = reportSchema.safeParse({
+  return parseDocumentData(reportSchema, snapshot, {
     ...data,
-    id: snapshot.id,
     createdAt: data.createdAt?.toMillis(),
     expiresAt: data.expiresAt?.toMillis(),
   });
-  if (!result.success) {
-    logError(`Parsing report ${snapshot.id}`, result.error);
-  }
-  return result.data ?? null;
 }
 
 /**

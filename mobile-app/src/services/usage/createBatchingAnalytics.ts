@@ -9,7 +9,7 @@ import type {
   Unsubscribe,
 } from '../../ports';
 import { createPersistedValue } from '../createPersistedValue';
-import { isConnectionError } from '../firebase/errors';
+import { logUnlessConnectionError } from '../firebase/errors';
 import { logError, runInBackground } from '../logError';
 import {
   dropExpiredCounts,
@@ -68,9 +68,7 @@ export function createBatchingAnalytics({
     try {
       return await sendBatch(batch, signal);
     } catch (error) {
-      if (!isConnectionError(error)) {
-        logError('Sending a usage batch', error);
-      }
+      logUnlessConnectionError('Sending a usage batch', error);
       return getRefusalReason(error) === 'invalidRequest';
     }
   }

@@ -2,9 +2,8 @@ import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createPersistedValue } from '../../services/createPersistedValue';
-import { isConnectionError } from '../../services/firebase/errors';
+import { logUnlessConnectionError } from '../../services/firebase/errors';
 import { deletePushToken, savePushToken } from '../../services/firebase/pushTokens';
-import { logError } from '../../services/logError';
 import { subscribeToResume } from '../core/createConnectivityStore';
 import { runForEachUser } from '../core/createSessionStore';
 import type { BaseStores } from '../createCoreStores';
@@ -77,9 +76,7 @@ export async function createPushStore(
 
   function scheduleSynchronization(): undefined {
     synchronization = synchronization.then(synchronizeToken).catch((error: unknown) => {
-      if (!isConnectionError(error)) {
-        logError('Synchronizing the push token', error);
-      }
+      logUnlessConnectionError('Synchronizing the push token', error);
     });
   }
 

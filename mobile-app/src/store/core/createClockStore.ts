@@ -2,9 +2,8 @@ import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createPersistedValue } from '../../services/createPersistedValue';
-import { isConnectionError } from '../../services/firebase/errors';
+import { logUnlessConnectionError } from '../../services/firebase/errors';
 import { fetchServerTime } from '../../services/firebase/serverTime';
-import { logError } from '../../services/logError';
 import type { StoreContext } from '../StoreContext';
 import { subscribeToResume, type ConnectivityStore } from './createConnectivityStore';
 
@@ -64,9 +63,7 @@ export async function createClockStore(
       await synchronizeOffset();
     } catch (error) {
       synchronization = null;
-      if (!isConnectionError(error)) {
-        logError('Synchronizing the clock', error);
-      }
+      logUnlessConnectionError('Synchronizing the clock', error);
     }
   }
 

@@ -10,7 +10,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '../../ports';
 import { createPersistedValue } from '../../services/createPersistedValue';
-import { isConnectionError } from '../../services/firebase/errors';
+import { logUnlessConnectionError } from '../../services/firebase/errors';
 import {
   fetchOrCreateProfile,
   subscribeToProfile,
@@ -21,7 +21,7 @@ import {
   verifyCurrentUser,
   type SessionUser,
 } from '../../services/firebase/session';
-import { logError, runInBackground } from '../../services/logError';
+import { runInBackground } from '../../services/logError';
 import type { StoreContext } from '../StoreContext';
 import { subscribeToResume, type ConnectivityStore } from './createConnectivityStore';
 import { runForEachUser, subscribeToSignOut, type SessionStore } from './createSessionStore';
@@ -120,9 +120,7 @@ export async function createProfileStore(
 
   function synchronizeProfile(): void {
     sendPendingChanges().catch((error: unknown) => {
-      if (!isConnectionError(error)) {
-        logError('Synchronizing the profile', error);
-      }
+      logUnlessConnectionError('Synchronizing the profile', error);
     });
   }
 

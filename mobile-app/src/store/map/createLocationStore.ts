@@ -1,3 +1,4 @@
+import { isNearNetwork } from '@gleisfunk/domain';
 import type { Coordinates } from '@gleisfunk/timetable';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -6,7 +7,7 @@ import { logError } from '../../services/logError';
 import { withTimeout } from '../../services/withTimeout';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
-import { isNearNetwork } from '@gleisfunk/domain';
+import { trackPermissionAnswer } from '../usage/trackPermissionAnswer';
 
 const FIX_TIMEOUT_MS = 15_000;
 
@@ -30,8 +31,7 @@ export function createLocationStore(
       return currentStatus;
     }
     const status = await locationProvider.requestPermission();
-    const outcome = status === 'granted' ? 'granted' : 'denied';
-    usage.getState().track({ name: 'permissionAnswered', permission: 'location', outcome });
+    trackPermissionAnswer(usage, 'location', status);
     return status;
   }
 

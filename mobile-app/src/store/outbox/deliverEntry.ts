@@ -1,9 +1,8 @@
 import { createReport, isTooOldToSend } from '@gleisfunk/domain';
 
-import { isConnectionError } from '../../services/firebase/errors';
+import { logUnlessConnectionError } from '../../services/firebase/errors';
 import { sendReport } from '../../services/firebase/sendReport';
 import { sendVote } from '../../services/firebase/sendVote';
-import { logError } from '../../services/logError';
 import { withTimeout } from '../../services/withTimeout';
 import type { ClockStore } from '../core/createClockStore';
 import type { ConnectivityStore } from '../core/createConnectivityStore';
@@ -36,9 +35,7 @@ export async function deliverEntry(
     try {
       return await sendEntry(context, sources, { entry, uid: user.uid });
     } catch (error) {
-      if (!isConnectionError(error)) {
-        logError(`Sending a ${entry.kind}`, error);
-      }
+      logUnlessConnectionError(`Sending a ${entry.kind}`, error);
     }
   }
   return isTooOldToSend(entry.deviceCreatedAt, context.deviceClock.getNow()) ? 'tooOld' : null;

@@ -6,6 +6,7 @@ import { createOperationQueue } from '../../services/createOperationQueue';
 import { logError, runInBackground } from '../../services/logError';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
+import { trackPermissionAnswer } from '../usage/trackPermissionAnswer';
 import type { TripPreferencesStore } from './createTripPreferencesStore';
 import type { TripStore } from './createTripStore';
 
@@ -61,8 +62,7 @@ export function createTripDeviceStore(
 
   async function promptForPermission(permission: TripPermission): Promise<void> {
     const status = await providers[permission].requestPermission();
-    const outcome = status === 'granted' ? 'granted' : 'denied';
-    usage.getState().track({ name: 'permissionAnswered', permission, outcome });
+    trackPermissionAnswer(usage, permission, status);
   }
 
   async function startTracking(): Promise<TrackingStatus> {
