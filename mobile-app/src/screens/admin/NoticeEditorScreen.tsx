@@ -14,6 +14,7 @@ import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Screen } from '../../components/Screen';
+import { useServerAction } from '../../components/useServerAction';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { useAppStore, useNow, useTimetable } from '../../store/hooks';
@@ -23,7 +24,6 @@ import { NoticeDateField } from './NoticeDateField';
 import { NoticePreview } from './NoticePreview';
 import { NoticeStationsField } from './NoticeStationsField';
 import { NoticeTextFields } from './NoticeTextFields';
-import { useModeratorAction } from './useModeratorAction';
 
 const EMPTY_TEXT = { title: '', body: '' };
 const EMPTY_TEXTS = { de: EMPTY_TEXT, en: EMPTY_TEXT, es: EMPTY_TEXT, tr: EMPTY_TEXT };
@@ -38,7 +38,7 @@ export function NoticeEditorScreen({
   const today = getCityTime(now, timeZone).date;
   const notices = useAppStore('notices', (state) => state.notices);
   const saveNotice = useAppStore('moderation', (state) => state.saveNotice);
-  const { isPending, failure, runAction } = useModeratorAction();
+  const { isPending, failure, runAction } = useServerAction();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   const [noticeId] = useState(() => params.noticeId ?? createUuid());

@@ -12,6 +12,7 @@ import { ReportLine } from '../../components/report/ReportLine';
 import { useAgeMinutes } from '../../components/report/useAgeMinutes';
 import { ReportTypeTile } from '../../components/ReportTypeTile';
 import { Tag } from '../../components/Tag';
+import { useServerAction } from '../../components/useServerAction';
 import {
   formatAge,
   formatOrigin,
@@ -22,7 +23,6 @@ import type { Translate } from '../../i18n/translator';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useTimetable } from '../../store/hooks';
 import { HideReportSheet } from './HideReportSheet';
-import { useModeratorAction } from './useModeratorAction';
 
 /** A hidden report waits in the queue far longer than a rider ever sees a report. */
 function formatQueueAge(ageMinutes: number, t: Translate): string {
@@ -42,7 +42,7 @@ export function ReviewCard({ report }: { report: LocatedReport }): ReactElement 
   const ageMinutes = useAgeMinutes(report);
   const isExpired = useAppStore('clock', ({ now }) => now >= report.expiresAt);
   const moderateReport = useAppStore('moderation', (state) => state.moderateReport);
-  const { isPending, failure, runAction } = useModeratorAction();
+  const { isPending, failure, runAction } = useServerAction();
   const [isConfirmingHide, setIsConfirmingHide] = useState(false);
 
   return (

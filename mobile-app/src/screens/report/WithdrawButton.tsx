@@ -2,27 +2,27 @@ import { getRefusalReason } from '@gleisfunk/domain';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ServerActionSheet } from '../../components/ServerActionSheet';
+import type { MessageKey } from '../../i18n/translator';
 import { useTranslation } from '../../i18n/useTranslation';
+import { logError } from '../../services/logError';
 import { useStores } from '../../store/hooks';
 
 export function WithdrawButton({ reportId }: { reportId: string }): ReactElement {
   const { t } = useTranslation();
   const { activity } = useStores();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [isWithdrawing, setIsWithdrawing] = useState(false);
-  const [error, setError] = useState<string | null>(null);
 
-  async function confirmWithdrawal(): Promise<void> {
-    setIsWithdrawing(true);
-    setError(null);
+  async function withdrawReport(): Promise<MessageKey | null> {
     try {
       await activity.getState().withdrawReport(reportId);
-    } catch (cause) {
-      const hasEnded = getRefusalReason(cause) === 'reportEnded';
-      setError(t(hasEnded ? 'report.refusals.reportEnded' : 'report.detail.withdrawFailed'));
-    } finally {
-      setIsWithdrawing(false);
+      return null;
+    } catch (error) {
+      if (getRefusalReason(error) === 'reportEnded') {
+        return 'report.refusals.reportEnded';
+      }
+      logError('Withdrawing a report', error);
+      return 'report.detail.withdrawFailed';
     }
   }
 
@@ -34,16 +34,13 @@ export function WithdrawButton({ reportId }: { reportId: string }): ReactElement
         variant="muted"
         onPress={() => setIsSheetVisible(true)}
       />
-      <ConfirmSheet
+      <ServerActionSheet
         isVisible={isSheetVisible}
         title={t('report.detail.withdrawTitle')}
         message={t('report.detail.withdrawMessage')}
         confirmLabel={t('report.detail.withdraw')}
-        isDestructive
-        isLoading={isWithdrawing}
-        error={error}
-        onConfirm={() => void confirmWithdrawal()}
-        onCancel={() => setIsSheetVisible(false)}
+        action={withdrawReport}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

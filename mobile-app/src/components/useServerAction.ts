@@ -1,19 +1,20 @@
 import { useState } from 'react';
 
-import type { MessageKey } from '../../i18n/translator';
-import { useTranslation } from '../../i18n/useTranslation';
-import { playHaptic } from '../../theme';
+import type { MessageKey } from '../i18n/translator';
+import { useTranslation } from '../i18n/useTranslation';
+import { playHaptic } from '../theme';
 
-interface ModeratorAction {
+interface ServerAction {
   isPending: boolean;
   /** The translated reason why the last attempt failed. */
   failure: string | null;
-  /** Runs an action of the moderation store, and calls `onSuccess` if it succeeds. */
+  /** `action` resolves to `null` on success, and otherwise to the key of a failure message. */
   runAction(action: () => Promise<MessageKey | null>, onSuccess?: () => void): void;
   clearFailure(): void;
 }
 
-export function useModeratorAction(): ModeratorAction {
+/** Tracks the progress and the failure of an action that waits for the server. */
+export function useServerAction(): ServerAction {
   const { t } = useTranslation();
   const [isPending, setIsPending] = useState(false);
   const [failureKey, setFailureKey] = useState<MessageKey | null>(null);
