@@ -41,3 +41,11 @@ export function groupByKey<Item, Key>(
   }
   return groups;
 }
+
+/** Returns the items that satisfy `isPreferred`, then the others. Both groups keep their order. */
+export function sortPreferredFirst<Item>(
+  items: readonly Item[],
+  isPreferred: (item: Item) => boolean,
+): Item[] {
+  return [...items.filter(isPreferred), ...items.filter((item) => !isPreferred(item))];
+}

@@ -12,3 +12,16 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   const eastMeters = (to.lon - from.lon) * getMetersPerDegreeLongitude((from.lat + to.lat) / 2);
   return Math.sqrt(northMeters ** 2 + eastMeters ** 2);
 }
+
+export interface OffsetMeters {
+  east: number;
+  north: number;
+}
+
+/** Returns the vector from `from` to `to`, on a plane that touches the earth at `from`. */
+export function getOffsetMeters(from: Coordinates, to: Coordinates): OffsetMeters {
+  return {
+    east: (to.lon - from.lon) * getMetersPerDegreeLongitude(from.lat),
+    north: (to.lat - from.lat) * METERS_PER_DEGREE_LATITUDE,
+  };
+}

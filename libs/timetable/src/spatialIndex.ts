@@ -17,6 +17,10 @@ export interface SpatialIndex<Item> {
   ): { item: Item; distanceMeters: number }[];
 }
 
+export function isInBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {
+  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
+}
+
 export function createSpatialIndex<Item extends Coordinates>(items: Item[]): SpatialIndex<Item> {
   const tree = new KDBush(items.length);
   for (const { lon, lat } of items) {

@@ -1,4 +1,4 @@
-import type { Line } from '@gleisfunk/timetable';
+import { sortPreferredFirst, type Line } from '@gleisfunk/timetable';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -24,7 +24,7 @@ export function LineBadgeList({
   const styles = useStyles();
   const { t } = useTranslation();
   const isMarked = (line: Line): boolean => markedLineIds.includes(line.id);
-  const sortedLines = [...lines.filter(isMarked), ...lines.filter((line) => !isMarked(line))];
+  const sortedLines = sortPreferredFirst(lines, isMarked);
   const overflowCount = lines.length - maxCount;
 
   return (

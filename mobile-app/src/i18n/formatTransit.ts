@@ -1,4 +1,5 @@
-import type { DirectionLabel, Line } from '@gleisfunk/timetable';
+import type { TripLeg } from '@gleisfunk/domain';
+import type { DirectionLabel, Line, TimetableIndex } from '@gleisfunk/timetable';
 
 import type { Translate } from './translator';
 
@@ -21,4 +22,22 @@ export function formatDirection(label: DirectionLabel, t: Translate): string {
 /** Includes the mode, so a replacement bus named "U2" reads "Bus U2". */
 export function formatLineName(line: Pick<Line, 'mode' | 'shortName'>, t: Translate): string {
   return `${t(`transit.modes.${line.mode}`)} ${line.shortName}`;
+}
+
+/** "U8 toward Hermannstr.". */
+export function formatLegName({ line, directionLabel }: TripLeg, t: Translate): string {
+  return `${line.shortName} ${formatDirection(directionLabel, t)}`;
+}
+
+/** Returns the options of a `ChoiceGroup`, without the `directions` that `lineId` does not have. */
+export function formatDirectionOptions(
+  lineId: string,
+  directions: readonly string[],
+  index: TimetableIndex,
+  t: Translate,
+): { value: string; label: string }[] {
+  return directions.flatMap((value) => {
+    const label = index.getDirectionLabel(lineId, value);
+    return label === undefined ? [] : { value, label: formatDirectionName(label, t) };
+  });
 }

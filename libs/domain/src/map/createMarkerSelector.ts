@@ -3,6 +3,7 @@ import {
   isInBounds,
   memoizeValue,
   rankStations,
+  sortPreferredFirst,
   type Bounds,
   type Station,
   type TimetableIndex,
@@ -107,9 +108,9 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
       : selectLabeledDots(tier, bounds, viewport);
 
     const markers = [...badges, ...removeCoveredMarkers(symbols, badges)];
-    return [
-      ...markers.filter((marker) => marker.reports.length > 0),
-      ...markers.filter((marker) => marker.reports.length === 0),
-    ].slice(0, MAX_MARKER_COUNT);
+    return sortPreferredFirst(markers, (marker) => marker.reports.length > 0).slice(
+      0,
+      MAX_MARKER_COUNT,
+    );
   };
 }

@@ -30,7 +30,11 @@ function findStopIndexes({ stationIds }: StopSequence, stationId: string): numbe
   return stopIndexes;
 }
 
-function getNextStationId({ stationIds, isLoop }: StopSequence, stopIndex: number): string | null {
+/** Returns `null` at the last stop of a sequence that is not a loop. */
+export function getNextStationId(
+  { stationIds, isLoop }: StopSequence,
+  stopIndex: number,
+): string | null {
   return stationIds[isLoop ? (stopIndex + 1) % stationIds.length : stopIndex + 1] ?? null;
 }
 

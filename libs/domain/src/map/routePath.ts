@@ -1,8 +1,10 @@
 import {
   getElement,
   getMetersPerDegreeLongitude,
+  getOffsetMeters,
   METERS_PER_DEGREE_LATITUDE,
   type Coordinates,
+  type OffsetMeters,
   type TimetableIndex,
 } from '@gleisfunk/timetable';
 
@@ -16,11 +18,6 @@ interface RoutePathOptions {
   followsPlatforms: boolean;
 }
 
-interface Vector {
-  east: number;
-  north: number;
-}
-
 function getPlatformCenter({ line }: Route, stationId: string, index: TimetableIndex): Coordinates {
   const platforms = index.getStopSequences(line.id).flatMap(({ stationIds, platformIds }) => {
     const platformId = platformIds[stationIds.indexOf(stationId)];
@@ -30,9 +27,8 @@ function getPlatformCenter({ line }: Route, stationId: string, index: TimetableI
 }
 
 /** Returns the unit vector to the left of the segment from `start` to `end`. */
-function getLeftNormal(start: Coordinates, end: Coordinates): Vector {
-  const east = (end.lon - start.lon) * getMetersPerDegreeLongitude(start.lat);
-  const north = (end.lat - start.lat) * METERS_PER_DEGREE_LATITUDE;
+function getLeftNormal(start: Coordinates, end: Coordinates): OffsetMeters {
+  const { east, north } = getOffsetMeters(start, end);
   const length = Math.max(1, Math.hypot(east, north));
   return { east: -north / length, north: east / length };
 }
@@ -46,7 +42,7 @@ export function getRoutePath(
   const positions = route.stationIds.flatMap(
     (id) => (followsPlatforms ? getPlatformCenter(route, id, index) : index.getStation(id)) ?? [],
   );
-  const shifts = route.laneOffsets.map((laneOffset, segmentIndex): Vector => {
+  const shifts = route.laneOffsets.map((laneOffset, segmentIndex): OffsetMeters => {
     const start = getElement(positions, segmentIndex);
     const { east, north } = getLeftNormal(start, getElement(positions, segmentIndex + 1));
     const distanceMeters = laneOffset * laneWidthMeters;

@@ -1,6 +1,5 @@
 import {
-  METERS_PER_DEGREE_LATITUDE,
-  getMetersPerDegreeLongitude,
+  getOffsetMeters,
   type Coordinates,
   type Mode,
   type TimetableIndex,
@@ -50,11 +49,8 @@ interface Projection {
 }
 
 function projectOntoSegment(point: Coordinates, start: Coordinates, end: Coordinates): Projection {
-  const metersPerDegreeLongitude = getMetersPerDegreeLongitude(start.lat);
-  const segmentX = (end.lon - start.lon) * metersPerDegreeLongitude;
-  const segmentY = (end.lat - start.lat) * METERS_PER_DEGREE_LATITUDE;
-  const pointX = (point.lon - start.lon) * metersPerDegreeLongitude;
-  const pointY = (point.lat - start.lat) * METERS_PER_DEGREE_LATITUDE;
+  const { east: segmentX, north: segmentY } = getOffsetMeters(start, end);
+  const { east: pointX, north: pointY } = getOffsetMeters(start, point);
   const lengthMeters = Math.max(1, Math.hypot(segmentX, segmentY));
   const dotProduct = pointX * segmentX + pointY * segmentY;
   const fraction = Math.min(1, Math.max(0, dotProduct / lengthMeters ** 2));

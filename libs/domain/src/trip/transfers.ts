@@ -40,3 +40,14 @@ export function getStopTransfers(
     .sort((first, second) => getProminence(first) - getProminence(second));
   return { lines, walkingConnections };
 }
+
+/** Buses stop almost everywhere, so in a list of stops they would displace the other transfers. */
+export function getNonBusTransferLines(
+  stationId: string,
+  ownLineId: string,
+  timetable: TimetableIndex,
+): Line[] {
+  return timetable
+    .getStationLines(stationId)
+    .filter(({ id, mode }) => id !== ownLineId && mode !== 'bus');
+}

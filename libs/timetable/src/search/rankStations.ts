@@ -1,5 +1,6 @@
 import { getMapValue } from '../collections';
-import type { Bounds, Coordinates, Mode, Station, Timetable } from '../model';
+import type { Mode, Station, Timetable } from '../model';
+import { isInBounds } from '../spatialIndex';
 
 const LINE_WEIGHTS: Record<Mode, number> = {
   subway: 6,
@@ -10,10 +11,6 @@ const LINE_WEIGHTS: Record<Mode, number> = {
   bus: 0.4,
 };
 const OUTSIDE_CITY_FACTOR = 0.3;
-
-export function isInBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {
-  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
-}
 
 export interface RankedStation {
   station: Station;

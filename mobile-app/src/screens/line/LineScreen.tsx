@@ -8,7 +8,7 @@ import { useFilteredReports } from '../../components/report/useFilteredReports';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useRowLimit } from '../../components/useRowLimit';
-import { formatDirectionName } from '../../i18n/formatTransit';
+import { formatDirectionOptions } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { useTimetable } from '../../store/hooks';
@@ -41,10 +41,7 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
   const directionReports = reports.filter((report) =>
     isReportOnService(report, { line, direction }),
   );
-  const directionOptions = line.directions.flatMap((value) => {
-    const label = index.getDirectionLabel(lineId, value);
-    return label ? [{ value, label: formatDirectionName(label, t) }] : [];
-  });
+  const directionOptions = formatDirectionOptions(lineId, line.directions, index, t);
 
   return (
     <Screen

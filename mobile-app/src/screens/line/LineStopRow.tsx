@@ -1,4 +1,4 @@
-import { getMostSevereType, type LocatedReport } from '@gleisfunk/domain';
+import { getMostSevereType, getNonBusTransferLines, type LocatedReport } from '@gleisfunk/domain';
 import type { Line, Station } from '@gleisfunk/timetable';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -37,10 +37,7 @@ export const LineStopRow = memo(function LineStopRow({
   const styles = useStyles();
   const { t } = useTranslation();
   const color = getLineStrokeColor(line.color, useAppTheme());
-  // Buses stop almost everywhere, so their badges would displace those of the rail transfers.
-  const transferLines = useTimetable()
-    .getStationLines(station.id)
-    .filter(({ id, mode }) => id !== line.id && mode !== 'bus');
+  const transferLines = getNonBusTransferLines(station.id, line.id, useTimetable());
   const type = getMostSevereType(reports);
   const count = reports.length;
 

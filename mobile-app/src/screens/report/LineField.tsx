@@ -1,3 +1,4 @@
+import { sortPreferredFirst } from '@gleisfunk/timetable';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Card } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { LineBadge } from '../../components/LineBadge';
 import { Section } from '../../components/Section';
-import { formatDirectionName, formatLineName } from '../../i18n/formatTransit';
+import { formatDirectionOptions, formatLineName } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
 import { MIN_TARGET_SIZE, createStyles } from '../../theme';
@@ -25,14 +26,9 @@ export function LineField({ form }: { form: ReportForm }): ReactElement | null {
     return null;
   }
   // The preselected line comes first, so that it is visible without scrolling.
-  const lines = [
-    ...lineOptions.filter((line) => line.id === initialLineId),
-    ...lineOptions.filter((line) => line.id !== initialLineId),
-  ];
-  const directionChoices = form.directionOptions.flatMap((value) => {
-    const label = lineId === null ? undefined : index.getDirectionLabel(lineId, value);
-    return label === undefined ? [] : { value, label: formatDirectionName(label, t) };
-  });
+  const lines = sortPreferredFirst(lineOptions, (line) => line.id === initialLineId);
+  const directionChoices =
+    lineId === null ? [] : formatDirectionOptions(lineId, form.directionOptions, index, t);
 
   return (
     <Section title={t('report.form.line')}>

@@ -1,5 +1,5 @@
 import { findLeg, type TripLeg, type TripRoute } from '@gleisfunk/domain';
-import { groupByKey } from '@gleisfunk/timetable';
+import { groupByKey, sortPreferredFirst } from '@gleisfunk/timetable';
 import { useState, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
@@ -8,7 +8,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyStateView } from '../../components/EmptyStateView';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { formatDirection } from '../../i18n/formatTransit';
+import { formatLegName } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import { openTripTab } from '../../navigation/openTripTab';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -54,10 +54,7 @@ interface PlatformListProps {
 function PlatformList({ stationId, lineId, onSelectLeg }: PlatformListProps): ReactElement {
   const { t } = useTranslation();
   const allOptions = useTimetable().getBoardingOptions(stationId);
-  const options = [
-    ...allOptions.filter(({ line }) => line.id === lineId),
-    ...allOptions.filter(({ line }) => line.id !== lineId),
-  ];
+  const options = sortPreferredFirst(allOptions, ({ line }) => line.id === lineId);
   if (options.length === 0) {
     return (
       <EmptyStateView
@@ -121,7 +118,7 @@ function StartButton({ route }: { route: TripRoute }): ReactElement {
           isVisible
           title={t('trip.replace.title')}
           message={t('trip.replace.message', {
-            line: `${replacedLeg.line.shortName} ${formatDirection(replacedLeg.directionLabel, t)}`,
+            line: formatLegName(replacedLeg, t),
           })}
           confirmLabel={t('trip.replace.action')}
           cancelLabel={t('trip.replace.cancel')}

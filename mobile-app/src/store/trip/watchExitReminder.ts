@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS, getReminderTime, getStop, type Trip } from '@gleisfunk/domain';
 import * as z from 'zod/mini';
 
-import { formatDirection } from '../../i18n/formatTransit';
+import { formatLegName } from '../../i18n/formatTransit';
 import { getTranslator, type Translate } from '../../i18n/translator';
 import type { LocalNotification } from '../../ports';
 import { createOperationQueue } from '../../services/createOperationQueue';
@@ -53,7 +53,7 @@ function createReminderNotification({ leg, nextLeg }: Trip, t: Translate): Local
   if (nextLeg === null) {
     return { ...fields, title: t('alerts.reminder.exit'), body: station };
   }
-  const line = `${nextLeg.line.shortName} ${formatDirection(nextLeg.directionLabel, t)}`;
+  const line = formatLegName(nextLeg, t);
   return { ...fields, title: t('alerts.reminder.change'), body: `${station} · ${line}` };
 }
 

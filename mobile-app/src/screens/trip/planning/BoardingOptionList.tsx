@@ -1,4 +1,4 @@
-import { createLeg, getImpairedLineIds, type TripLeg } from '@gleisfunk/domain';
+import { createLeg, getImpairedLineIds, getNextStationId, type TripLeg } from '@gleisfunk/domain';
 import type { BoardingOption } from '@gleisfunk/timetable';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -52,7 +52,7 @@ function BoardingOptionRow({
   const { line, platform, sequence, stopIndex } = option;
   const label = timetable.getDirectionLabel(line.id, sequence.direction);
   const direction = label === undefined ? line.shortName : formatDirection(label, t);
-  const nextStationId = sequence.stationIds[(stopIndex + 1) % sequence.stationIds.length] ?? '';
+  const nextStationId = getNextStationId(sequence, stopIndex) ?? '';
   const details = [
     ...(platform.code === '' ? [] : [t('transit.platformCode', { code: platform.code })]),
     t('trip.bar.next', { station: timetable.getStation(nextStationId)?.name ?? '' }),

@@ -1,4 +1,9 @@
-import { getRunTimeSeconds, roundToMinutes, type TripLeg } from '@gleisfunk/domain';
+import {
+  getNonBusTransferLines,
+  getRunTimeSeconds,
+  roundToMinutes,
+  type TripLeg,
+} from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,9 +48,7 @@ export function StopList(props: StopListProps): ReactElement {
         .map(({ name, stationId }, listIndex) => {
           const stopIndex = firstIndex + listIndex;
           const isSelected = stopIndex === selectedIndex;
-          const lines = timetable
-            .getStationLines(stationId)
-            .filter(({ id, mode }) => id !== leg.line.id && mode !== 'bus');
+          const lines = getNonBusTransferLines(stationId, leg.line.id, timetable);
           const unselectedMarker = lines.length > 0 ? 'interchange' : 'stop';
           return (
             <AppPressable
