@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTranslation } from '../../i18n/useTranslation';
-import { runInBackground } from '../../services/logError';
 import { MIN_TARGET_SIZE } from '../../theme';
+import { createOpenSettingsAction } from '../createOpenSettingsAction';
 import { IconButton } from '../IconButton';
 import { InlineNotice } from '../InlineNotice';
 import { useAnnouncement } from '../useAnnouncement';
@@ -26,17 +26,13 @@ export function LocationFailureNotice({
     return null;
   }
 
-  const openSettingsAction = {
-    label: t('common.openSettings'),
-    onPress: () => runInBackground('Opening the system settings', Linking.openSettings()),
-  };
   return (
     <View>
       <InlineNotice
         icon="location"
         title={t(`search.location.${cause}.title`)}
         message={t(`search.location.${cause}.message`)}
-        action={failure === 'blocked' ? openSettingsAction : undefined}
+        action={failure === 'blocked' ? createOpenSettingsAction(t) : undefined}
         style={[styles.notice, style]}
       />
       <IconButton

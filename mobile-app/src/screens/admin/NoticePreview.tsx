@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Section } from '../../components/Section';
+import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { getTranslator } from '../../i18n/translator';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme';
 import { NoticeBanner } from '../notices/NoticeBanner';
 import { NoticeCard } from '../notices/NoticeCard';
-import { LANGUAGE_NAMES } from '../settings/LanguageChoice';
 
 interface NoticePreviewProps {
   draft: EventNoticeDraft;

@@ -1,5 +1,4 @@
 import {
-  LOCALES,
   MAX_NOTICE_TEXT_LENGTH,
   REQUIRED_NOTICE_LOCALE,
   type EventNoticeDraft,
@@ -13,8 +12,8 @@ import { Card } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
+import { LANGUAGE_OPTIONS } from '../../i18n/languageNames';
 import { useTranslation } from '../../i18n/useTranslation';
-import { LANGUAGE_NAMES } from '../settings/LanguageChoice';
 
 interface NoticeTextFieldsProps {
   texts: EventNoticeDraft['texts'];
@@ -59,7 +58,7 @@ export function NoticeTextFields({
     >
       <ChoiceGroup
         label={t('settings.language')}
-        options={LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        options={LANGUAGE_OPTIONS}
         value={editedLocale}
         onChange={onSelectLocale}
         isStretched

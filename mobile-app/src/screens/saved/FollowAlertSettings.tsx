@@ -1,14 +1,14 @@
-import { REPORT_TYPES, type FollowAlertPreferences, type ReportType } from '@gleisfunk/domain';
+import type { FollowAlertPreferences, ReportType } from '@gleisfunk/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { ReportTypeSwitches } from '../../components/report/ReportTypeSwitches';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useStores } from '../../store/hooks';
-import { REPORT_TYPE_ICONS } from '../../theme';
 import { QuietHoursCard } from './QuietHoursCard';
 
 export function FollowAlertSettings(): ReactElement {
@@ -60,16 +60,10 @@ export function FollowAlertSettings(): ReactElement {
         </Card>
       )}
       <Card isList testID="follow-alert-types">
-        {REPORT_TYPES.map((type) => (
-          <SwitchRow
-            key={type}
-            icon={REPORT_TYPE_ICONS[type]}
-            tone={type}
-            title={t(`transit.reportTypes.${type}`)}
-            value={preferences.reportTypes.includes(type)}
-            onValueChange={(isEnabled) => setTypeEnabled(type, isEnabled)}
-          />
-        ))}
+        <ReportTypeSwitches
+          isTypeEnabled={(type) => preferences.reportTypes.includes(type)}
+          onChange={setTypeEnabled}
+        />
       </Card>
       <QuietHoursCard
         quietHours={preferences.quietHours}

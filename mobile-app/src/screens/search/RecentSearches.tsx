@@ -2,13 +2,12 @@ import type { Line, Station } from '@gleisfunk/timetable';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '../../components/AppPressable';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { LineRow } from '../../components/search/LineRow';
 import { StationRow } from '../../components/search/StationRow';
 import { Section } from '../../components/Section';
+import { SectionAction } from '../../components/SectionAction';
 import { formatLineName } from '../../i18n/formatTransit';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useStores, useTimetable } from '../../store/hooks';
@@ -58,13 +57,7 @@ export function RecentSearches({
   return (
     <Section
       title={t('search.recent.title')}
-      trailing={
-        <AppPressable hitSlop={15} onPress={clearRecentSearches}>
-          <AppText variant="label" color="accent">
-            {t('search.recent.clear')}
-          </AppText>
-        </AppPressable>
-      }
+      trailing={<SectionAction label={t('search.recent.clear')} onPress={clearRecentSearches} />}
     >
       <Card isList>
         {items.map(({ entry, name, row }) => (

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import type { ButtonAction } from '../../components/Button';
+import { createOpenSettingsAction } from '../../components/createOpenSettingsAction';
 import { InlineNotice } from '../../components/InlineNotice';
 import { useTranslation } from '../../i18n/useTranslation';
-import { runInBackground } from '../../services/logError';
 import { useAppStore } from '../../store/hooks';
 
 /** Returns the action that grants `permission`: the system's prompt, or else its settings. */
@@ -14,8 +13,7 @@ function useGrantAction(permission: 'location' | 'notifications'): ButtonAction 
   const requestPermission = useAppStore('tripDevice', (state) => state.requestPermission);
 
   if (status === 'blocked') {
-    const onPress = () => runInBackground('Opening the system settings', Linking.openSettings());
-    return { label: t('common.openSettings'), onPress };
+    return createOpenSettingsAction(t);
   }
   const onPress = () => void requestPermission(permission);
   return { label: t(`alerts.permissions.allow.${permission}`), onPress };

@@ -1,13 +1,12 @@
 import { findLeg, getStop, type TripRoute } from '@gleisfunk/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { AppPressable } from '../../../components/AppPressable';
-import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
+import { SectionAction } from '../../../components/SectionAction';
 import { formatDirection, formatLineName } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore, useTimetable } from '../../../store/hooks';
@@ -37,11 +36,10 @@ export function RecentTrips(): ReactElement | null {
       title={t('trip.recent.title')}
       footnote={t('trip.recent.footnote')}
       trailing={
-        <AppPressable hitSlop={16} onPress={() => setIsClearSheetVisible(true)}>
-          <AppText variant="label" color="accent">
-            {t('trip.recent.clear')}
-          </AppText>
-        </AppPressable>
+        <SectionAction
+          label={t('trip.recent.clear')}
+          onPress={() => setIsClearSheetVisible(true)}
+        />
       }
     >
       <Card isList>

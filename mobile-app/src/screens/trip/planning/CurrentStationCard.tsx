@@ -2,11 +2,11 @@ import { getStop, type TripLeg } from '@gleisfunk/domain';
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { StationSearch } from '../../../components/search/StationSearch';
 import { Sheet } from '../../../components/Sheet';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { EditButton } from './EditButton';
 import { StopList } from './StopList';
 
 /** Stops before the boarding stop are listed for a rider who went the wrong way. */
@@ -58,11 +58,9 @@ export function CurrentStationCard(props: CurrentStationCardProps): ReactElement
         title={station.name}
         subtitle={t(isEstimated ? 'trip.change.estimatedStation' : 'trip.change.currentStation')}
         trailing={
-          <IconButton
-            icon="pencil"
+          <EditButton
             label={t('trip.change.correctStation')}
-            variant="plain"
-            color="accent"
+
             onPress={() => setIsSheetVisible(true)}
           />
         }

@@ -11,7 +11,6 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
@@ -19,6 +18,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { useTimetable } from '../../../store/hooks';
 import { LegRow } from '../LegRow';
 import { ChangeOptionSections } from './ChangeOptionSections';
+import { EditButton } from './EditButton';
 import { StopList } from './StopList';
 
 interface RoutePlannerProps {
@@ -42,11 +42,9 @@ export function RoutePlanner({ route, onChangeRoute }: RoutePlannerProps): React
         <LegRow
           leg={leg}
           trailing={
-            <IconButton
-              icon="pencil"
+            <EditButton
               label={t('trip.plan.editLine')}
-              variant="plain"
-              color="accent"
+
               onPress={() => onChangeRoute(null)}
             />
           }
@@ -61,11 +59,9 @@ export function RoutePlanner({ route, onChangeRoute }: RoutePlannerProps): React
               title={getStop(leg, leg.exitIndex).name}
               subtitle={`${t('transit.stopCount', { count: stopCount })} · ${t('trip.aboutMinutes', { minutes })}`}
               trailing={
-                <IconButton
-                  icon="pencil"
+                <EditButton
                   label={t('trip.plan.editExit')}
-                  variant="plain"
-                  color="accent"
+
                   onPress={() => selectExit(null)}
                 />
               }
