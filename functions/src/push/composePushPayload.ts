@@ -46,7 +46,7 @@ const PUSH_TEXTS: Record<Locale, PushTexts> = {
   },
   tr: {
     reportTypes: {
-      disruption: 'Arıza',
+      disruption: 'Aksaklık',
       delay: 'Gecikme',
       crowding: 'Kalabalık',
       inspection: 'Kontrol',

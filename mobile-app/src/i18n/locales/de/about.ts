@@ -64,7 +64,7 @@ export const about: Messages['about'] = {
         retention: 'Bis du deine Daten löschst; Wochenpunkte %{weeklyScoreDays} Tage',
       },
       account: {
-        title: 'Wenn du ein Konto anlegst',
+        title: 'Wenn du ein Konto erstellst',
         body: 'Zu deiner Zufalls-ID kommen deine E-Mail-Adresse, Hashes deines Passworts und eines Anmeldecodes, welchen Linien und Stationen du folgst, und eine Push-Adresse je Handy mit Push-Mitteilungen. Die Wochenliste zeigt Emoji und Punkte nur, wenn du mitmachst.',
         retention: 'Bis du dein Konto löschst',
       },
@@ -80,7 +80,7 @@ export const about: Messages['about'] = {
       },
       moderation: {
         title: 'Moderationsprotokoll',
-        body: 'Wer aus der Moderation wann eine Meldung ausgeblendet oder behalten oder einen Hinweis bearbeitet hat. Weder Inhalt noch Urheber der Meldung stehen darin.',
+        body: 'Wer aus der Moderation wann eine Meldung ausgeblendet oder behalten oder eine Ankündigung bearbeitet hat. Weder Inhalt noch Urheber der Meldung stehen darin.',
         retention: 'Bleibt %{moderationLogDays} Tage',
       },
     },

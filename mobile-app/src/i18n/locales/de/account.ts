@@ -97,7 +97,7 @@ export const account: Messages['account'] = {
     confirm: 'Endgültig löschen',
   },
   results: {
-    created: 'Dein Konto ist fertig',
+    created: 'Dein Konto ist eingerichtet',
     signedIn: 'Du bist angemeldet',
     signedInWithCode: 'Du bist auf diesem Handy angemeldet',
     signedOut: 'Du bist abgemeldet',
@@ -109,7 +109,8 @@ export const account: Messages['account'] = {
     emailInUse: 'Zu dieser Adresse gibt es schon ein Konto. Melde dich an.',
     passwordMissing: 'Gib dein Passwort ein.',
     passwordWeak: 'Nimm mindestens %{minLength} Zeichen.',
-    passwordRejected: 'Wähl ein stärkeres Passwort, mit Großbuchstaben, Ziffern und Sonderzeichen.',
+    passwordRejected:
+      'Wähle ein stärkeres Passwort, mit Großbuchstaben, Ziffern und Sonderzeichen.',
     passwordWrong: 'Das Passwort stimmt nicht.',
     credentialsWrong: 'E-Mail oder Passwort stimmt nicht.',
     codeIncomplete: 'Der Code hat %{codeLength} Zeichen.',

@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const admin: Messages['admin'] = {
   title: 'Moderation',
-  detail: 'Beanstandungen und Hinweise',
+  detail: 'Beanstandungen und Ankündigungen',
   statistics: 'Statistik',
   offlineList: 'Offline – die Liste ist vielleicht veraltet',
   queue: {
@@ -39,25 +39,25 @@ export const admin: Messages['admin'] = {
     asModerator: 'Als Moderation ausblenden',
   },
   notices: {
-    title: 'Hinweise',
-    create: 'Neuer Hinweis',
+    title: 'Ankündigungen',
+    create: 'Neue Ankündigung',
     active: 'Jetzt sichtbar',
     upcoming: 'Geplant',
     mapOnly: 'Nur auf der Karte',
     empty: {
-      title: 'Keine Hinweise',
+      title: 'Keine Ankündigungen',
       message:
-        'Weise auf ein Spiel, ein Konzert oder eine Demo hin. Der Hinweis erscheint am Tag selbst auf der Karte.',
+        'Kündige ein Spiel, ein Konzert oder eine Demo an. Fahrgäste sehen das am Tag selbst auf der Karte.',
     },
   },
   editor: {
-    editTitle: 'Hinweis bearbeiten',
+    editTitle: 'Ankündigung ändern',
     publish: 'Veröffentlichen',
     date: 'Tag der Veranstaltung',
     chooseDate: 'Tag wählen',
     previousMonth: 'Vorheriger Monat',
     nextMonth: 'Nächster Monat',
-    dayWithNotice: 'Hat schon einen Hinweis',
+    dayWithNotice: 'Hat schon eine Ankündigung',
     text: 'Text',
     fields: {
       title: 'Titel',
@@ -69,38 +69,38 @@ export const admin: Messages['admin'] = {
     addStation: 'Station hinzufügen',
     removeStation: '%{name} entfernen',
     stationsHint:
-      'Der Hinweis erscheint auch an diesen Stationen und auf Fahrten, die dort halten.',
+      'Die Ankündigung erscheint auch an diesen Stationen und auf Fahrten, die dort halten.',
     errors: {
-      invalidDate: 'Wähl einen Tag.',
-      pastDate: 'Dieser Tag ist vorbei. Wähl einen anderen.',
-      distantDate: 'Wähl einen Tag innerhalb eines Jahres.',
-      required: 'Füll dieses Feld aus.',
-      tooLong: 'Kürz den Text auf %{maxCount} Zeichen.',
-      tooManyStations: 'Ein Hinweis kann bis zu %{maxCount} Stationen nennen.',
+      invalidDate: 'Wähle einen Tag.',
+      pastDate: 'Dieser Tag ist vorbei. Wähle einen anderen.',
+      distantDate: 'Wähle einen Tag innerhalb eines Jahres.',
+      required: 'Fülle dieses Feld aus.',
+      tooLong: 'Kürze den Text auf %{maxCount} Zeichen.',
+      tooManyStations: 'Eine Ankündigung kann bis zu %{maxCount} Stationen nennen.',
     },
     discard: {
       title: 'Änderungen verwerfen?',
       message: 'Deine Eingaben sind noch nicht gespeichert.',
     },
     delete: {
-      label: 'Hinweis löschen',
-      title: 'Hinweis löschen?',
-      message: 'Fahrgäste sehen ihn dann nicht mehr. Das lässt sich nicht rückgängig machen.',
+      label: 'Ankündigung löschen',
+      title: 'Ankündigung löschen?',
+      message: 'Fahrgäste sehen sie dann nicht mehr. Das lässt sich nicht rückgängig machen.',
     },
   },
   results: {
     hidden: 'Meldung ausgeblendet',
     kept: 'Behalten. Fahrgäste sehen sie.',
     keptEnded: 'Behalten. Die Meldung war schon beendet.',
-    noticeSaved: 'Hinweis gespeichert',
-    noticeDeleted: 'Hinweis gelöscht',
+    noticeSaved: 'Ankündigung gespeichert',
+    noticeDeleted: 'Ankündigung gelöscht',
   },
   failures: {
-    offline: 'Der Server ist nicht erreichbar. Prüf deine Verbindung und versuch es noch mal.',
+    offline: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuch es noch mal.',
     moderatorRequired: 'Du gehörst nicht mehr zur Moderation.',
     reportNotFound: 'Diese Meldung gibt es nicht mehr.',
     alreadyReviewed: 'Jemand anderes hat diese Meldung schon ausgeblendet.',
-    invalidNotice: 'Der Hinweis wurde nicht angenommen. Prüf den Tag und die Stationen.',
+    invalidNotice: 'Die Ankündigung wurde nicht angenommen. Prüfe den Tag und die Stationen.',
     unknown: 'Das hat nicht geklappt. Versuch es noch mal.',
   },
 };

@@ -29,11 +29,11 @@ export const common: Messages['common'] = {
   },
   error: {
     title: 'Laden hat nicht geklappt',
-    message: 'Etwas ist schiefgelaufen. Versuch es gleich noch mal.',
+    message: 'Versuch es gleich noch mal.',
   },
   offline: {
     title: 'Du bist offline',
-    message: 'Prüf deine Verbindung und versuch es noch mal.',
+    message: 'Prüfe deine Verbindung und versuch es noch mal.',
   },
   recovery: {
     title: 'Da ist etwas schiefgelaufen',

@@ -27,7 +27,7 @@ export const dashboard: Messages['dashboard'] = {
   todaySoFar: 'heute bisher',
   change: '%{change} gegenüber dem Zeitraum davor',
   changeNote:
-    'Trends vergleichen volle Tage mit dem Zeitraum davor. Berühr ein Diagramm für einzelne Tage.',
+    'Trends vergleichen volle Tage mit dem Zeitraum davor. Berühre ein Diagramm für einzelne Tage.',
   countOfTotal: '%{part} von %{total}',
   noRatio: 'zu wenige Daten',
   sections: {

@@ -4,15 +4,15 @@ export const notices: Messages['notices'] = {
   title: 'Veranstaltung',
   bannerReminder: 'Es wird voll. Fahr mit gültigem Ticket.',
   moreNotices: {
-    one: '%{count} weiterer Hinweis',
-    other: '%{count} weitere Hinweise',
+    one: '%{count} weitere Ankündigung',
+    other: '%{count} weitere Ankündigungen',
   },
   period: 'Ganztägig, für den Heimweg bis 4 Uhr',
   ticketDetail: 'Gleisfunk ist kein Ticket.',
   affectedStations: 'Betroffene Stationen',
   alsoToday: 'Außerdem heute',
   ended: {
-    title: 'Dieser Hinweis gilt nicht mehr',
-    message: 'Die Veranstaltung ist vorbei oder der Hinweis wurde entfernt.',
+    title: 'Diese Ankündigung gilt nicht mehr',
+    message: 'Die Veranstaltung ist vorbei oder die Ankündigung wurde entfernt.',
   },
 };

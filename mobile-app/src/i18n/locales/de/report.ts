@@ -13,7 +13,7 @@ export const report: Messages['report'] = {
     one: '%{count}× bestätigt',
     other: '%{count}× bestätigt',
   },
-  notConfirmed: 'Noch unbestätigt',
+  notConfirmed: 'Unbestätigt',
   origin: {
     station: 'Station',
     mapPoint: 'Kartenpunkt',
@@ -37,7 +37,7 @@ export const report: Messages['report'] = {
   },
   pending: {
     title: 'Wartet auf Versand',
-    message: 'Geht raus, sobald du Netz hast – bis zu %{minutes} Minuten lang.',
+    message: 'Geht raus, wenn du innerhalb von %{minutes} Minuten Netz hast.',
   },
   form: {
     title: 'Was ist los?',

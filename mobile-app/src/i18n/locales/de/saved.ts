@@ -35,7 +35,7 @@ export const saved: Messages['saved'] = {
     earlier: 'Früher',
     sources: {
       trip: 'Auf deiner Fahrt',
-      follow: 'Aus Gemerkt',
+      follow: 'Zu Gemerktem',
     },
   },
   alertSettings: {
@@ -45,7 +45,7 @@ export const saved: Messages['saved'] = {
     pushHint: 'Auch wenn die App geschlossen ist',
     inAppOnly: 'Auf diesem Handy erscheinen diese Hinweise, solange die App offen ist.',
     quietHours: 'Ruhezeit',
-    quietHoursHint: 'Keine Hinweise zu Gemerktem, nach Ortszeit %{city}',
+    quietHoursHint: 'Pausiert diese Hinweise (Ortszeit %{city})',
     startHour: 'Von',
     endHour: 'Bis',
   },

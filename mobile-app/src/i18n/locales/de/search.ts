@@ -8,7 +8,7 @@ export const search: Messages['search'] = {
   lines: 'Linien',
   noResults: {
     title: 'Nichts gefunden',
-    message: 'Prüf die Schreibweise oder such nach einem Teil des Namens.',
+    message: 'Prüfe die Schreibweise oder suche nach einem Teil des Namens.',
   },
   mainStations: 'Wichtige Stationen',
   recent: {

@@ -117,7 +117,7 @@ export const trip: Messages['trip'] = {
     change: 'umsteigen',
     stopHint: 'Setzt diesen Halt als deine Position',
     footnote:
-      'Zeiten sind ungefähr. Tippe auf einen Halt, um deine Position zu korrigieren. Ein roter Punkt zeigt Störungen oder Verspätungen einer Linie.',
+      'Die Zeiten sind Richtwerte. Tippe auf einen Halt, um deine Position zu korrigieren. Ein roter Punkt zeigt Störungen oder Verspätungen einer Linie.',
   },
   sections: {
     nextLeg: 'Nach dem Umstieg',

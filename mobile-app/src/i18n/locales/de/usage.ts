@@ -10,9 +10,9 @@ export const usage: Messages['usage'] = {
   purpose:
     'Wenn du magst, zählt Gleisfunk, wie oft Funktionen genutzt werden. So wissen wir, was wir verbessern sollten. Die App funktioniert so oder so.',
   footnote:
-    'Wir speichern nur Tagessummen. Wenn du das ausschaltest, wird sofort nichts mehr gezählt und Wartendes gelöscht.',
+    'Wir speichern nur Tagessummen. Wenn du das ausschaltest, wird sofort nichts mehr gezählt und noch nicht Gesendetes gelöscht.',
   saveFailed:
-    'Deine Auswahl ließ sich auf diesem Handy nicht speichern. Prüf sie nach dem nächsten Start.',
+    'Deine Auswahl ließ sich auf diesem Handy nicht speichern. Prüfe sie nach dem nächsten Start.',
   neverIncluded: {
     title: 'Nie enthalten',
     location: 'Standort',

@@ -21,7 +21,7 @@ export const usageEvents: UsageEventLabels = {
       search: 'Suche',
       station: 'Stationsseite',
       line: 'Linienseite',
-      inspectionHistory: 'Kontrollverlauf',
+      inspectionHistory: 'Bisherige Kontrollen',
       pickReportLocation: 'Ort einer Meldung',
       newReport: 'Neue Meldung',
       reportDetail: 'Meldung',
@@ -39,7 +39,7 @@ export const usageEvents: UsageEventLabels = {
       usageStatistics: 'Nutzungsstatistik',
       usageCatalog: 'Was gezählt wird',
       about: 'Info und Rechtliches',
-      admin: 'Admin',
+      admin: 'Moderation',
     },
   },
   searchCompleted: {

@@ -23,7 +23,7 @@ export const about = {
     title: 'Timetable data',
     source: 'Source',
     license: 'License',
-    dataDate: 'Data as of',
+    dataDate: 'Data date',
     modified: 'Modified',
     modification:
       'Modified for Gleisfunk: names are shortened, stops merged and rare routes left out. The source does not endorse this app.',
@@ -63,7 +63,7 @@ export const about = {
       },
       account: {
         title: 'If you create an account',
-        body: 'Added to your random ID: your e-mail address, hashes of your password and of a sign-in code, what you follow, and a push address for each phone that gets push alerts. The weekly list shows your emoji and score only if you join it.',
+        body: 'Added to your random ID: your email address, hashes of your password and of a sign-in code, what you follow, and a push address for each phone that gets push alerts. The weekly list shows your emoji and score only if you join it.',
         retention: 'Until you delete your account',
       },
       inspections: {

@@ -17,11 +17,11 @@ export const account = {
     },
     badges: {
       title: 'Earn badges',
-      message: 'Reports that other riders confirm earn you points.',
+      message: 'Confirmed reports earn you points.',
     },
     devices: {
       title: 'Keep it on any phone',
-      message: 'Your saved items and badges come with you.',
+      message: 'Saved items and badges come along.',
     },
   },
   form: {

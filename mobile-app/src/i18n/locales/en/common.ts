@@ -27,7 +27,7 @@ export const common = {
   },
   error: {
     title: 'That didn’t load',
-    message: 'Something went wrong. Try again in a moment.',
+    message: 'Wait a moment, then try again.',
   },
   offline: {
     title: 'You’re offline',

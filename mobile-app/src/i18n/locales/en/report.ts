@@ -35,7 +35,7 @@ export const report = {
   },
   pending: {
     title: 'Waiting to send',
-    message: 'Goes out as soon as you’re connected, for up to %{minutes} minutes.',
+    message: 'Goes out if you’re online within %{minutes} minutes.',
   },
   form: {
     title: 'What’s happening?',

@@ -42,7 +42,7 @@ export const saved = {
     pushHint: 'Also when the app is closed',
     inAppOnly: 'On this phone, these alerts appear while the app is open.',
     quietHours: 'Quiet hours',
-    quietHoursHint: 'No alerts for what you follow, in %{city} time',
+    quietHoursHint: 'Pauses these alerts (%{city} time)',
     startHour: 'From',
     endHour: 'Until',
   },

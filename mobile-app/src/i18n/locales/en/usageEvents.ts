@@ -39,7 +39,7 @@ export const usageEvents: UsageEventLabels = {
       usageStatistics: 'Usage statistics',
       usageCatalog: 'What is counted',
       about: 'About and legal',
-      admin: 'Admin',
+      admin: 'Moderation',
     },
   },
   searchCompleted: {

@@ -10,10 +10,10 @@ export const about: Messages['about'] = {
   disclaimers: {
     ticket: {
       title: 'No es un billete',
-      body: 'Solo informa del estado. Viaja siempre con un billete válido.',
+      body: 'Solo informa. Viaja siempre con un billete válido.',
     },
     independence: {
-      title: 'No oficial e independiente',
+      title: 'Independiente y no oficial',
       body: 'Los avisos son de viajeros, no de la autoridad de transporte ni de los operadores.',
     },
     account: {

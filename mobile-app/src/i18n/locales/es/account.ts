@@ -15,14 +15,14 @@ export const account: Messages['account'] = {
     title: 'Qué te da una cuenta',
     follows: {
       title: 'Sigue líneas y estaciones',
-      message: 'La app te alerta cuando alguien avisa de algo allí.',
+      message: 'Recibe una alerta en la app cuando haya un aviso.',
     },
     badges: {
       title: 'Gana insignias',
       message: 'Los avisos que otros confirman te dan puntos.',
     },
     devices: {
-      title: 'Llévalo a cualquier móvil',
+      title: 'Úsala en cualquier móvil',
       message: 'Tus guardados e insignias van contigo.',
     },
   },
@@ -46,7 +46,7 @@ export const account: Messages['account'] = {
     passwordHint: 'Al menos %{minLength} caracteres',
     showPassword: 'Mostrar contraseña',
     hidePassword: 'Ocultar contraseña',
-    forgotPassword: '¿Olvidaste tu contraseña?',
+    forgotPassword: '¿Has olvidado tu contraseña?',
     codeLabel: 'Código de acceso',
     useCode: 'Entrar con un código',
     useEmail: 'Entrar con el correo',
@@ -117,7 +117,7 @@ export const account: Messages['account'] = {
     tooManyAttempts: 'Demasiados intentos. Espera unos minutos.',
     unavailable: 'Las cuentas no están disponibles ahora. Inténtalo más tarde.',
     offline: 'Sin conexión. Inténtalo cuando vuelvas a tenerla.',
-    signOutOffline: 'Conéctate para cerrar sesión, así este móvil dejará de recibir tus alertas.',
+    signOutOffline: 'Conéctate para cerrar sesión. Así este móvil dejará de recibir tus alertas.',
     unknown: 'No ha funcionado. Inténtalo en un momento.',
   },
 };

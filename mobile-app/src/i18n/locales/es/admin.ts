@@ -63,7 +63,8 @@ export const admin: Messages['admin'] = {
       title: 'Título',
       body: 'Detalles',
     },
-    requiredLanguage: 'El alemán es obligatorio. El recordatorio del billete se añade solo.',
+    requiredLanguage:
+      'El alemán es obligatorio. El recordatorio del billete se añade automáticamente.',
     optionalLanguage: 'Opcional. Si dejas los dos campos vacíos, se muestra el texto en alemán.',
     preview: 'Vista previa · %{language}',
     addStation: 'Añadir estación',

@@ -23,13 +23,13 @@ export const common: Messages['common'] = {
   tabs: {
     Map: 'Mapa',
     Trip: 'Viaje',
-    Saved: 'Guardado',
+    Saved: 'Guardados',
     Badges: 'Insignias',
     Settings: 'Ajustes',
   },
   error: {
     title: 'No se ha podido cargar',
-    message: 'Algo ha fallado. Inténtalo de nuevo en un momento.',
+    message: 'Espera un momento e inténtalo de nuevo.',
   },
   offline: {
     title: 'Estás sin conexión',

@@ -7,7 +7,7 @@ export const dashboard: Messages['dashboard'] = {
   days: '%{dayCount} días',
   consentNote:
     'Solo se cuenta a quienes aceptaron compartir. Los valores menores de %{minimum} aparecen como «<%{minimum}».',
-  reloadFailed: 'No se pudo actualizar. Estas son las últimas cifras cargadas.',
+  reloadFailed: 'No se ha podido actualizar. Estas son las últimas cifras cargadas.',
   empty: {
     title: 'Sin datos en este periodo',
     message:
@@ -37,7 +37,7 @@ export const dashboard: Messages['dashboard'] = {
     title: 'Embudo de viajes',
     started: 'Iniciados',
     boarded: 'A bordo',
-    arrived: 'Con llegada',
+    arrived: 'Completados',
   },
   reportFunnel: {
     title: 'Embudo de avisos',

@@ -8,12 +8,12 @@ export const map: Messages['map'] = {
     platform: '%{name}, andén de %{lines}',
   },
   signInRefused: {
-    title: 'No pudimos iniciar tu sesión',
+    title: 'No se ha podido iniciar sesión',
     message: 'Puedes leer avisos, pero ahora no puedes enviarlos ni confirmarlos.',
   },
   sheet: {
     title: 'Ahora mismo',
-    live: 'En vivo',
+    live: 'En directo',
     pending: 'Envío pendiente',
     expand: 'Ver más avisos',
     collapse: 'Ver más mapa',

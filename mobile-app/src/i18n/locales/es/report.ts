@@ -16,7 +16,7 @@ export const report: Messages['report'] = {
   notConfirmed: 'Sin confirmar',
   origin: {
     station: 'Estación',
-    mapPoint: 'Punto del mapa',
+    mapPoint: 'En el mapa',
     label: 'origen',
   },
   location: {
@@ -37,7 +37,7 @@ export const report: Messages['report'] = {
   },
   pending: {
     title: 'Pendiente de envío',
-    message: 'Se enviará en cuanto tengas conexión, durante un máximo de %{minutes} minutos.',
+    message: 'Se enviará si recuperas la conexión en %{minutes} minutos.',
   },
   form: {
     title: '¿Qué pasa?',
@@ -96,7 +96,7 @@ export const report: Messages['report'] = {
     withdraw: 'Retirar aviso',
     withdrawTitle: '¿Retirar tu aviso?',
     withdrawMessage: 'Desaparecerá al instante para todo el mundo.',
-    withdrawFailed: 'No ha funcionado. Comprueba tu conexión e inténtalo de nuevo.',
+    withdrawFailed: 'No ha funcionado. Revisa tu conexión e inténtalo de nuevo.',
   },
   ended: {
     expired: {
@@ -122,8 +122,8 @@ export const report: Messages['report'] = {
   },
   refusals: {
     rateLimited: 'Espera un poco antes de volver a avisar',
-    tooOld: 'Tu aviso no se pudo enviar en 15 minutos y se ha descartado.',
-    voteTooOld: 'Tu respuesta no se pudo enviar en 15 minutos y se ha descartado.',
+    tooOld: 'Tu aviso no se ha podido enviar en 15 minutos y se ha descartado.',
+    voteTooOld: 'Tu respuesta no se ha podido enviar en 15 minutos y se ha descartado.',
     rejected: 'Tu aviso no se ha aceptado. Inténtalo de nuevo.',
     alreadyVoted: 'Ya has valorado este aviso.',
     ownReport: 'No puedes valorar tu propio aviso.',

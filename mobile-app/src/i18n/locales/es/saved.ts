@@ -7,8 +7,8 @@ export const saved: Messages['saved'] = {
   },
   empty: {
     title: 'Sigue una línea o estación para verla aquí.',
-    message: 'Recibirás una alerta cuando alguien avise de algo allí.',
-    signedOut: 'Con una cuenta gratis, recibes una alerta cuando alguien avisa de algo allí.',
+    message: 'Recibirás una alerta cuando haya un aviso.',
+    signedOut: 'Con una cuenta gratuita, recibes una alerta cuando hay un aviso.',
     search: 'Buscar una estación',
   },
   notSynchronized: 'No se han cargado los cambios de tus otros móviles.',
@@ -21,7 +21,7 @@ export const saved: Messages['saved'] = {
   follow: {
     action: 'Seguir',
     active: 'Siguiendo',
-    gateTitle: 'Sigue con una cuenta',
+    gateTitle: 'Necesitas una cuenta',
     notSaved: 'No se ha guardado el cambio. Inténtalo de nuevo.',
   },
   recentAlerts: {
@@ -34,7 +34,7 @@ export const saved: Messages['saved'] = {
     earlier: 'Anteriores',
     sources: {
       trip: 'En tu viaje',
-      follow: 'De Guardado',
+      follow: 'De lo que sigues',
     },
   },
   alertSettings: {
@@ -44,7 +44,7 @@ export const saved: Messages['saved'] = {
     pushHint: 'También con la app cerrada',
     inAppOnly: 'En este móvil, estas alertas aparecen con la app abierta.',
     quietHours: 'Horas de silencio',
-    quietHoursHint: 'Sin alertas de lo que sigues, hora de %{city}',
+    quietHoursHint: 'Pausa estas alertas (hora de %{city})',
     startHour: 'Desde',
     endHour: 'Hasta',
   },

@@ -1,7 +1,7 @@
 import type { Messages } from '../en';
 
 export const station: Messages['station'] = {
-  reports: 'Avisos de viajeros · no oficial',
+  reports: 'Avisos de viajeros · no oficiales',
   moreReports: {
     one: 'Ver %{count} aviso más',
     other: 'Ver %{count} avisos más',
@@ -11,7 +11,7 @@ export const station: Messages['station'] = {
     one: 'Ver %{count} andén más',
     other: 'Ver %{count} andenes más',
   },
-  noDepartures: 'Aquí las líneas solo terminan. Puedes subir en una estación cercana.',
+  noDepartures: 'Es final de trayecto y no hay salidas. Puedes subir en una estación cercana.',
   boardingHint: 'Inicia un viaje en esta línea',
   lines: 'Líneas',
   walkingTransfers: 'A pocos pasos',

@@ -11,7 +11,7 @@ export const transit: Messages['transit'] = {
   platformCode: 'Andén %{code}',
   stopCount: { one: '%{count} parada', other: '%{count} paradas' },
   modes: {
-    subway: 'Metro',
+    subway: 'U-Bahn',
     suburban: 'S-Bahn',
     tram: 'Tranvía',
     regional: 'Tren regional',

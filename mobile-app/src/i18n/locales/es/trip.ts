@@ -19,7 +19,7 @@ export const trip: Messages['trip'] = {
       },
       reminder: {
         title: 'No te pases de parada',
-        message: 'Te avisamos una parada antes, incluso en el túnel.',
+        message: 'Te lo recordamos una parada antes, incluso en el túnel.',
       },
       privacy: {
         title: 'Tu ubicación se queda contigo',
@@ -62,7 +62,7 @@ export const trip: Messages['trip'] = {
   },
   replace: {
     title: '¿Sustituir el viaje en curso?',
-    message: 'Termina tu viaje en %{line}.',
+    message: 'Se terminará tu viaje en %{line}.',
     action: 'Iniciar nuevo viaje',
     cancel: 'Mantener el actual',
   },
@@ -70,7 +70,7 @@ export const trip: Messages['trip'] = {
     next: 'Próxima parada',
     exit: 'Baja aquí',
     change: 'Haz transbordo aquí',
-    passed: 'Parada pasada',
+    passed: 'Te has pasado de parada',
     estimated: 'estimada, sin GPS',
   },
   bar: {
@@ -78,11 +78,11 @@ export const trip: Messages['trip'] = {
     next: 'Próxima: %{station}',
     exit: 'Baja en %{station}',
     change: 'Transbordo en %{station}',
-    passed: 'Te has pasado %{station}',
+    passed: 'Has dejado atrás %{station}',
   },
   prompt: {
     waiting: 'Esperando en %{station}',
-    waitingHint: 'Toca al salir',
+    waitingHint: 'Toca cuando arranque',
     board: 'Ya he subido',
     change: 'Cambiar a %{line}',
     arrivalHint: '¿Aún no? Toca la parada en la que estás.',
@@ -94,7 +94,7 @@ export const trip: Messages['trip'] = {
       message: 'Tu ubicación está en otro sitio. ¿Sentido equivocado o un desvío?',
     },
     pastExit: {
-      title: 'Te has pasado %{station}',
+      title: 'Has dejado atrás %{station}',
       message: 'Baja en la próxima parada y vuelve atrás.',
     },
   },
@@ -114,7 +114,7 @@ export const trip: Messages['trip'] = {
       other: '%{count} paradas pasadas',
     },
     now: 'ahora',
-    exit: 'baja',
+    exit: 'baja aquí',
     change: 'transbordo',
     stopHint: 'Marca esta parada como tu posición',
     footnote:
@@ -142,7 +142,7 @@ export const trip: Messages['trip'] = {
     doesNotServe: 'No para en %{station}',
     endsHere: 'Termina en %{station}',
     noLine: {
-      title: 'No hay ninguna línea',
+      title: 'Línea no encontrada',
       message: 'Prueba con un nombre como U2, S41 o M29.',
     },
     ended: {
@@ -156,13 +156,13 @@ export const trip: Messages['trip'] = {
     actionShort: 'Terminar',
     title: '¿Terminar el viaje?',
     message: 'Se detienen la ubicación y las alertas de este viaje.',
-    cancel: 'Seguir de viaje',
+    cancel: 'Continuar el viaje',
   },
   summary: {
     arrived: 'Has llegado',
     manual: 'Viaje terminado',
     timeout: 'Viaje terminado tras 3 horas',
-    stopped: 'La ubicación y las alertas están desactivadas.',
+    stopped: 'Se han detenido la ubicación y las alertas del viaje.',
     minutes: {
       one: 'minuto',
       other: 'minutos',

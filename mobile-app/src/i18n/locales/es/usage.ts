@@ -11,7 +11,8 @@ export const usage: Messages['usage'] = {
     'Si quieres, Gleisfunk cuenta cuántas veces se usa cada función para saber qué mejorar. La app funciona igual en ambos casos.',
   footnote:
     'Solo guardamos totales diarios. Al desactivarlo, se deja de contar al instante y se borra lo pendiente.',
-  saveFailed: 'No se pudo guardar tu elección en este móvil. Revísala al volver a abrir la app.',
+  saveFailed:
+    'No se ha podido guardar tu elección en este móvil. Revísala al volver a abrir la app.',
   neverIncluded: {
     title: 'Nunca se incluye',
     location: 'Ubicación',

@@ -85,11 +85,11 @@ export const about: Messages['about'] = {
       },
     },
     providers: {
-      title: 'Başka kimler var',
+      title: 'Hizmet sağlayıcılar',
       body: 'Giriş, veritabanı ve sunucu Google Firebase üzerinde çalışır; uygulama bağlanırken IP adresini ve yazılım sürümlerini görür, sunucu çağrılarının IP adresini 30 gün kaydeder. Harita iPhone’da Apple’dan, Android’de Google’dan gelir; hangi bölgeye baktığını, haritayı konumuna getirdiğinde çevreni de görürler.',
     },
     deletion: {
-      title: 'Verilerini silmek',
+      title: 'Verilerini silme',
       body: 'Hesabın olsun olmasın, verilerini istediğin zaman silebilirsin. Bildirimlerin olağan silinme zamanına kadar nötr bir emojiyle ve seninle bağı olmadan kalır. Kimliğin bir gün daha engel listesinde tutulur. Otomatik silme, belirtilenden yaklaşık bir gün uzun sürebilir.',
       action: 'Hesaba git',
     },

@@ -23,9 +23,9 @@ export const admin: Messages['admin'] = {
       one: '%{count} gün önce',
       other: '%{count} gün önce',
     },
-    expired: 'Süresi doldu. Tutarsan da yolculara yeniden gösterilmez.',
+    expired: 'Süresi doldu. “Kalsın” desen de yolculara yeniden gösterilmez.',
     hide: 'Gizle',
-    keep: 'Tut',
+    keep: 'Kalsın',
     empty: {
       title: 'Şikâyet yok',
       message: 'Yolcular bir bildirimi şikâyet ettiğinde hemen burada görünür.',
@@ -56,7 +56,7 @@ export const admin: Messages['admin'] = {
     chooseDate: 'Gün seç',
     previousMonth: 'Önceki ay',
     nextMonth: 'Sonraki ay',
-    dayWithNotice: 'Bu günde zaten duyuru var',
+    dayWithNotice: 'Bu tarihte zaten duyuru var',
     text: 'Metin',
     fields: {
       title: 'Başlık',
@@ -70,7 +70,7 @@ export const admin: Messages['admin'] = {
     stationsHint: 'Duyuru bu istasyonlarda ve buralardan geçen yolculuklarda da görünür.',
     errors: {
       invalidDate: 'Bir gün seç.',
-      pastDate: 'Bu gün geçti. Başka bir gün seç.',
+      pastDate: 'Bu tarih geçmişte kaldı. Başka bir gün seç.',
       distantDate: 'Önümüzdeki bir yıl içinden bir gün seç.',
       required: 'Bu alanı doldur.',
       tooLong: 'Metni %{maxCount} karaktere indir.',
@@ -88,8 +88,8 @@ export const admin: Messages['admin'] = {
   },
   results: {
     hidden: 'Bildirim gizlendi',
-    kept: 'Tutuldu. Yolcular görebilir.',
-    keptEnded: 'Tutuldu. Bildirim zaten sona ermişti.',
+    kept: 'Bildirim korundu. Yolcular görebilir.',
+    keptEnded: 'Bildirim korundu ama zaten sona ermişti.',
     noticeSaved: 'Duyuru kaydedildi',
     noticeDeleted: 'Duyuru silindi',
   },

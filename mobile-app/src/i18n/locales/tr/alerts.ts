@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 export const alerts: Messages['alerts'] = {
   delayMinutes: '%{minutes} dk gecikme',
   reasons: {
-    platform: 'Peronunda: %{event}',
+    platform: 'Durağında: %{event}',
     line: 'Hattında: %{event}',
     nextLine: 'Sonraki hattın %{line}: %{event}',
     stopAhead: 'İlerideki durakta: %{event}',
@@ -50,7 +50,8 @@ export const alerts: Messages['alerts'] = {
     notifications:
       'Uyarıları yalnızca uygulamada alırsın. Kilit ekranında görmek için telefon uyarılarına izin ver.',
     keepOpenTitle: 'Uyarılar için uygulamayı açık tut',
-    location: 'Konum olmadan uygulama telefon kilitliyken çalışamaz. Yerin tahmin edilir.',
+    location:
+      'Konum olmadan uygulama telefon kilitliyken çalışamaz. Bulunduğun durak tahmin edilir.',
     trackingFailed: 'Konum kullanılamıyor. Konum servislerinin açık olduğundan emin ol.',
     foregroundOnly: 'Uygulamanın bu sürümü telefon kilitliyken çalışamaz.',
   },

@@ -7,7 +7,7 @@ export const common: Messages['common'] = {
   close: 'Kapat',
   cancel: 'Vazgeç',
   retry: 'Tekrar dene',
-  done: 'Bitti',
+  done: 'Tamam',
   save: 'Kaydet',
   delete: 'Sil',
   change: 'Değiştir',
@@ -16,7 +16,7 @@ export const common: Messages['common'] = {
   loading: 'Yükleniyor',
   outdatedList: 'Liste güncellenemedi.',
   optional: 'isteğe bağlı',
-  discard: 'Değişiklikleri sil',
+  discard: 'Sil',
   keepEditing: 'Düzenlemeye devam et',
   showValues: 'Değerleri göster',
   hideValues: 'Değerleri gizle',
@@ -29,7 +29,7 @@ export const common: Messages['common'] = {
   },
   error: {
     title: 'Yüklenemedi',
-    message: 'Bir sorun oluştu. Birazdan tekrar dene.',
+    message: 'Biraz bekleyip tekrar dene.',
   },
   offline: {
     title: 'Çevrimdışısın',

@@ -35,7 +35,7 @@ export const dashboard: Messages['dashboard'] = {
   },
   tripFunnel: {
     title: 'Yolculuk hunisi',
-    started: 'Başladı',
+    started: 'Başlandı',
     boarded: 'Binildi',
     arrived: 'Varıldı',
   },

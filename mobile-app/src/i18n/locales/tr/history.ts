@@ -5,7 +5,7 @@ export const history: Messages['history'] = {
   total: 'Son %{weekCount} haftada %{count} onaylı bildirim',
   byHour: 'Saate göre',
   byWeekday: 'Güne göre',
-  hourRange: '%{start}.00–%{end}.00',
+  hourRange: '%{start}:00–%{end}:00',
   peak: '%{title}. En çok bildirim: %{labels}, %{count} adet.',
   notEnoughData: {
     title: 'Yeterli veri yok',

@@ -7,7 +7,7 @@ export const notices: Messages['notices'] = {
     one: '%{count} duyuru daha',
     other: '%{count} duyuru daha',
   },
-  period: 'Gün boyu, dönüş için 04.00’e kadar',
+  period: 'Gün boyu, dönüş için 04:00’e kadar',
   ticketDetail: 'Gleisfunk bilet yerine geçmez.',
   affectedStations: 'Etkilenen istasyonlar',
   alsoToday: 'Bugün ayrıca',

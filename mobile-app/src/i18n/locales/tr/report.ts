@@ -13,7 +13,7 @@ export const report: Messages['report'] = {
     one: '%{count} onay',
     other: '%{count} onay',
   },
-  notConfirmed: 'Henüz onay yok',
+  notConfirmed: 'Onay yok',
   origin: {
     station: 'İstasyon',
     mapPoint: 'Harita noktası',
@@ -45,7 +45,7 @@ export const report: Messages['report'] = {
     typeMissing: 'Ne olduğunu seç.',
     where: 'Nerede',
     chooseLocation: 'İstasyon veya nokta seç',
-    locationMissing: 'Nerede olduğunu seç.',
+    locationMissing: 'Olayın yerini seç.',
     line: 'Hat ve yön · isteğe bağlı',
     direction: 'Yön',
     delay: 'Gecikme (dakika) · isteğe bağlı',

@@ -17,5 +17,5 @@ export const settings: Messages['settings'] = {
   on: 'Açık',
   off: 'Kapalı',
   aboutDetail: 'Resmî değil, bilet de değil',
-  privacyDetail: 'Ne, ne kadar süre saklanıyor',
+  privacyDetail: 'Neler, ne kadar süre saklanır',
 };

@@ -11,7 +11,7 @@ export const station: Messages['station'] = {
     one: '%{count} peron daha göster',
     other: '%{count} peron daha göster',
   },
-  noDepartures: 'Hatlar burada yalnızca sona eriyor. Yakındaki bir istasyondan binebilirsin.',
+  noDepartures: 'Burası son durak, kalkış yok. Yakındaki bir istasyondan binebilirsin.',
   boardingHint: 'Bu hatta yolculuk başlatır',
   lines: 'Hatlar',
   walkingTransfers: 'Yürüme mesafesinde',

@@ -8,7 +8,7 @@ export const transit: Messages['transit'] = {
   platformCode: 'Peron %{code}',
   stopCount: { one: '%{count} durak', other: '%{count} durak' },
   modes: {
-    subway: 'Metro',
+    subway: 'U-Bahn',
     suburban: 'S-Bahn',
     tram: 'Tramvay',
     regional: 'Bölgesel tren',
@@ -16,7 +16,7 @@ export const transit: Messages['transit'] = {
     bus: 'Otobüs',
   },
   reportTypes: {
-    disruption: 'Arıza',
+    disruption: 'Aksaklık',
     delay: 'Gecikme',
     crowding: 'Kalabalık',
     inspection: 'Kontrol',

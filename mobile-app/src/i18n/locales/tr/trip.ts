@@ -49,7 +49,7 @@ export const trip: Messages['trip'] = {
     },
   },
   plan: {
-    impaired: 'Hatta sorun var',
+    impaired: 'Bu hatta sorun var',
     editLine: 'Başka hat seç',
     exit: 'İneceğin durak',
     exitHint: 'Hatırlatma için bir durak seç',
@@ -61,7 +61,7 @@ export const trip: Messages['trip'] = {
     noChange: 'Aktarma yapma',
   },
   replace: {
-    title: 'Süren yolculuk değiştirilsin mi?',
+    title: 'Mevcut yolculuk değiştirilsin mi?',
     message: '%{line} yolculuğun sona erer.',
     action: 'Yeni yolculuk başlat',
     cancel: 'Mevcut yolculuk kalsın',
@@ -114,11 +114,11 @@ export const trip: Messages['trip'] = {
       other: '%{count} durak geçildi',
     },
     now: 'şimdi',
-    exit: 'in',
+    exit: 'iniş',
     change: 'aktarma',
     stopHint: 'Bu durağı konumun olarak ayarlar',
     footnote:
-      'Süreler yaklaşıktır. Konumunu düzeltmek için bir durağa dokun. Kırmızı nokta, arıza veya gecikme olan hattı gösterir.',
+      'Süreler yaklaşıktır. Konumunu düzeltmek için bir durağa dokun. Kırmızı nokta, aksaklık veya gecikme olan hattı gösterir.',
   },
   sections: {
     nextLeg: 'Aktarmadan sonra',

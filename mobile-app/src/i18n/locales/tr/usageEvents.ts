@@ -39,7 +39,7 @@ export const usageEvents: UsageEventLabels = {
       usageStatistics: 'Kullanım istatistikleri',
       usageCatalog: 'Neler sayılıyor',
       about: 'Hakkında ve yasal',
-      admin: 'Yönetim',
+      admin: 'Moderasyon',
     },
   },
   searchCompleted: {
