@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -13,18 +13,48 @@ const LOCATION_USAGE_DESCRIPTIONS = {
   tr: 'Gleisfunk yakınındaki istasyonları ve yolculuk sırasında sonraki durağını gösterir. Konumun bu telefonda kalır.',
 };
 
+/** Never shown. App Store Connect refuses a build without it, because expo-location links Core Motion. */
+const MOTION_USAGE_DESCRIPTION = 'Gleisfunk does not read your motion or fitness data.';
+
 /** Libraries and Expo's project template declare these; the app uses none of them. */
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_BACKGROUND_LOCATION',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // From the dependencies of expo-notifications: push, the install referrer and launcher badges.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 /** expo-task-manager adds the `fetch` background mode, which the app does not use. */
 function withLocationBackgroundModeOnly(config: ExpoConfig): ExpoConfig {
   return withInfoPlist(config, (plistConfig) => {
     plistConfig.modResults.UIBackgroundModes = ['location'];
+    return plistConfig;
+  });
+}
+
+/** expo-notifications adds it. Local notifications do not need it, and a free team cannot sign it. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (plistConfig) => {
+    delete plistConfig.modResults['aps-environment'];
     return plistConfig;
   });
 }
@@ -46,7 +76,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   const buildNumber = readBuildNumber();
   const notificationIcon = `${assetDirectory}/notification-icon.png`;
 
-  return withLocationBackgroundModeOnly({
+  const config: ExpoConfig = {
     name: 'Gleisfunk',
     slug: 'gleisfunk',
     version,
@@ -83,6 +113,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     },
     plugins: [
+      // Without the scene life cycle, an app that is built with Xcode 27 crashes at launch on iOS 27.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       'expo-font',
       ['expo-localization', { supportedLocales: Object.keys(LOCATION_USAGE_DESCRIPTIONS) }],
       [
@@ -91,7 +123,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           locationWhenInUsePermission: LOCATION_USAGE_DESCRIPTIONS.en,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: MOTION_USAGE_DESCRIPTION,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
           androidForegroundServiceIcon: notificationIcon,
@@ -110,7 +142,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     ],
     extra: { publisher: { name: PUBLISHER_NAME, contact: PUBLISHER_CONTACT } },
-  });
+  };
+  return withoutPushEntitlement(withLocationBackgroundModeOnly(config));
 }
 
 export default createAppConfig('./assets');

@@ -28,6 +28,11 @@ function runExpoTool(scriptPath, commandArguments, variables = {}) {
   return JSON.parse(output);
 }
 
+function readPackageFile(packageName, filePath) {
+  const packageDirectory = path.dirname(require.resolve(`${packageName}/package.json`));
+  return readFileSync(path.join(packageDirectory, filePath), 'utf8');
+}
+
 let config;
 
 beforeAll(() => {
@@ -57,8 +62,19 @@ describe('Info.plist', () => {
   });
 
   it('asks for location when in use, never always', () => {
-    const keys = Object.keys(getInfoPlist()).filter((key) => /^NS(Location|Motion)/.test(key));
+    const keys = Object.keys(getInfoPlist()).filter((key) => key.startsWith('NSLocation'));
     expect(keys).toEqual(['NSLocationWhenInUseUsageDescription']);
+  });
+
+  it('has the motion usage description that App Store Connect requires of expo-location', () => {
+    expect(getInfoPlist().NSMotionUsageDescription).toMatch(/does not read your motion/);
+  });
+
+  it('adopts the scene life cycle that the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = getInfoPlist().UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
   });
 
   it('explains the location permission in four languages', () => {
@@ -70,6 +86,12 @@ describe('Info.plist', () => {
 
   it('allows no unencrypted connection to the internet', () => {
     expect(getInfoPlist().NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  });
+});
+
+describe('the iOS entitlements', () => {
+  it('are empty, because all notifications are local', () => {
+    expect(config._internal.modResults.ios.entitlements).toEqual({});
   });
 });
 
@@ -101,6 +123,12 @@ describe('the Android manifest', () => {
     expect(getPermissions({ isRemoved: true })).toContain('ACCESS_BACKGROUND_LOCATION');
   });
 
+  it('blocks push messages', () => {
+    expect(getPermissions({ isRemoved: true })).toContain(
+      'com.google.android.c2dm.permission.RECEIVE',
+    );
+  });
+
   it('disables backups', () => {
     expect(getManifest().application[0].$['android:allowBackup']).toBe('false');
   });
@@ -112,11 +140,28 @@ describe('the Android manifest', () => {
   });
 });
 
+// Version 1.27.2, which Expo SDK 57 recommends, fails both tests.
+describe('react-native-maps on Android', () => {
+  const source = readPackageFile(
+    'react-native-maps',
+    'android/src/main/java/com/rnmaps/maps/MapView.java',
+  );
+
+  it('inserts a marker before others instead of overwriting one', () => {
+    expect(source.match(/features\.(add|set)\(index/g)).toEqual(['features.add(index']);
+  });
+
+  it('accepts mapPadding before the map is ready', () => {
+    expect(source).toMatch(/void applyBaseMapPadding\(.*\) \{\s*if \(map == null/);
+  });
+});
+
 describe('expo-task-manager on Android', () => {
   it('is patched not to persist the jobs that carry coordinates', () => {
-    const packageDirectory = path.dirname(require.resolve('expo-task-manager/package.json'));
-    const sourcePath = 'android/src/main/java/expo/modules/taskManager/TaskManagerUtils.java';
-    const source = readFileSync(path.join(packageDirectory, sourcePath), 'utf8');
+    const source = readPackageFile(
+      'expo-task-manager',
+      'android/src/main/java/expo/modules/taskManager/TaskManagerUtils.java',
+    );
     expect(source.match(/setPersisted\(\w+\)/g)).toEqual(['setPersisted(false)']);
   });
 
