@@ -3,6 +3,7 @@ import { seedReport, seedReports } from '@gleisfunk/dev/seed/reports';
 import { timetableIndex } from '@gleisfunk/dev/seed/timetable';
 import { createViewport } from '@gleisfunk/domain/src/map/testing/mapFixtures';
 import { NativeMapSurface } from '@gleisfunk/mobile-app/src/services/device/NativeMapSurface';
+import { isInBounds } from '@gleisfunk/timetable';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPrivateProject } from '../support/projects';
@@ -57,7 +58,10 @@ describe('with 3,000 stations in view', () => {
   it('mounts at most 100 markers', async () => {
     await showWholeCity();
 
-    expect(timetableIndex.findStationsInBounds(bounds).length).toBeGreaterThanOrEqual(3000);
+    const { stations } = timetableIndex.timetable;
+    expect(stations.filter((station) => isInBounds(station, bounds)).length).toBeGreaterThanOrEqual(
+      3000,
+    );
     expect(getMarkers().length).toBeLessThanOrEqual(100);
   });
 

@@ -58,6 +58,5 @@ export function createTimetableIndex(timetable: Timetable): TimetableIndex {
       getSpatialIndex()
         .findNearby(point, maxDistanceMeters)
         .map(({ item, distanceMeters }) => ({ station: item, distanceMeters })),
-    findStationsInBounds: (bounds) => getSpatialIndex().findInBounds(bounds),
   };
 }

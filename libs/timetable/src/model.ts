@@ -144,5 +144,4 @@ export interface TimetableIndex {
   getBoardingOptions(stationId: string): BoardingOption[];
   /** Nearest first. */
   findNearbyStations(point: Coordinates, maxDistanceMeters: number): NearbyStation[];
-  findStationsInBounds(bounds: Bounds): Station[];
 }

@@ -9,7 +9,6 @@ import {
 import type { Bounds, Coordinates } from './model';
 
 export interface SpatialIndex<Item> {
-  findInBounds(bounds: Bounds): Item[];
   /** Nearest first. */
   findNearby(
     point: Coordinates,
@@ -33,7 +32,6 @@ export function createSpatialIndex<Item extends Coordinates>(items: Item[]): Spa
   }
 
   return {
-    findInBounds,
     findNearby(point, maxDistanceMeters) {
       const latRadius = maxDistanceMeters / METERS_PER_DEGREE_LATITUDE;
       const lonRadius = maxDistanceMeters / getMetersPerDegreeLongitude(point.lat);

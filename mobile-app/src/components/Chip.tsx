@@ -13,7 +13,6 @@ interface ChipProps {
   onPress: () => void;
   icon?: IconName;
   isDisabled?: boolean;
-  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,6 +1,6 @@
 import type { Line, Mode } from '@gleisfunk/timetable';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatLineName } from '../i18n/formatTransit';
 import { useTranslation } from '../i18n/useTranslation';
@@ -27,14 +27,12 @@ interface LineBadgeProps {
   size?: keyof typeof SIZES;
   /** Swaps the fill and the text color, for use on a hero in the line's color. */
   isInverted?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function LineBadge({
   line,
   size = 'small',
   isInverted = false,
-  style,
 }: LineBadgeProps): ReactElement {
   const { t } = useTranslation();
   const { fill, text } = useMemo(() => getLineColors(line.color), [line.color]);
@@ -58,7 +56,6 @@ export function LineBadge({
           borderBottomRightRadius: bottomRight * height,
           borderBottomLeftRadius: bottomLeft * height,
         },
-        style,
       ]}
     >
       <AppText

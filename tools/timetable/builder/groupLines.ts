@@ -3,6 +3,7 @@ import {
   getElement,
   getMapValue,
   groupByKey,
+  isInBounds,
   MODES,
   type Mode,
   type TimetableDraft,
@@ -46,14 +47,11 @@ function areSameLine(first: LocatedRoute, second: LocatedRoute): boolean {
   );
 }
 
-function isInCity({ id, lat, lon }: SourceStop, { stopIdPrefix, bounds }: CityConfig): boolean {
+function isInCity(stop: SourceStop, { stopIdPrefix, bounds }: CityConfig): boolean {
   if (stopIdPrefix !== undefined) {
-    return id.startsWith(stopIdPrefix);
+    return stop.id.startsWith(stopIdPrefix);
   }
-  return (
-    !bounds ||
-    (lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east)
-  );
+  return !bounds || isInBounds(stop, bounds);
 }
 
 /**

@@ -11,6 +11,7 @@ import {
   type SelectedMarker,
 } from './marker';
 import { createLocatedReport, createSpreadReports, createViewport } from './testing/mapFixtures';
+import type { Viewport } from './viewport';
 
 const index = createTimetableIndex(decodeTimetable(snapshot));
 const selectMarkers = createMarkerSelector(index);
@@ -35,6 +36,10 @@ const MANY_REPORTS = createSpreadReports(500, index);
 function selectAtScale(metersPerPoint: number, contents: Partial<ReportContent>[] = []) {
   const reports = contents.map((content) => createLocatedReport(content, index));
   return selectMarkers(createViewport(ALEXANDERPLATZ_POSITION, metersPerPoint), reports);
+}
+
+function findStationsInView({ bounds }: Viewport) {
+  return index.timetable.stations.filter((station) => isInBounds(station, bounds));
 }
 
 function hasRailLine({ station }: SelectedMarker) {
@@ -160,7 +165,7 @@ describe('report badges', () => {
   it('counts every report within 100 markers on a tablet', () => {
     const viewport = createViewport(ALEXANDERPLATZ_POSITION, 35, { width: 1366, height: 1024 });
     const reports = MANY_REPORTS.filter(({ stationId }) =>
-      index.findStationsInBounds(viewport.bounds).some(({ id }) => id === stationId),
+      findStationsInView(viewport).some(({ id }) => id === stationId),
     );
 
     expect(selectMarkers(viewport, reports).flatMap((marker) => marker.reports)).toHaveLength(
@@ -212,7 +217,7 @@ describe('with 3,000 stations in view', () => {
     const describeMarker = ({ id, symbol, labelPlacement, reports: { length } }: SelectedMarker) =>
       `${id} ${symbol} ${labelPlacement} ${length}`;
     const before = new Set(selectMarkers(viewport, reports).map(describeMarker));
-    const stations = index.findStationsInBounds(viewport.bounds);
+    const stations = findStationsInView(viewport);
 
     const changeCounts = stations
       .filter((_, stationIndex) => stationIndex % 25 === 0)
