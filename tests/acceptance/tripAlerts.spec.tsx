@@ -1,17 +1,17 @@
 import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 
-import { createPrivateProject } from '../support/projects';
-import { launchApp, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { createReportContent, waitUntilOnline } from '../support/reportData';
 import { createRider } from '../support/rider';
 import { openTab, pressButton } from '../support/screenActions';
 import { DELAY_AHEAD, getPresented, receiveReport, startTrip } from '../support/tripActions';
 import { waitUntil } from '../support/waitUntil';
+import { launchOnlineApp } from './testing/launchOnlineApp';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -23,9 +23,7 @@ let project;
 let rider;
 
 beforeEach(async () => {
-  project = await createPrivateProject();
-  rider = await launchApp(project);
-  await waitUntilOnline(rider);
+  ({ project, rider } = await launchOnlineApp());
 });
 
 async function waitForReportDetail() {
@@ -82,7 +80,7 @@ describe('the in-app banner', () => {
     await waitUntil(() => screen.queryByTestId('alert-banner', { includeHiddenElements: true }));
     expect(hasTimeout()).toBe(false);
     fireEvent.press(screen.getByRole('button', { name: 'Keep riding' }));
-    await waitUntil(hasTimeout);
+    await waitFor(() => expect(hasTimeout()).toBe(true));
     setTimeoutSpy.mockRestore();
   });
 

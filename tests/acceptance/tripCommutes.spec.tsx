@@ -1,11 +1,9 @@
 import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { MINUTE_MS, getLegPlan } from '@gleisfunk/domain';
 import { createBerlinTrip } from '@gleisfunk/domain/src/trip/testing/tripFixtures';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { createPrivateProject } from '../support/projects';
-import { launchApp, renderApp } from '../support/renderApp';
-import { waitUntilOnline } from '../support/reportData';
+import { renderApp } from '../support/renderApp';
 import { enterText, openTab, pressButton, selectRadio } from '../support/screenActions';
 import {
   advanceTime,
@@ -16,14 +14,13 @@ import {
 } from '../support/tripActions';
 import { U1_PLAN, U8_PLAN } from '../support/tripData';
 import { waitForNextStop } from '../support/tripScreen';
+import { launchOnlineApp } from './testing/launchOnlineApp';
 
 let project;
 let rider;
 
 beforeEach(async () => {
-  project = await createPrivateProject();
-  rider = await launchApp(project);
-  await waitUntilOnline(rider);
+  ({ project, rider } = await launchOnlineApp());
   await openTab('Trip');
 });
 
@@ -104,7 +101,9 @@ it('lets a rider whose train stood in a tunnel go back to the true stop', async 
   advanceTime(rider, 15 * MINUTE_MS);
   await pressButton('4 stops passed');
   await pressButton('Jannowitzbrücke');
-  await waitForNextStop('Heinrich-Heine-Str.');
+  await waitFor(() =>
+    expect(screen.getByTestId('next-stop')).toHaveTextContent('Heinrich-Heine-Str.'),
+  );
 });
 
 it('turns a rider in the wrong direction around, with the same exit and change', async () => {

@@ -2,19 +2,16 @@ import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { createPrivateProject } from '../support/projects';
-import { launchApp } from '../support/renderApp';
-import { waitUntilOnline } from '../support/reportData';
 import { enterText, openTab, pressButton, selectRadio } from '../support/screenActions';
 import { getTrip, moveRider, startTrip } from '../support/tripActions';
 import { U1_PLAN, U8_PLAN } from '../support/tripData';
 import { waitForNextStop } from '../support/tripScreen';
+import { launchOnlineApp } from './testing/launchOnlineApp';
 
 let rider;
 
 beforeEach(async () => {
-  rider = await launchApp(await createPrivateProject());
-  await waitUntilOnline(rider);
+  ({ rider } = await launchOnlineApp());
   await openTab('Trip');
 });
 
@@ -23,7 +20,7 @@ function getTimeline() {
 }
 
 describe('starting a trip', () => {
-  it('works from the station search, with an exit and a planned change', async () => {
+  it('is possible from the station search, with an exit and a planned change', async () => {
     await enterText('Search stations', 'alexanderplatz');
     await pressButton(/^Alexanderplatz(?![/\w])/);
     await pressButton(/^U-Bahn U8 toward Hermannstr/);
@@ -40,13 +37,15 @@ describe('starting a trip', () => {
     ).toBeOnTheScreen();
   });
 
-  it('works from the nearby stations', async () => {
+  it('is possible from the nearby stations', async () => {
     rider.location.setPosition({ lat: 52.5037, lon: 13.4109 });
     await pressButton(/Show nearby stations/);
     await pressButton(/^Moritzplatz/);
     await pressButton(/^U-Bahn U8 toward Hermannstr/);
     await pressButton('Start trip');
-    await waitForNextStop('Kottbusser Tor');
+    await waitFor(() =>
+      expect(screen.getByTestId('next-stop')).toHaveTextContent('Kottbusser Tor'),
+    );
   });
 
   it('takes one tap from the recent trips', async () => {
@@ -108,7 +107,7 @@ describe('changing the line', () => {
     await openChangeLine(4);
     await screen.findByText(/m walk to Adalbertstr/);
     await pressButton(/^Bus M29 toward Roseneck/);
-    await waitForNextStop('Oranienplatz');
+    await waitFor(() => expect(screen.getByTestId('next-stop')).toHaveTextContent('Oranienplatz'));
   });
 
   it('lets the rider correct the current station to a stop of the route', async () => {
@@ -116,7 +115,9 @@ describe('changing the line', () => {
     await pressButton('Change current station');
     await selectRadio('Hermannplatz');
     await pressButton(/^U-Bahn U7 toward Rudow/);
-    await waitForNextStop('Rathaus Neukölln');
+    await waitFor(() =>
+      expect(screen.getByTestId('next-stop')).toHaveTextContent('Rathaus Neukölln'),
+    );
   });
 
   it('lets the rider correct the current station to one off the route', async () => {
@@ -125,14 +126,18 @@ describe('changing the line', () => {
     await enterText('Search stations', 'stadtmitte');
     await pressButton(/^Stadtmitte/);
     await pressButton(/^U-Bahn U2 toward Pankow/);
-    await waitForNextStop('Hausvogteiplatz');
+    await waitFor(() =>
+      expect(screen.getByTestId('next-stop')).toHaveTextContent('Hausvogteiplatz'),
+    );
   });
 
   it('continues by replacement bus with the same stops', async () => {
     await openChangeLine(1);
     await pressButton(/Continue by replacement bus/);
     await screen.findByText('Replacement bus');
-    await waitForNextStop('Heinrich-Heine-Str.');
+    await waitFor(() =>
+      expect(screen.getByTestId('next-stop')).toHaveTextContent('Heinrich-Heine-Str.'),
+    );
   });
 
   it('offers a planned change with one tap on reaching it', async () => {
@@ -140,7 +145,9 @@ describe('changing the line', () => {
     moveRider(rider, 1);
     moveRider(rider, 4);
     await pressButton('Change to U1');
-    await waitForNextStop('Görlitzer Bahnhof');
+    await waitFor(() =>
+      expect(screen.getByTestId('next-stop')).toHaveTextContent('Görlitzer Bahnhof'),
+    );
   });
 });
 

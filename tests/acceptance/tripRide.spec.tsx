@@ -5,9 +5,7 @@ import { createTimetableIndex } from '@gleisfunk/timetable';
 import { createTestTimetable } from '@gleisfunk/timetable/src/testing/createTestTimetable';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { createPrivateProject } from '../support/projects';
-import { launchApp, renderApp } from '../support/renderApp';
-import { readDocuments, waitUntilOnline } from '../support/reportData';
+import { renderApp } from '../support/renderApp';
 import { openTab, pressButton } from '../support/screenActions';
 import {
   DELAY_AHEAD,
@@ -20,14 +18,14 @@ import { TestMapSurface } from '../support/TestMapSurface';
 import { U1_PLAN, U8_PLAN } from '../support/tripData';
 import { waitForNextStop } from '../support/tripScreen';
 import { waitUntil } from '../support/waitUntil';
+import { launchOnlineApp } from './testing/launchOnlineApp';
+import { waitForDocument } from './testing/reportSteps';
 
 let project;
 let rider;
 
 beforeEach(async () => {
-  project = await createPrivateProject();
-  rider = await launchApp(project);
-  await waitUntilOnline(rider);
+  ({ project, rider } = await launchOnlineApp());
   await openTab('Trip');
 });
 
@@ -88,15 +86,15 @@ describe('the timeline', () => {
     ]);
   });
 
-  it('survives a restart', async () => {
+  it('keeps its position after a restart', async () => {
     moveRider(rider, 2);
     await rider.restart();
     await renderApp(rider);
     await openTab('Trip');
-    await waitForNextStop('Moritzplatz');
+    await waitFor(() => expect(screen.getByTestId('next-stop')).toHaveTextContent('Moritzplatz'));
   });
 
-  it('survives a timetable refresh that removes its line and stations', async () => {
+  it('stays usable after a timetable refresh that removes its line and stations', async () => {
     await receiveReport(project, rider, DELAY_AHEAD);
     const lines = [{ id: 'X1', directions: { east: ['A', 'B'] } }];
     rider.stores.timetable.setState({
@@ -128,7 +126,9 @@ describe('with location denied', () => {
 
   it('corrects the position by a tap on a stop', async () => {
     await pressButton(/^Moritzplatz, /);
-    await waitForNextStop('Kottbusser Tor');
+    await waitFor(() =>
+      expect(screen.getByTestId('next-stop')).toHaveTextContent('Kottbusser Tor'),
+    );
   });
 
   it('asks for the arrival when the estimate reaches the exit', async () => {
@@ -151,7 +151,7 @@ it('reports in two taps, with the station, line and direction filled in', async 
   await waitForNextStop('Heinrich-Heine-Str.');
   await pressButton('Report: Crowding');
   await pressButton('Send report');
-  expect(await waitUntil(async () => (await readDocuments(project, 'reports'))[0])).toMatchObject({
+  expect(await waitForDocument(project, 'reports')).toMatchObject({
     ...U8_SOUTHBOUND,
     type: 'crowding',
     stationId: STATIONS.jannowitzbruecke,
@@ -176,7 +176,7 @@ describe('"Still true?"', () => {
   ])('sends "%s" as a vote', async (label, kind) => {
     moveRider(rider, 2);
     await pressButton(label);
-    expect(await waitUntil(async () => (await readDocuments(project, 'votes'))[0])).toMatchObject({
+    expect(await waitForDocument(project, 'votes')).toMatchObject({
       kind,
     });
   });
