@@ -2,7 +2,6 @@ import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { seedReport } from '@gleisfunk/dev/seed/reports';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
 import { screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 
 import {
   createRegisteredRider,
@@ -13,20 +12,9 @@ import {
 } from '../support/accounts';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
-import {
-  createReportContent,
-  readDocuments,
-  waitForEmptyOutbox,
-  waitUntilOnline,
-} from '../support/reportData';
+import { readDocuments, waitUntilOnline } from '../support/reportData';
 import { enterText, openTab, pressButton } from '../support/screenActions';
-
-async function publishReport(rider) {
-  const reportId = randomUUID();
-  await rider.stores.outbox.getState().submitReport(reportId, createReportContent());
-  await waitForEmptyOutbox(rider);
-  return reportId;
-}
+import { publishReport } from './testing/reportSteps';
 
 async function submitDeletion(rider, password) {
   await renderApp(rider);

@@ -1,14 +1,14 @@
 import { seedBadgeProgress, seedProfile, seedWeeklyScore } from '@gleisfunk/dev/seed/accounts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 
 import { createCredentials, createRegisteredRider } from '../support/accounts';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
-import { createReportContent, waitForEmptyOutbox, waitUntilOnline } from '../support/reportData';
+import { waitForEmptyOutbox, waitUntilOnline } from '../support/reportData';
 import { createRider } from '../support/rider';
 import { enterText, openTab, pressButton } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
+import { publishReport } from './testing/reportSteps';
 
 const OPT_IN_SWITCH = { name: 'Show me in the weekly list' };
 
@@ -39,9 +39,7 @@ it('check 5: two confirmations give the author a point, and 5 points show the An
   const { rider } = await openBadges(project, 4);
   expect(screen.getByText('4 reliable reports')).toBeOnTheScreen();
   expect(screen.getByLabelText('Anchor, unlocks at 5 points')).toBeOnTheScreen();
-  const reportId = randomUUID();
-  await rider.stores.outbox.getState().submitReport(reportId, createReportContent());
-  await waitForEmptyOutbox(rider);
+  const reportId = await publishReport(rider);
 
   await confirmAsNewRider(project, reportId);
   await confirmAsNewRider(project, reportId);

@@ -8,7 +8,7 @@ import { acquireSharedProject, createPrivateProject } from '../support/projects'
 import { launchApp } from '../support/renderApp';
 import { readDocuments } from '../support/reportData';
 import { pressButton, selectRadio } from '../support/screenActions';
-import { waitUntil } from '../support/waitUntil';
+import { waitForDocument } from './testing/reportSteps';
 
 const stationId = STATIONS.alexanderplatz;
 
@@ -36,7 +36,7 @@ async function postAtPrecisePoint(project) {
   });
   await pressButton('Use this point');
   await sendCrowdingReport();
-  return waitUntil(async () => (await readDocuments(project, 'reports'))[0]);
+  return waitForDocument(project, 'reports');
 }
 
 it('check 1: shows the reports of a station on a fresh install without a sign-in', async () => {

@@ -1,5 +1,5 @@
 import { STATIONS } from '@gleisfunk/dev/seed/berlin';
-import { seedReports, type ReportSeed } from '@gleisfunk/dev/seed/reports';
+import type { ReportSeed } from '@gleisfunk/dev/seed/reports';
 import { getCenter, getEnclosingBounds } from '@gleisfunk/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
@@ -8,20 +8,13 @@ import { createPrivateProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
 import { createReportContent } from '../support/reportData';
 import { pressButton } from '../support/screenActions';
+import { launchWithReports } from './testing/launchOnlineApp';
 
 const { alexanderplatz, jannowitzbruecke, stadtmitte } = STATIONS;
 const RIDER_POSITION = { lat: 52.4991234, lon: 13.4176543 };
 const TEMPELHOFER_FELD = { pointLat: 52.474, pointLon: 13.403 };
 const CITY_BOUNDS = getEnclosingBounds([{ lat: 52.51, lon: 13.4 }], 30_000);
 const MANUAL_SEARCH_MESSAGE = 'You can search for a station by name or pick it on the map.';
-
-async function launchWithReports(reports: ReportSeed[] = []) {
-  const project = await createPrivateProject();
-  await seedReports(project.firestore, reports);
-  const rider = await launchApp(project);
-  await screen.findByText(/^Live/);
-  return rider;
-}
 
 const getCameraBounds = () => screen.getByTestId('map-surface').props.bounds;
 const moveCamera = (bounds: object) =>
@@ -35,7 +28,7 @@ function getListedStationIds() {
 
 describe('Locate me', () => {
   async function denyLocation() {
-    const rider = await launchWithReports();
+    const { rider } = await launchWithReports();
     rider.location.setPromptAnswer('denied');
     await pressButton('Locate me');
     return rider;
@@ -57,13 +50,13 @@ describe('Locate me', () => {
   });
 
   it('asks for no permission before the tap', async () => {
-    const rider = await launchWithReports();
+    const { rider } = await launchWithReports();
 
     expect(rider.location.getPromptCount()).toBe(0);
   });
 
   it('centers the map without tracking or storing the position', async () => {
-    const rider = await launchWithReports();
+    const { rider } = await launchWithReports();
     rider.location.setPosition(RIDER_POSITION);
 
     await pressButton('Locate me');
@@ -79,7 +72,7 @@ describe('Locate me', () => {
   });
 
   it('offers the system settings if the permission is blocked', async () => {
-    const rider = await launchWithReports();
+    const { rider } = await launchWithReports();
     rider.location.setPermission('blocked');
 
     await pressButton('Locate me');
@@ -98,7 +91,7 @@ describe('Locate me', () => {
   });
 
   it('leaves the camera in the city if the rider is outside the network', async () => {
-    const rider = await launchWithReports();
+    const { rider } = await launchWithReports();
     const initialBounds = getCameraBounds();
     rider.location.setPosition({ lat: 48.137, lon: 11.575 });
 
@@ -109,7 +102,7 @@ describe('Locate me', () => {
   });
 
   it('counts the answer to the prompt once', async () => {
-    const rider = await launchWithReports();
+    const { rider } = await launchWithReports();
     rider.stores.usage.getState().setConsent(true);
     rider.location.setPosition(RIDER_POSITION);
 
@@ -200,7 +193,7 @@ describe('Happening now', () => {
   });
 
   it('keeps the list offline, with the time of the last update', async () => {
-    const rider = await launchWithReports(REPORTS);
+    const { rider } = await launchWithReports(REPORTS);
 
     rider.network.disconnect();
 
@@ -209,7 +202,7 @@ describe('Happening now', () => {
   });
 
   it('says in its header that a queued report is not sent yet', async () => {
-    const rider = await launchWithReports(REPORTS);
+    const { rider } = await launchWithReports(REPORTS);
     rider.network.disconnect();
 
     await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent());

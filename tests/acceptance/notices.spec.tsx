@@ -7,6 +7,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
 import { openTab } from '../support/screenActions';
+import { advanceTime } from '../support/tripActions';
 import { waitUntil } from '../support/waitUntil';
 
 const TITLE = 'Cup match at Olympiastadion';
@@ -27,9 +28,7 @@ async function launchWithNotices(...notices) {
 }
 
 function setTime(rider, isoTime) {
-  const { getNow, tick } = rider.stores.clock.getState();
-  rider.clock.advance(Date.parse(isoTime) - getNow());
-  tick();
+  advanceTime(rider, Date.parse(isoTime) - rider.stores.clock.getState().getNow());
 }
 
 it('shows a banner with the ticket reminder on the map', async () => {

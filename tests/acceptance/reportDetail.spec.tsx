@@ -2,19 +2,13 @@ import { seedReport } from '@gleisfunk/dev/seed/reports';
 import { MINUTE_MS } from '@gleisfunk/domain';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
 import { screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
-import {
-  ALEXANDERPLATZ_ID,
-  createReportContent,
-  readDocuments,
-  waitForEmptyOutbox,
-  waitUntilOnline,
-} from '../support/reportData';
+import { ALEXANDERPLATZ_ID, readDocuments, waitUntilOnline } from '../support/reportData';
 import { pressButton } from '../support/screenActions';
-import { waitUntil } from '../support/waitUntil';
+import { advanceTime } from '../support/tripActions';
+import { publishReport, waitForDocument } from './testing/reportSteps';
 
 async function openSeededReport(fields?) {
   const project = await createPrivateProject();
@@ -29,15 +23,8 @@ async function openSeededReport(fields?) {
 
 async function publishOwnReport(project) {
   const rider = await launchApp(project);
-  const reportId = randomUUID();
-  await rider.stores.outbox.getState().submitReport(reportId, createReportContent());
-  await waitForEmptyOutbox(rider);
+  const reportId = await publishReport(rider);
   return { rider, reportId };
-}
-
-function advanceClock(rider, minutes) {
-  rider.clock.advance(minutes * MINUTE_MS);
-  rider.stores.clock.getState().tick();
 }
 
 it('shows markup, a placeholder and a URL in a comment as plain text', async () => {
@@ -51,7 +38,7 @@ it('shows markup, a placeholder and a URL in a comment as plain text', async () 
 it('updates the age as time passes', async () => {
   const { rider } = await openSeededReport({ ageMinutes: 2 });
 
-  advanceClock(rider, 5);
+  advanceTime(rider, 5 * MINUTE_MS);
 
   expect(await screen.findByText('7 min ago')).toBeOnTheScreen();
 });
@@ -64,7 +51,7 @@ it.each([
 
   await pressButton(label);
 
-  const vote = await waitUntil(async () => (await readDocuments(project, 'votes'))[0]);
+  const vote = await waitForDocument(project, 'votes');
   expect(vote.kind).toBe(kind);
 });
 
@@ -93,7 +80,7 @@ it('says that the open report has expired, also offline', async () => {
   const { rider } = await openSeededReport({ ageMinutes: 25 });
   rider.network.disconnect();
 
-  advanceClock(rider, 6);
+  advanceTime(rider, 6 * MINUTE_MS);
 
   expect(await screen.findByText('This report has expired')).toBeOnTheScreen();
 });

@@ -1,25 +1,15 @@
 import { STATIONS, U8_SOUTHBOUND } from '@gleisfunk/dev/seed/berlin';
 import { seedInspectionStats } from '@gleisfunk/dev/seed/inspectionStats';
-import { seedReports, type ReportSeed } from '@gleisfunk/dev/seed/reports';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createPrivateProject } from '../support/projects';
-import { launchApp } from '../support/renderApp';
 import { pressButton } from '../support/screenActions';
+import { launchWithReports } from './testing/launchOnlineApp';
 
 const stationId = STATIONS.alexanderplatz;
 const CHARLOTTENBURG = 'de:11000:900024101';
 const SEGLERWEG = 'de:11000:900053251';
 const WILMERSDORFER_STRASSE = 'de:11000:900024202';
-
-async function launchWithReports(reports: ReportSeed[] = []) {
-  const project = await createPrivateProject();
-  await seedReports(project.firestore, reports);
-  const rider = await launchApp(project);
-  await screen.findByText(/^Live/);
-  return { project, rider };
-}
 
 const openStation = (id: string) => act(() => navigationRef.navigate('Station', { stationId: id }));
 const openLine = (lineId: string) => act(() => navigationRef.navigate('Line', { lineId }));

@@ -3,15 +3,15 @@ import { timetableIndex } from '@gleisfunk/dev/seed/timetable';
 import { SECOND_MS } from '@gleisfunk/domain';
 import { getRoutePoint, movePoint } from '@gleisfunk/domain/src/trip/testing/tripFixtures';
 import { screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 
 import { createPrivateProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
-import { createReportContent, waitForEmptyOutbox, waitUntilOnline } from '../support/reportData';
+import { waitUntilOnline } from '../support/reportData';
 import { startRequestRecorder } from '../support/requestRecorder';
 import { openTab, pressButton } from '../support/screenActions';
 import { DELAY_AHEAD, getTrip, receiveReport, startTrip } from '../support/tripActions';
 import { U1_PLAN, U8_PLAN, getLeg } from '../support/tripData';
+import { publishReport } from './testing/reportSteps';
 
 const ROUTE_LEGS = [getLeg(U8_PLAN), getLeg(U1_PLAN)];
 const ROUTE_TERMS = ROUTE_LEGS.flatMap(({ line, stops }) => [
@@ -101,8 +101,7 @@ it('names no line or stop of the trip in a request or event', async () => {
 
 describe('the recording shows what the rider does send', () => {
   async function sendReport(fields) {
-    await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent(fields));
-    await waitForEmptyOutbox(rider);
+    await publishReport(rider, fields);
     return recorder.getSentBytes();
   }
 

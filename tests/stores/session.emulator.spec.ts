@@ -1,13 +1,10 @@
-import { LOOPBACK_HOST } from '@gleisfunk/dev/emulators/config';
 import { seedReport } from '@gleisfunk/dev/seed/reports';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 
-import { addCleanup } from '../support/cleanup';
 import { createPrivateProject } from '../support/projects';
 import { ALEXANDERPLATZ_ID, readDocuments, waitUntilOnline } from '../support/reportData';
 import { createRider } from '../support/rider';
 import { waitUntil } from '../support/waitUntil';
+import { startRefusingAuthServer } from './testing/refusingAuthServer';
 
 let project;
 
@@ -19,17 +16,6 @@ function createRiderWithoutAuth() {
   return createRider(project, {
     beforeStart: ({ network }) => network.proxies.auth.setMode('refuse'),
   });
-}
-
-/** Answers as Firebase Auth does when anonymous sign-in is disabled. */
-async function startRefusingAuthServer() {
-  const server = createServer((_request, response) => {
-    response.writeHead(400, { 'Content-Type': 'application/json' });
-    response.end(JSON.stringify({ error: { code: 400, message: 'ADMIN_ONLY_OPERATION' } }));
-  });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
-  addCleanup(() => void server.close());
-  return { host: LOOPBACK_HOST, port: server.address().port };
 }
 
 it('keeps the uid and the emoji after a restart', async () => {
