@@ -17,7 +17,7 @@ export interface ReportSeed extends Partial<Report> {
   reviewStatus?: ReviewStatus;
 }
 
-function createReport({ ageMinutes = 0, ...fields }: Omit<ReportSeed, 'authorId'>): Report {
+function createSeededReport({ ageMinutes = 0, ...fields }: Omit<ReportSeed, 'authorId'>): Report {
   const report = {
     id: randomUUID(),
     authorEmoji: '🦊',
@@ -44,7 +44,7 @@ function createReport({ ageMinutes = 0, ...fields }: Omit<ReportSeed, 'authorId'
 
 function addReportWrites(firestore: Firestore, batch: WriteBatch, seed: ReportSeed): Report {
   const { authorId = `seed-${randomUUID()}`, ...reportFields } = seed;
-  const report = createReport(reportFields);
+  const report = createSeededReport(reportFields);
   const { id, createdAt, expiresAt, ...fields } = report;
   batch.set(firestore.collection(COLLECTIONS.reports).doc(id), {
     ...fields,

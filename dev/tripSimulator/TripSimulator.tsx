@@ -23,12 +23,12 @@ interface TripSimulatorProps {
 export function TripSimulator(props: TripSimulatorProps): ReactElement {
   return (
     <Suspense>
-      <ActiveTripGate {...props} />
+      <ActiveTripControls {...props} />
     </Suspense>
   );
 }
 
-function ActiveTripGate(props: TripSimulatorProps): ReactElement | null {
+function ActiveTripControls(props: TripSimulatorProps): ReactElement | null {
   const stores = use(props.stores);
   const trip = useSyncExternalStore(stores.trip.subscribe, () => stores.trip.getState().trip);
   return trip && <Controls {...props} stores={stores} trip={trip} />;

@@ -18,7 +18,7 @@ import { findUserId } from '../testing/findUserId';
 import {
   ALEXANDERPLATZ_ID,
   createProfileData,
-  describeRefusal,
+  createRefusalMatcher,
   readCollection,
   readDocument,
   seedFollowers,
@@ -70,7 +70,7 @@ describe('authorization', () => {
     'refuses %s to a signed-out caller',
     async (name) => {
       await expect(createFunctionsClient().callFunction(name)).rejects.toMatchObject(
-        describeRefusal('signInRequired'),
+        createRefusalMatcher('signInRequired'),
       );
     },
   );
@@ -78,13 +78,15 @@ describe('authorization', () => {
   it('refuses a sign-in code to an anonymous rider', async () => {
     const { callFunction } = await createAnonymousClient();
     await expect(callFunction('createSignInCode')).rejects.toMatchObject(
-      describeRefusal('accountRequired'),
+      createRefusalMatcher('accountRequired'),
     );
   });
 
   it.each(MODERATOR_CALLABLES)('refuses %s to a rider', async (name) => {
     const { callFunction } = await createRegisteredClient();
-    await expect(callFunction(name)).rejects.toMatchObject(describeRefusal('moderatorRequired'));
+    await expect(callFunction(name)).rejects.toMatchObject(
+      createRefusalMatcher('moderatorRequired'),
+    );
   });
 
   it.each([
@@ -93,7 +95,7 @@ describe('authorization', () => {
   ])('refuses a moderator with the role %j', async (role) => {
     const { callFunction } = await createModeratorClient(await acquireSharedProject(), role);
     await expect(callFunction('deleteEventNotice', { id: 'notice' })).rejects.toMatchObject(
-      describeRefusal('moderatorRequired'),
+      createRefusalMatcher('moderatorRequired'),
     );
   });
 
@@ -102,7 +104,7 @@ describe('authorization', () => {
     async (request) => {
       const { callFunction } = await createAnonymousClient();
       await expect(callFunction('withdrawReport', request)).rejects.toMatchObject(
-        describeRefusal('invalidRequest'),
+        createRefusalMatcher('invalidRequest'),
       );
     },
   );

@@ -88,6 +88,6 @@ export async function readCollection(firestore: Firestore, path: string) {
 }
 
 /** Matches the error of a refused callable. */
-export function describeRefusal(reason: string) {
+export function createRefusalMatcher(reason: string) {
   return { details: { reason } };
 }

@@ -25,7 +25,7 @@ export function useCamera(
   /** The last non-zero size; the element of an inactive screen has none. */
   const size = useRef<Size | null>(null);
   const requestedBounds = useRef(initialBounds);
-  const reportViewport = useEffectEvent(onViewportChange);
+  const emitViewportChange = useEffectEvent(onViewportChange);
 
   useImperativeHandle(ref, () => ({
     fitBounds(bounds) {
@@ -45,7 +45,7 @@ export function useCamera(
       .on('zoom', (event: ZoomEvent) => setTransform(event.transform))
       .on('end', (event: ZoomEvent) => {
         if (size.current) {
-          reportViewport(getVisibleBounds(event.transform, size.current));
+          emitViewportChange(getVisibleBounds(event.transform, size.current));
         }
       });
 

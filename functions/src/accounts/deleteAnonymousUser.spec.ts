@@ -4,7 +4,7 @@ import type { Auth } from 'firebase-admin/auth';
 import { signInAnonymously } from 'firebase/auth';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { describeRefusal } from '../../testing/fixtures';
+import { createRefusalMatcher } from '../../testing/fixtures';
 import { createFunctionsClient } from '../../testing/functionsClient';
 import { deleteAnonymousUser } from './deleteAnonymousUser';
 
@@ -32,13 +32,13 @@ it('succeeds when it is repeated', async () => {
 it('refuses a user who has linked an account since idToken was issued', async () => {
   await auth.updateUser(uid, { email: `${randomUUID()}@example.com`, password: randomUUID() });
   await expect(deleteAnonymousUser(auth, { idToken })).rejects.toMatchObject(
-    describeRefusal('invalidRequest'),
+    createRefusalMatcher('invalidRequest'),
   );
   expect(await auth.getUser(uid)).toMatchObject({ uid });
 });
 
 it('refuses a malformed idToken', async () => {
   await expect(deleteAnonymousUser(auth, { idToken: 'text' })).rejects.toMatchObject(
-    describeRefusal('invalidRequest'),
+    createRefusalMatcher('invalidRequest'),
   );
 });

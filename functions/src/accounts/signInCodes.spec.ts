@@ -3,7 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { describeRefusal, NOW } from '../../testing/fixtures';
+import { createRefusalMatcher, NOW } from '../../testing/fixtures';
 import { createSignInCode } from './createSignInCode';
 import { redeemSignInCode } from './redeemSignInCode';
 
@@ -28,7 +28,7 @@ async function redeemCode(code: string, { now = NOW, userId = 'secondPhone' } = 
 
 async function exhaustAttempts() {
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
-    await expect(redeemCode('0000')).rejects.toMatchObject(describeRefusal('invalidCode'));
+    await expect(redeemCode('0000')).rejects.toMatchObject(createRefusalMatcher('invalidCode'));
   }
 }
 
@@ -50,12 +50,14 @@ describe('createSignInCode', () => {
   it('invalidates the previous code', async () => {
     const previousCode = await createCode();
     await createCode();
-    await expect(redeemCode(previousCode)).rejects.toMatchObject(describeRefusal('invalidCode'));
+    await expect(redeemCode(previousCode)).rejects.toMatchObject(
+      createRefusalMatcher('invalidCode'),
+    );
   });
 
   it('refuses a deleted account', async () => {
     await firestore.doc(`deletionTombstones/${accountId}`).set({});
-    await expect(createCode()).rejects.toMatchObject(describeRefusal('accountDeleted'));
+    await expect(createCode()).rejects.toMatchObject(createRefusalMatcher('accountDeleted'));
   });
 });
 
@@ -68,7 +70,7 @@ describe('redeemSignInCode', () => {
   it('refuses a code after 5 minutes', async () => {
     await expect(
       redeemCode(await createCode(), { now: NOW + 5 * MINUTE_MS }),
-    ).rejects.toMatchObject(describeRefusal('invalidCode'));
+    ).rejects.toMatchObject(createRefusalMatcher('invalidCode'));
   });
 
   it('accepts a code once when two phones redeem it at the same time', async () => {
@@ -83,13 +85,13 @@ describe('redeemSignInCode', () => {
   it('refuses the code of an account that was deleted before its cleanup ran', async () => {
     const code = await createCode();
     await auth.deleteUser(accountId);
-    await expect(redeemCode(code)).rejects.toMatchObject(describeRefusal('invalidCode'));
+    await expect(redeemCode(code)).rejects.toMatchObject(createRefusalMatcher('invalidCode'));
   });
 
   it('refuses the 6th attempt, even with a valid code', async () => {
     await exhaustAttempts();
     await expect(redeemCode(await createCode())).rejects.toMatchObject(
-      describeRefusal('tooManyAttempts'),
+      createRefusalMatcher('tooManyAttempts'),
     );
   });
 
@@ -101,7 +103,7 @@ describe('redeemSignInCode', () => {
   it('allows attempts again after 15 minutes', async () => {
     await exhaustAttempts();
     await expect(redeemCode('0000', { now: NOW + 15 * MINUTE_MS })).rejects.toMatchObject(
-      describeRefusal('invalidCode'),
+      createRefusalMatcher('invalidCode'),
     );
   });
 });

@@ -7,7 +7,7 @@ import { countVotes } from '../reports/countVotes';
 import { expireReports } from '../reports/expireReports';
 import {
   ALEXANDERPLATZ_ID,
-  describeRefusal,
+  createRefusalMatcher,
   NOW,
   readCollection,
   readDocument,
@@ -80,7 +80,7 @@ it('removes a report from the history when it is hidden after its expiry', async
 
 it('refuses to keep a report that a moderator has hidden', async () => {
   await callModerate('hide');
-  await expect(callModerate('keep')).rejects.toMatchObject(describeRefusal('alreadyReviewed'));
+  await expect(callModerate('keep')).rejects.toMatchObject(createRefusalMatcher('alreadyReviewed'));
 });
 
 it.each<ModerationAction[]>([
@@ -101,11 +101,11 @@ it('logs a decision once', async () => {
 
 it('refuses a missing report', async () => {
   await expect(callModerate('hide', { reportId: 'missing' })).rejects.toMatchObject(
-    describeRefusal('reportNotFound'),
+    createRefusalMatcher('reportNotFound'),
   );
 });
 
 it('refuses a moderator whose account is deleted', async () => {
   await firestore.doc('deletionTombstones/moderator').set({});
-  await expect(callModerate('hide')).rejects.toMatchObject(describeRefusal('accountDeleted'));
+  await expect(callModerate('hide')).rejects.toMatchObject(createRefusalMatcher('accountDeleted'));
 });

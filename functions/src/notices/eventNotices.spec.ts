@@ -3,7 +3,7 @@ import { eventNoticeSchema } from '@gleisfunk/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createPrivateProject } from '../../../tests/support/projects';
-import { describeRefusal, NOW, readCollection } from '../../testing/fixtures';
+import { createRefusalMatcher, NOW, readCollection } from '../../testing/fixtures';
 import { deleteEventNotice, saveEventNotice } from './eventNotices';
 
 let firestore: Firestore;
@@ -49,7 +49,7 @@ it('keeps several notices on one day', async () => {
 
 it('refuses an invalid notice, names the field and stores nothing', async () => {
   await expect(saveNotice('notice', { date: '2026-07-07' })).rejects.toMatchObject({
-    ...describeRefusal('invalidNotice'),
+    ...createRefusalMatcher('invalidNotice'),
     message: 'Invalid fields: {"date":"pastDate"}',
   });
   expect(await readNotices()).toEqual([]);

@@ -5,7 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { createPrivateProject } from '../../../tests/support/projects';
 import {
   ALEXANDERPLATZ_ID,
-  describeRefusal,
+  createRefusalMatcher,
   NOW,
   readCollection,
   readDocument,
@@ -54,11 +54,11 @@ it.each([
   ['reportNotFound', { reportId: 'missing' }],
   ['reportEnded', { now: NOW + HOUR_MS }],
 ])('refuses with %s for %j', async (reason, call) => {
-  await expect(callWithdraw(call)).rejects.toMatchObject(describeRefusal(reason));
+  await expect(callWithdraw(call)).rejects.toMatchObject(createRefusalMatcher(reason));
   expect(await readDocument(firestore, 'reports/report')).toMatchObject({ state: 'active' });
 });
 
 it('does not let the author take a hidden report out of review', async () => {
   await firestore.doc('reports/report').update({ state: 'hidden' });
-  await expect(callWithdraw()).rejects.toMatchObject(describeRefusal('reportEnded'));
+  await expect(callWithdraw()).rejects.toMatchObject(createRefusalMatcher('reportEnded'));
 });

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createPrivateProject } from '../../../tests/support/projects';
 import { findUserId } from '../../testing/findUserId';
-import { describeRefusal, NOW, readCollection, readDocument } from '../../testing/fixtures';
+import { createRefusalMatcher, NOW, readCollection, readDocument } from '../../testing/fixtures';
 import { recordUsageBatch } from './recordUsageBatch';
 
 jest.mock('firebase-functions/logger');
@@ -85,7 +85,7 @@ describe('age limit', () => {
 
   it.each(['2026-06-30', '2026-07-10'])('refuses day %s and writes nothing', async (day) => {
     const batch = createBatch({ [TODAY]: { tierReached: 1 }, [day]: { tierReached: 1 } });
-    await expect(recordBatch(batch)).rejects.toMatchObject(describeRefusal('invalidRequest'));
+    await expect(recordBatch(batch)).rejects.toMatchObject(createRefusalMatcher('invalidRequest'));
     expect(await firestore.listCollections()).toEqual([]);
   });
 
@@ -94,7 +94,7 @@ describe('age limit', () => {
     await recordBatch(batch);
     const key = await readDocument(firestore, `usageBatchKeys/${batch.batchId}`);
     await expect(recordBatch(batch, { now: key?.deleteAt.toMillis() })).rejects.toMatchObject(
-      describeRefusal('invalidRequest'),
+      createRefusalMatcher('invalidRequest'),
     );
   });
 });
@@ -104,7 +104,7 @@ describe('quota', () => {
     await seedQuota(TODAY, 199);
     await recordBatch(createBatch());
     await expect(recordBatch(createBatch())).rejects.toMatchObject(
-      describeRefusal('usageQuotaExceeded'),
+      createRefusalMatcher('usageQuotaExceeded'),
     );
     expect(await readTotals()).toEqual({ [TODAY]: { tierReached: 2 } });
   });
@@ -136,7 +136,7 @@ describe('quota', () => {
   it('is not created again for a deleted account', async () => {
     await firestore.doc(`deletionTombstones/${USER_ID}`).set({});
     await expect(recordBatch(createBatch())).rejects.toMatchObject(
-      describeRefusal('accountDeleted'),
+      createRefusalMatcher('accountDeleted'),
     );
     expect(await readCollection(firestore, 'usageQuotas')).toEqual([]);
   });

@@ -16,7 +16,7 @@ import { ScreenHeader } from './ScreenHeader';
 import { useBottomInset, useIsTabScreen } from './useBottomInset';
 
 /** Leaves room for the error text below a focused field. */
-const KEYBOARD_CLEARANCE = 32;
+const KEYBOARD_MARGIN = 32;
 /** With large text, a taller footer scrolls, so that it leaves room for the content. */
 const MAX_FOOTER_HEIGHT_RATIO = 0.45;
 
@@ -100,7 +100,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={visibleFooterHeight + KEYBOARD_CLEARANCE}
+          bottomOffset={visibleFooterHeight + KEYBOARD_MARGIN}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.scrollContent, !footer && { paddingBottom: bottomInset }]}

@@ -4,14 +4,14 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { MOTION_DURATION_MS, createStyles } from '../theme';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 /** Only the graphic of a switch. The enclosing pressable has the role and the state. */
 export function Toggle({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
+      { translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: MOTION_DURATION_MS }) },
     ],
   }));
 
@@ -24,7 +24,7 @@ export function Toggle({ isOn }: { isOn: boolean }): ReactElement {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   track: {
-    width: 30 + THUMB_TRAVEL,
+    width: 30 + THUMB_OFFSET,
     padding: 3,
     borderWidth: 2,
     borderRadius: radii.full,

@@ -41,7 +41,7 @@ export function positionLabels(
   const labelBoxes: Box[] = [];
   const labeledStations = new Set<Station>();
 
-  function isFree(box: Box): boolean {
+  function isBoxUnobstructed(box: Box): boolean {
     return (
       isBoxInViewport(box, viewport) &&
       !labelBoxes.some((other) => areBoxesColliding(box, other, MIN_LABEL_DISTANCE)) &&
@@ -55,7 +55,7 @@ export function positionLabels(
       return marker;
     }
     const labelPlacement = getPlacements(station).find((placement) =>
-      isFree(getLabelBox(marker, placement)),
+      isBoxUnobstructed(getLabelBox(marker, placement)),
     );
     if (!labelPlacement) {
       return marker;

@@ -67,16 +67,16 @@ export function selectPlatformPins(
   context: PlatformPinContext,
 ): SelectedMarker[] {
   const pins: SelectedMarker[] = [];
-  const isFree = (pin: SelectedMarker): boolean =>
+  const isPinUnobstructed = (pin: SelectedMarker): boolean =>
     !pins.some((other) => areBoxesColliding(getSymbolBox(pin), getSymbolBox(other)));
 
   for (const pin of stations.flatMap((station) => createStationPins(station, context))) {
     const hasReports = pin.reports.length > 0;
-    const freePin = (hasReports ? REPORT_PIN_ROW_SHIFTS : PIN_ROW_SHIFTS)
+    const unobstructedPin = (hasReports ? REPORT_PIN_ROW_SHIFTS : PIN_ROW_SHIFTS)
       .map((rowCount) => shiftPin(pin, rowCount, context.viewport))
-      .find(isFree);
-    if (freePin || hasReports) {
-      pins.push(freePin ?? pin);
+      .find(isPinUnobstructed);
+    if (unobstructedPin || hasReports) {
+      pins.push(unobstructedPin ?? pin);
     }
   }
   return pins.filter(({ position }) => isInBounds(position, context.bounds));

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useAppStore, useTimetable } from '../../store/hooks';
 
 /** A search counts as completed once its text has not changed for this long. */
-const SETTLE_DELAY_MS = 1500;
+const DEBOUNCE_DELAY_MS = 1500;
 
 export interface Search {
   query: string;
@@ -32,7 +32,7 @@ export function useSearch({ includesLines }: { includesLines: boolean }): Search
   );
   const resultCount = stations.length + lines.length;
 
-  const trackOnce = useCallback(() => {
+  const trackQueryOnce = useCallback(() => {
     if (text !== '' && text !== trackedQueryRef.current) {
       trackCompletedSearch(resultCount);
     }
@@ -40,12 +40,12 @@ export function useSearch({ includesLines }: { includesLines: boolean }): Search
   }, [resultCount, text, trackCompletedSearch]);
 
   useEffect(() => {
-    const timer = setTimeout(trackOnce, text === '' ? 0 : SETTLE_DELAY_MS);
+    const timer = setTimeout(trackQueryOnce, text === '' ? 0 : DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [text, trackOnce]);
+  }, [text, trackQueryOnce]);
 
   function completeSearch(): void {
-    trackOnce();
+    trackQueryOnce();
     Keyboard.dismiss();
   }
 

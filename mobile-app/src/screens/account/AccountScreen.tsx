@@ -26,7 +26,7 @@ export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
 
   return (
     <Screen title={t('account.title')} footer={isRegistered ? null : <SignInButtons />}>
-      <Identity isRegistered={isRegistered} />
+      <IdentityCard isRegistered={isRegistered} />
       {isRegistered ? (
         <Card isList>
           <ListRow
@@ -62,7 +62,7 @@ export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
   );
 }
 
-function Identity({ isRegistered }: { isRegistered: boolean }): ReactElement {
+function IdentityCard({ isRegistered }: { isRegistered: boolean }): ReactElement {
   const { t } = useTranslation();
   const email = useAppStore('session', (state) => state.user?.email);
   const emoji = useAppStore('profile', (state) => state.profile.emoji);

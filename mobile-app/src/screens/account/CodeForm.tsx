@@ -15,7 +15,7 @@ export function CodeForm({ action }: { action: AccountAction }): ReactElement {
   const [code, setCode] = useState('');
 
   function submitCode(): void {
-    void action.run(() => account.getState().signInWithCode(code));
+    void action.runAction(() => account.getState().signInWithCode(code));
   }
 
   return (

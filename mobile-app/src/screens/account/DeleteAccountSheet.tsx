@@ -29,7 +29,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       confirmLabel={t('account.deletion.confirm')}
       isLoading={action.isRunning}
       error={action.errors.form}
-      onConfirm={() => void action.run(() => account.getState().deleteAccount(password))}
+      onConfirm={() => void action.runAction(() => account.getState().deleteAccount(password))}
       onCancel={onClose}
     >
       <Card style={styles.reportNote}>

@@ -26,7 +26,7 @@ export function EmailForm({ mode, action }: EmailFormProps): ReactElement {
   const isNewAccount = mode === 'createAccount';
 
   function submitCredentials(): void {
-    void action.run(() => account.getState()[mode]({ email, password }));
+    void action.runAction(() => account.getState()[mode]({ email, password }));
   }
 
   return (

@@ -26,7 +26,7 @@ export function ResetPasswordSheet({
   const [isSent, setIsSent] = useState(false);
 
   function sendLink(): void {
-    void action.run(() => account.getState().resetPassword(email)).then(setIsSent);
+    void action.runAction(() => account.getState().resetPassword(email)).then(setIsSent);
   }
 
   const footer = isSent ? (

@@ -18,7 +18,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
   );
 
   async function signOut(): Promise<void> {
-    if (await action.run(account.getState().signOut)) {
+    if (await action.runAction(account.getState().signOut)) {
       onClose();
     }
   }

@@ -29,7 +29,7 @@ export interface AccountAction {
   /** Holds at most one message. */
   errors: Partial<Record<ErrorLocation, string>>;
   /** Resolves to `true` on success. A call during an earlier one does nothing. */
-  run(action: () => AccountResult): Promise<boolean>;
+  runAction(action: () => AccountResult): Promise<boolean>;
   clearErrors(): void;
 }
 
@@ -69,5 +69,5 @@ export function useAccountAction(): AccountAction {
     failure === null
       ? {}
       : { [FIELDS_BY_FAILURE[failure] ?? 'form']: formatAccountFailure(failure, t) };
-  return { isRunning, errors, run: runAction, clearErrors: () => setFailure(null) };
+  return { isRunning, errors, runAction, clearErrors: () => setFailure(null) };
 }

@@ -39,14 +39,14 @@ export function TierStrip({ progress }: { progress: BadgeProgress }): ReactEleme
     <Card style={styles.strip}>
       {BADGE_TIERS.map((tier) => (
         <View key={tier} style={fitsOneRow ? styles.quarterWidth : styles.halfWidth}>
-          <Tier tier={tier} earnedAt={progress.earnedAt[tier]} />
+          <TierColumn tier={tier} earnedAt={progress.earnedAt[tier]} />
         </View>
       ))}
     </Card>
   );
 }
 
-function Tier({ tier, earnedAt }: { tier: BadgeTier; earnedAt?: number }): ReactElement {
+function TierColumn({ tier, earnedAt }: { tier: BadgeTier; earnedAt?: number }): ReactElement {
   const { t, locale } = useTranslation();
   const { now } = useStores().clock.getState();
   const name = t(`badges.tiers.${tier}`);

@@ -40,7 +40,7 @@ export function ReportFormFooter({ form, onFinished }: ReportFormFooterProps): R
     if (content === null) {
       playHaptic('error');
     } else {
-      void submission.submit(content);
+      void submission.submitReport(content);
     }
   }
 

@@ -1,6 +1,7 @@
 import { isReportActive, type LocatedReport } from '@gleisfunk/domain';
 import { useEffect, useState } from 'react';
 
+import { logError } from '../../services/logError';
 import { useAppStore, useNow, useStores } from '../../store/hooks';
 
 export type EndReason = 'expired' | 'resolved' | 'removed' | 'flagged' | 'withdrawn';
@@ -51,7 +52,10 @@ export function useReportDetail(reportId: string): ReportDetail {
         .fetchUnlistedReport(reportId)
         .then(
           (report) => setLookup({ report }),
-          () => setLookup('failed'),
+          (error: unknown) => {
+            logError('Looking up an unlisted report', error);
+            setLookup('failed');
+          },
         );
     }
   }, [needsLookup, reportId, reports]);
@@ -63,7 +67,7 @@ export function useReportDetail(reportId: string): ReportDetail {
     return { status: 'ended', reason: action === 'flag' ? 'flagged' : 'withdrawn' };
   }
   if (typeof lookup === 'object') {
-    return describeUnlistedReport(lookup.report, now);
+    return getUnlistedReportDetail(lookup.report, now);
   }
   if (hasExpired) {
     return { status: 'ended', reason: 'expired' };
@@ -73,7 +77,7 @@ export function useReportDetail(reportId: string): ReportDetail {
     : { status: 'failed', retry: () => setLookup('pending') };
 }
 
-function describeUnlistedReport(report: LocatedReport | null, now: number): ReportDetail {
+function getUnlistedReportDetail(report: LocatedReport | null, now: number): ReportDetail {
   // Only a moderator can read a hidden report.
   if (report === null || report.state === 'hidden') {
     return { status: 'ended', reason: 'removed' };

@@ -10,7 +10,7 @@ import { playHaptic } from '../../theme';
 interface ReportSubmission {
   isSubmitting: boolean;
   errorKey: MessageKey | null;
-  submit(content: ReportContent): Promise<void>;
+  submitReport(content: ReportContent): Promise<void>;
 }
 
 /**
@@ -32,7 +32,7 @@ export function useReportSubmission(onAccepted: () => void): ReportSubmission {
     };
   }, []);
 
-  async function submit(content: ReportContent): Promise<void> {
+  async function submitReport(content: ReportContent): Promise<void> {
     if (isLocked.current) {
       return;
     }
@@ -59,5 +59,5 @@ export function useReportSubmission(onAccepted: () => void): ReportSubmission {
     }
   }
 
-  return { isSubmitting, errorKey, submit };
+  return { isSubmitting, errorKey, submitReport };
 }

@@ -23,14 +23,14 @@ export function FollowButton({
   const target = { targetType, targetId };
   const isRegistered = useAppStore('account', (state) => state.isRegistered);
   const isFollowed = useAppStore('follows', (state) => state.isFollowed(target));
-  const [isGateVisible, setIsGateVisible] = useState(false);
-  const closeGate = (): void => setIsGateVisible(false);
+  const [isSignInSheetVisible, setIsSignInSheetVisible] = useState(false);
+  const closeSignInSheet = (): void => setIsSignInSheetVisible(false);
 
   function toggleFollow(): void {
     if (isRegistered) {
       follows.getState().setFollowed(target, !isFollowed);
     } else {
-      setIsGateVisible(true);
+      setIsSignInSheetVisible(true);
     }
   }
 
@@ -44,10 +44,10 @@ export function FollowButton({
         onPress={toggleFollow}
       />
       <Sheet
-        isVisible={isGateVisible}
+        isVisible={isSignInSheetVisible}
         title={t('saved.follow.gateTitle')}
-        onClose={closeGate}
-        footer={<SignInButtons followTarget={target} onNavigate={closeGate} />}
+        onClose={closeSignInSheet}
+        footer={<SignInButtons followTarget={target} onNavigate={closeSignInSheet} />}
       >
         <AccountBenefits />
       </Sheet>

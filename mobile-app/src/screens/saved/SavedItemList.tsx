@@ -17,7 +17,7 @@ function getFollowKey({ targetType, targetId }: NamedFollow): string {
   return `${targetType} ${targetId}`;
 }
 
-function renderItem(item: SavedItem): ReactElement {
+function renderSavedItem(item: SavedItem): ReactElement {
   return <SavedItemCard key={getFollowKey(item.follow)} {...item} />;
 }
 
@@ -30,11 +30,13 @@ export function SavedItemList({ follows }: { follows: readonly NamedFollow[] }):
   return (
     <>
       {groups.withReports.length > 0 && (
-        <Section title={t('saved.sections.active')}>{groups.withReports.map(renderItem)}</Section>
+        <Section title={t('saved.sections.active')}>
+          {groups.withReports.map(renderSavedItem)}
+        </Section>
       )}
       {groups.withoutReports.length > 0 && (
         <Section title={t(isFeedLoading ? 'common.loading' : 'common.noReports')}>
-          {groups.withoutReports.map(renderItem)}
+          {groups.withoutReports.map(renderSavedItem)}
         </Section>
       )}
       {groups.unavailable.length > 0 && (

@@ -87,13 +87,13 @@ export function NativeMapSurface(props: MapSurfaceProps): ReactElement {
     },
   }));
 
-  const reportViewport = useCallback(() => {
+  const emitViewportChange = useCallback(() => {
     if (mapRef.current && layout && isReady) {
       const request = getVisibleBounds(mapRef.current, layout).then(onViewportChange);
       runInBackground('Reading the map viewport', request);
     }
   }, [isReady, layout, onViewportChange]);
-  useEffect(reportViewport, [reportViewport]);
+  useEffect(emitViewportChange, [emitViewportChange]);
 
   return (
     <MapView
@@ -118,7 +118,7 @@ export function NativeMapSurface(props: MapSurfaceProps): ReactElement {
       pitchEnabled={false}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={reportViewport}
+      onRegionChangeComplete={emitViewportChange}
     >
       {polylines.map((polyline, index) => (
         <NativePolyline key={polyline.id} polyline={polyline} zIndex={index} />

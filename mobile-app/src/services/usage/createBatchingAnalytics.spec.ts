@@ -9,7 +9,7 @@ const TODAY = '2027-01-11';
 const EVENT = { name: 'tierReached' } as const;
 const INTERVAL_MS = 5 * MINUTE_MS;
 
-async function setUp() {
+async function createTestContext() {
   const appLifecycle = createFakeAppLifecycle();
   const storage = createMemoryStorage();
   const server = createFakeUsageServer();
@@ -40,7 +40,7 @@ afterEach(() => {
 
 describe('sending', () => {
   it('sends the counts of a day with nothing but a batch id and the consent version', async () => {
-    const { analytics, server } = await setUp();
+    const { analytics, server } = await createTestContext();
     analytics.record(EVENT);
     analytics.record(EVENT);
     await jest.advanceTimersByTimeAsync(INTERVAL_MS);
@@ -50,7 +50,7 @@ describe('sending', () => {
   });
 
   it('sends at most every five minutes', async () => {
-    const { analytics, server } = await setUp();
+    const { analytics, server } = await createTestContext();
     for (let minute = 0; minute < 30; minute += 1) {
       analytics.record(EVENT);
       await jest.advanceTimersByTimeAsync(MINUTE_MS);
@@ -59,7 +59,7 @@ describe('sending', () => {
   });
 
   it('sends on entering the background', async () => {
-    const { analytics, appLifecycle, server } = await setUp();
+    const { analytics, appLifecycle, server } = await createTestContext();
     analytics.record(EVENT);
     appLifecycle.setForeground(false);
     await jest.advanceTimersByTimeAsync(0);
@@ -67,14 +67,14 @@ describe('sending', () => {
   });
 
   it('sends nothing without counts', async () => {
-    const { appLifecycle, server } = await setUp();
+    const { appLifecycle, server } = await createTestContext();
     appLifecycle.setForeground(false);
     await jest.advanceTimersByTimeAsync(10 * INTERVAL_MS);
     expect(server.requests).toEqual([]);
   });
 
   it('keeps an event that occurs during a request for the next batch', async () => {
-    const { analytics, server } = await setUp();
+    const { analytics, server } = await createTestContext();
     server.mode = 'delay';
     analytics.record(EVENT);
     await jest.advanceTimersByTimeAsync(INTERVAL_MS);
@@ -84,7 +84,7 @@ describe('sending', () => {
   });
 
   it('starts no second request during one', async () => {
-    const { analytics, appLifecycle, server } = await setUp();
+    const { analytics, appLifecycle, server } = await createTestContext();
     server.mode = 'delay';
     analytics.record(EVENT);
     await jest.advanceTimersByTimeAsync(INTERVAL_MS);
@@ -96,7 +96,7 @@ describe('sending', () => {
 
 describe('failures', () => {
   it('repeats the same batch after a lost response and a restart', async () => {
-    const { analytics, server, startAnalytics } = await setUp();
+    const { analytics, server, startAnalytics } = await createTestContext();
     server.mode = 'loseResponse';
     analytics.record(EVENT);
     await jest.advanceTimersByTimeAsync(INTERVAL_MS);
@@ -109,7 +109,7 @@ describe('failures', () => {
   });
 
   it('sends the counts of offline days under their own day', async () => {
-    const { analytics, calendar, server } = await setUp();
+    const { analytics, calendar, server } = await createTestContext();
     server.mode = 'unreachable';
     for (const day of ['2027-01-11', '2027-01-12', '2027-01-13']) {
       calendar.today = day;
@@ -125,7 +125,7 @@ describe('failures', () => {
   });
 
   it('holds no more than seven days during a long time offline', async () => {
-    const { analytics, calendar, server, storage } = await setUp();
+    const { analytics, calendar, server, storage } = await createTestContext();
     server.mode = 'unreachable';
     for (let dayIndex = 0; dayIndex < 40; dayIndex += 1) {
       calendar.today = addCalendarDays(TODAY, dayIndex);
@@ -136,7 +136,7 @@ describe('failures', () => {
   });
 
   it('drops a batch that the server refuses as invalid', async () => {
-    const { analytics, sendBatch } = await setUp();
+    const { analytics, sendBatch } = await createTestContext();
     sendBatch.mockRejectedValueOnce(createRefusal('invalidRequest'));
     analytics.record(EVENT);
     await jest.advanceTimersByTimeAsync(10 * INTERVAL_MS);
@@ -146,7 +146,7 @@ describe('failures', () => {
   it.each(['usageQuotaExceeded', 'signInRequired'])(
     'retries after the refusal %s',
     async (reason) => {
-      const { analytics, sendBatch, server } = await setUp();
+      const { analytics, sendBatch, server } = await createTestContext();
       sendBatch.mockRejectedValueOnce(createRefusal(reason));
       analytics.record(EVENT);
       await jest.advanceTimersByTimeAsync(2 * INTERVAL_MS);
@@ -155,7 +155,7 @@ describe('failures', () => {
   );
 
   it('sends no batch whose id it could not store', async () => {
-    const { analytics, server, storage } = await setUp();
+    const { analytics, server, storage } = await createTestContext();
     jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('The disk is full'));
     analytics.record(EVENT);
     await jest.advanceTimersByTimeAsync(2 * INTERVAL_MS);
@@ -163,7 +163,7 @@ describe('failures', () => {
   });
 
   it('counts on after a corrupt stored queue', async () => {
-    const { server, storage, startAnalytics } = await setUp();
+    const { server, storage, startAnalytics } = await createTestContext();
     storage.values.set('gleisfunk.usageQueue', '{"version":1,"data":');
     const { analytics } = await startAnalytics();
     analytics.record(EVENT);

@@ -85,28 +85,29 @@ export async function createTripStore(
       track({ name: 'tripStarted', source, exit: route.leg.isExitChosen ? 'chosen' : 'open' });
       hasCountedBoarding = false;
       tripPreferences.getState().addRecentTrip(route);
-      saveTrip({ trip: markListed(createTrip(route, getNow())), summary: null });
+      saveTrip({ trip: markCurrentReportsAsListed(createTrip(route, getNow())), summary: null });
     },
-    endTrip: () => withTrip((trip) => finishTrip(trip, 'manual')),
+    endTrip: () => runWithActiveTrip((trip) => finishTrip(trip, 'manual')),
     dismissSummary: () => saveTrip({ trip: get().trip, summary: null }),
     boardVehicle: () => updateTrip(boardVehicle),
     confirmStop: (stopIndex) => updateTrip((trip, now) => confirmStop(trip, stopIndex, now)),
-    applyFix: (fix) => withTrip((trip) => handleFix(trip, fix)),
-    changeExit: (exitIndex) => updateTrip((trip) => markListed(changeExit(trip, exitIndex))),
+    applyFix: (fix) => runWithActiveTrip((trip) => handleFix(trip, fix)),
+    changeExit: (exitIndex) =>
+      updateTrip((trip) => markCurrentReportsAsListed(changeExit(trip, exitIndex))),
     changeLine: (leg) =>
-      withTrip((trip) => {
+      runWithActiveTrip((trip) => {
         const route = getRouteAfterChange(trip, leg, timetable.getState().index);
         continueOnRoute(trip, route, 'unplanned');
       }),
     takePlannedChange: () =>
-      withTrip((trip) => {
+      runWithActiveTrip((trip) => {
         if (trip.nextLeg !== null) {
           const route = { leg: trip.nextLeg, nextLeg: null };
           continueOnRoute(confirmStop(trip, trip.leg.exitIndex, getNow()), route, 'planned');
         }
       }),
     switchToReplacementBus: (stopIndex) =>
-      withTrip((trip) => {
+      runWithActiveTrip((trip) => {
         track({ name: 'lineChanged', kind: 'replacementBus' });
         commitTrip(switchToReplacementBus(trip, stopIndex, getNow()));
       }),
@@ -126,7 +127,7 @@ export async function createTripStore(
     return selectMatches(trip, reports.getState().reports, timetable.getState().index);
   }
 
-  function markListed(trip: Trip): Trip {
+  function markCurrentReportsAsListed(trip: Trip): Trip {
     return markReportsAsListed(trip, reports.getState().reports);
   }
 
@@ -141,7 +142,7 @@ export async function createTripStore(
   }
 
   /** Checks the timeout on every use, because no timer may have run since it passed. */
-  function withTrip(handleTrip: (trip: Trip) => void): void {
+  function runWithActiveTrip(handleTrip: (trip: Trip) => void): void {
     const { trip } = store.getState();
     if (trip !== null && hasTimedOut(trip, getNow())) {
       finishTrip(trip, 'timeout');
@@ -163,12 +164,12 @@ export async function createTripStore(
   }
 
   function updateTrip(transformTrip: (trip: Trip, now: number) => Trip): void {
-    withTrip((trip) => commitTrip(transformTrip(trip, getNow())));
+    runWithActiveTrip((trip) => commitTrip(transformTrip(trip, getNow())));
   }
 
   function continueOnRoute(trip: Trip, route: TripRoute, kind: 'planned' | 'unplanned'): void {
     track({ name: 'lineChanged', kind });
-    commitTrip(markListed(changeRoute(trip, route, getNow())));
+    commitTrip(markCurrentReportsAsListed(changeRoute(trip, route, getNow())));
   }
 
   function handleFix(trip: Trip, fix: LocationFix): void {
@@ -188,7 +189,7 @@ export async function createTripStore(
   }
 
   function refreshMatches(): void {
-    withTrip((trip) => {
+    runWithActiveTrip((trip) => {
       const matchesByReportId = getMatches(trip);
       if (matchesByReportId !== store.getState().matchesByReportId) {
         store.setState({ matchesByReportId });

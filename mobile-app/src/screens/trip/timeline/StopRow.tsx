@@ -88,11 +88,11 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
             variant={isExit ? 'headline' : 'bodyStrong'}
             color={isPassed ? 'textSubtle' : 'text'}
           >
-            {showsTransfers && visibleTransfers.foldedBusCount > 0 && (
+            {showsTransfers && visibleTransfers.collapsedBusCount > 0 && (
               <View style={styles.buses}>
                 <Icon name="bus" size={13} color="textSubtle" />
                 <AppText variant="caption" color="textSubtle">
-                  +{visibleTransfers.foldedBusCount}
+                  +{visibleTransfers.collapsedBusCount}
                 </AppText>
               </View>
             )}

@@ -5,7 +5,7 @@ const MAX_WALKING_CONNECTION_COUNTS = { exit: 3, otherStop: 1 };
 
 export interface VisibleTransfers extends StopTransfers {
   /** Bus lines of the stop that are counted instead of listed. */
-  foldedBusCount: number;
+  collapsedBusCount: number;
 }
 
 interface StopContext {
@@ -27,7 +27,7 @@ export function selectVisibleTransfers(
   const lines = transfers.lines.filter((line) => isBusRide || isNotable(line));
   return {
     lines,
-    foldedBusCount: transfers.lines.length - lines.length,
+    collapsedBusCount: transfers.lines.length - lines.length,
     walkingConnections: transfers.walkingConnections
       .map((connection) => ({ ...connection, lines: connection.lines.filter(isNotable) }))
       .filter((connection) => connection.lines.length > 0)
