@@ -105,6 +105,7 @@ describe('settings', () => {
   });
 
   it('says so when no app can open a link', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No handler for the URL'));
     await openSettings();
 

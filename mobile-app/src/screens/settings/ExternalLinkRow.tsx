@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useTranslation } from '../../i18n/useTranslation';
+import { logError } from '../../services/logError';
 import { useAppStore } from '../../store/hooks';
 
 interface ExternalLinkRowProps {
@@ -20,7 +21,11 @@ export function ExternalLinkRow({ title, subtitle, url }: ExternalLinkRowProps):
   if (url === null) {
     return <ListRow title={title} subtitle={subtitle} />;
   }
-  const showFailure = (): void => showToast({ messageKey: 'about.linkFailure', tone: 'error' });
+  function handleFailure(error: unknown): void {
+    logError('Opening an external link', error);
+    showToast({ messageKey: 'about.linkFailure', tone: 'error' });
+  }
+
   return (
     <ListRow
       role="link"
@@ -28,7 +33,7 @@ export function ExternalLinkRow({ title, subtitle, url }: ExternalLinkRowProps):
       title={title}
       subtitle={subtitle}
       trailing={<Icon name="open-outline" size={18} color="textSubtle" />}
-      onPress={() => void Linking.openURL(url).catch(showFailure)}
+      onPress={() => void Linking.openURL(url).catch(handleFailure)}
     />
   );
 }
