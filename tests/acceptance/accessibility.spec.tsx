@@ -16,7 +16,7 @@ import { DELAY_AHEAD, startTrip } from '../support/tripActions';
 
 const stationId = STATIONS.alexanderplatz;
 
-it('gives every control of the main screens a role and an accessible name', async () => {
+it('gives every control of the screens a role and an accessible name', async () => {
   const project = await createPrivateProject();
   const flags = { reviewStatus: 'pending', flagCount: 1 };
   const report = await seedReport(project.firestore, { ...DELAY_AHEAD, ...flags, stationId });
@@ -50,6 +50,7 @@ it('gives every control of the main screens a role and an accessible name', asyn
   await checkRoute('Line', /Hermannstr/, { lineId: U8_SOUTHBOUND.lineId });
   await checkRoute('InspectionHistory', 'Show values', { stationId });
   await checkRoute('NewReport', 'Send report', { source: 'station', location: { stationId } });
+  await checkRoute('PickReportLocation', 'Pick a point on the map', { mode: 'start' });
   await checkRoute('ReportDetail', 'Still true?', { reportId: report.id });
   await checkRoute('EventNotice', 'Affected stations', { noticeId });
   await checkRoute('StartTrip', 'Kottbusser Tor', { stationId, ...U8_SOUTHBOUND });
@@ -67,10 +68,15 @@ it('gives every control of the main screens a role and an accessible name', asyn
   await checkRoute('Account', 'Delete account');
   await checkRoute('NotificationSettings', /Quiet hours/);
   await checkRoute('UsageStatistics', 'Share usage statistics');
+  await checkRoute('UsageCatalog', 'First open of the day');
+  await checkRoute('RecentAlerts', 'Recent alerts');
+  await checkRoute('Licenses', /open-source packages/);
+  await checkRoute('License', /Copyright/, { packageName: 'zustand' });
   await checkRoute('About', 'Timetable data');
   await checkRoute('Privacy', 'Only on your phone');
   await checkRoute('Admin', 'Keep');
   await checkRoute('NoticeEditor', 'Edit notice', { noticeId });
+  await checkRoute('NoticeStationSearch', 'Add a station', { stationIds: [] });
 
   expect(violations).toEqual([]);
 });

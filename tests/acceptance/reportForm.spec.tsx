@@ -57,6 +57,17 @@ it('check 9: publishes an offline report with its original time after a reconnec
   expect(screen.queryByText('Waiting to send')).toBeNull();
 });
 
+it('does not read "No reports" below a report that is waiting to be sent', async () => {
+  rider.network.disconnect();
+  await selectRadio('Crowding');
+
+  await pressButton('Send report');
+
+  await waitForStationScreen();
+  await screen.findByText('Waiting to send');
+  expect(screen.queryByText('No reports')).toBeNull();
+});
+
 it('stores every input and returns to the station', async () => {
   await selectRadio('Delay');
   await selectRadio('U-Bahn U8');

@@ -9,6 +9,15 @@ import {
   type TextVariant,
 } from '../theme';
 
+/** A slash before a capital letter, as in the station name "Kantstr./Leibnizstr.". */
+const NAME_SEPARATOR_PATTERN = /\/(?=[A-ZÄÖÜ])/g;
+const ZERO_WIDTH_SPACE = '\u200b';
+
+/** Lets a compound station name wrap after its slash instead of inside a word. */
+function addLineBreakOpportunities(text: string): string {
+  return text.replace(NAME_SEPARATOR_PATTERN, `/${ZERO_WIDTH_SPACE}`);
+}
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -40,7 +49,7 @@ export function AppText({
         style,
       ]}
     >
-      {children}
+      {typeof children === 'string' ? addLineBreakOpportunities(children) : children}
     </Text>
   );
 }

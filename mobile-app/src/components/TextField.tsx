@@ -87,7 +87,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            inputProps.multiline && !isLabelHidden && styles.tallInput,
+          ]}
         />
         {isLabelHidden && counter}
         {trailing}
@@ -133,6 +137,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: { minHeight: 84, textAlignVertical: 'top' },
+  multilineInput: { textAlignVertical: 'top' },
+  tallInput: { minHeight: 84 },
   multilineCounter: { alignSelf: 'flex-end', marginBottom: 12 },
 }));

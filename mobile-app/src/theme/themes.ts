@@ -50,8 +50,9 @@ export const DARK_THEME: Theme = {
   colors: DARK_COLORS,
   tones: createTones(DARK_COLORS),
   radii: RADII,
+  // A shadow alone is invisible on the dark map, so each one starts with a light edge.
   shadows: {
-    floating: '0 6px 20px rgba(0, 0, 0, 0.45)',
-    sheet: '0 -6px 24px rgba(0, 0, 0, 0.4)',
+    floating: '0 0 0 1px rgba(255, 255, 255, 0.12), 0 6px 20px rgba(0, 0, 0, 0.45)',
+    sheet: '0 -1px 0 rgba(255, 255, 255, 0.12), 0 -6px 24px rgba(0, 0, 0, 0.4)',
   },
 };

@@ -4,31 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatReportLocation, formatReportTitle } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
-import { useAppStore, useTimetable } from '../../store/hooks';
+import { useTimetable } from '../../store/hooks';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ReportTypeTile } from '../ReportTypeTile';
 import { Tag } from '../Tag';
 import { ReportLine } from './ReportLine';
-
-interface PendingReportsProps {
-  /** Lists only the reports for this station. */
-  stationId?: string;
-  /** Lists only the reports for this line. */
-  lineId?: string;
-}
+import { usePendingReports, type PendingReportFilter } from './usePendingReports';
 
 /** Renders one card per report of the rider that is still in the outbox. */
-export function PendingReports({ stationId, lineId }: PendingReportsProps): ReactElement {
-  const index = useTimetable();
-  const entries = useAppStore('outbox', (state) => state.entries);
-  const pendingReports = entries
-    .filter((entry) => entry.kind === 'report')
-    .filter(({ content }) => lineId === undefined || content.lineId === lineId)
-    .filter(
-      ({ content }) => stationId === undefined || resolveStationId(content, index) === stationId,
-    );
-
+export function PendingReports(filter: PendingReportFilter): ReactElement {
+  const pendingReports = usePendingReports(filter);
   return (
     <>
       {pendingReports.map(({ reportId, content }) => (

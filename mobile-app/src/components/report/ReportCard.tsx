@@ -13,7 +13,7 @@ import {
 } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
-import { useHasLargeText } from '../../theme';
+import { useHasLargeText, useIsNarrowWindow } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { EmojiAvatar } from '../EmojiAvatar';
@@ -38,16 +38,28 @@ export const ReportCard = memo(function ReportCard({
   const navigation = useNavigation();
   const index = useTimetable();
   const hasLargeText = useHasLargeText();
+  // The tags need the whole width of a narrow card, so the bar moves below the age.
+  const isFreshnessBelowAge = useIsNarrowWindow() && !hasLargeText;
   const ageMinutes = useAgeMinutes(report);
   const isMapPoint = report.stationId === null;
   const stationScope = t(`report.location.${isMapPoint ? 'nearTheStation' : 'wholeStation'}`);
   const headline = formatReportHeadline(report, showsLocation ? 'none' : 'station', index, t);
+  const freshness = (
+    <View style={[styles.freshness, isFreshnessBelowAge && styles.freshnessBelowAge]}>
+      <ProgressBar
+        progress={getFreshness(report, report.createdAt + ageMinutes * MINUTE_MS)}
+        color={report.type}
+        height={6}
+      />
+    </View>
+  );
   const age = (
     <View style={hasLargeText ? styles.inlineAge : styles.age}>
       {ageMinutes > 0 && <AppText variant="title">{ageMinutes}</AppText>}
       <AppText variant="caption" color="textSubtle">
         {t(ageMinutes > 0 ? 'report.age.unit' : 'report.age.justNow')}
       </AppText>
+      {isFreshnessBelowAge && freshness}
     </View>
   );
 
@@ -80,13 +92,7 @@ export const ReportCard = memo(function ReportCard({
           />
           <Tag label={formatOrigin(report, t)} icon={isMapPoint ? 'location' : 'train'} />
         </View>
-        <View style={styles.freshness}>
-          <ProgressBar
-            progress={getFreshness(report, report.createdAt + ageMinutes * MINUTE_MS)}
-            color={report.type}
-            height={6}
-          />
-        </View>
+        {!isFreshnessBelowAge && freshness}
       </View>
     </Card>
   );
@@ -100,4 +106,5 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   freshness: { width: 32 },
+  freshnessBelowAge: { marginTop: 4 },
 });

@@ -14,12 +14,16 @@ interface ReportLineProps {
   fallbackText?: string;
 }
 
+/** The line's badge with the report's direction, or else with the line's mode. */
 export function ReportLine({ report, fallbackText }: ReportLineProps): ReactElement | null {
   const { t } = useTranslation();
   const index = useTimetable();
   const line = report.lineId === null ? undefined : index.getLine(report.lineId);
-  const text = line === undefined ? fallbackText : formatReportDirection(report, index, t);
-  if (line === undefined && text === undefined) {
+  const text =
+    line === undefined
+      ? fallbackText
+      : (formatReportDirection(report, index, t) ?? t(`transit.modes.${line.mode}`));
+  if (text === undefined) {
     return null;
   }
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '../../i18n/useTranslation';
 import { EmptyStateView } from '../EmptyStateView';
@@ -14,6 +15,9 @@ export function NoSearchResults(): ReactElement {
       title={t('search.noResults.title')}
       message={t('search.noResults.message')}
       isCompact
+      style={styles.state}
     />
   );
 }
+
+const styles = StyleSheet.create({ state: { paddingTop: 32 } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { useFeedLoading } from '../../components/report/useFeedLoading';
+import { usePendingReports } from '../../components/report/usePendingReports';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore } from '../../store/hooks';
@@ -19,6 +20,7 @@ export function HappeningNowPlaceholder({
   const { t } = useTranslation();
   const isLoading = useFeedLoading();
   const hasData = useAppStore('feed', (state) => state.lastUpdatedAt !== null);
+  const hasPendingReports = usePendingReports().length > 0;
 
   if (isLoading) {
     return (
@@ -35,7 +37,7 @@ export function HappeningNowPlaceholder({
       </View>
     );
   }
-  return hasData ? (
+  return hasData && !hasPendingReports ? (
     <ListRow
       icon="radio-outline"
       tone="accent"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
@@ -11,25 +11,30 @@ import { Disclaimers } from '../settings/Disclaimers';
 import { LanguageChoice } from '../settings/LanguageChoice';
 import { UsageConsentCard } from '../usage/UsageConsentCard';
 
+/** Below this window height, a full-size hero pushes the consent switch out of view. */
+const MIN_REGULAR_HEIGHT = 740;
+
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const completeOnboarding = useAppStore('settings', (state) => state.completeOnboarding);
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const headlineVariant = isCompact ? 'display' : 'largeTitle';
 
   return (
     <Screen
       hero={
-        <View style={styles.hero}>
+        <View style={isCompact ? styles.compactHero : styles.hero}>
           <View style={styles.brand}>
-            <BrandMark />
-            <AppText variant="display" color="onHero">
+            <BrandMark size={isCompact ? 32 : 52} />
+            <AppText variant={isCompact ? 'title' : 'display'} color="onHero">
               {t('common.appName')}
             </AppText>
           </View>
           <View accessible role="heading">
-            <AppText variant="largeTitle" color="onHero">
+            <AppText variant={headlineVariant} color="onHero">
               {t('onboarding.headline')}
             </AppText>
-            <AppText variant="largeTitle" color="highlight">
+            <AppText variant={headlineVariant} color="highlight">
               {t('onboarding.headlineEmphasis')}
             </AppText>
           </View>
@@ -37,7 +42,7 @@ export function OnboardingScreen(): ReactElement {
       }
       footer={<Button label={t('onboarding.openMap')} onPress={completeOnboarding} />}
     >
-      <View style={styles.disclaimers}>
+      <View style={!isCompact && styles.disclaimers}>
         <Disclaimers />
       </View>
       <LanguageChoice />
@@ -48,6 +53,7 @@ export function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { gap: 24, paddingVertical: 6 },
+  compactHero: { gap: 8, marginBottom: -4 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   disclaimers: { paddingVertical: 4 },
 });

@@ -9,6 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
+import { useHasLargeText } from '../../theme';
 
 type QuietHours = NonNullable<FollowAlertPreferences['quietHours']>;
 
@@ -67,6 +68,7 @@ interface HourRowProps {
 }
 
 function HourRow({ title, hour, excludedHour, onChange }: HourRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const [isPicking, setIsPicking] = useState(false);
 
   function selectHour(selectedHour: number): void {
@@ -86,7 +88,7 @@ function HourRow({ title, hour, excludedHour, onChange }: HourRowProps): ReactEl
               isSelected={option === hour}
               isDisabled={option === excludedHour}
               onPress={() => selectHour(option)}
-              style={styles.hour}
+              style={[styles.hour, hasLargeText && styles.largeHour]}
             />
           ))}
         </View>
@@ -97,5 +99,6 @@ function HourRow({ title, hour, excludedHour, onChange }: HourRowProps): ReactEl
 
 const styles = StyleSheet.create({
   hours: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  hour: { minWidth: '22%', flexGrow: 1, paddingHorizontal: 4 },
+  hour: { flexBasis: '22%', flexGrow: 1, paddingHorizontal: 4 },
+  largeHour: { flexBasis: '30%' },
 });

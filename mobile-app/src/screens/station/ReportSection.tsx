@@ -8,6 +8,7 @@ import { FeedStatusNotice } from '../../components/report/FeedStatusNotice';
 import { PendingReports } from '../../components/report/PendingReports';
 import { ReportCard } from '../../components/report/ReportCard';
 import { useFeedLoading } from '../../components/report/useFeedLoading';
+import { usePendingReports } from '../../components/report/usePendingReports';
 import { useRankedReports } from '../../components/report/useRankedReports';
 import { Section } from '../../components/Section';
 import { SkeletonList } from '../../components/SkeletonList';
@@ -27,9 +28,7 @@ export function ReportSection({ reports, subject }: ReportSectionProps): ReactEl
   const rankedReports = useRankedReports(reports);
   const isLoading = useFeedLoading();
   const hasData = useAppStore('feed', (state) => state.lastUpdatedAt !== null);
-  const hasQueuedReport = useAppStore('outbox', ({ entries }) =>
-    entries.some(({ kind }) => kind === 'report'),
-  );
+  const hasPendingReports = usePendingReports(subject).length > 0;
   const [visibleCount, setVisibleCount] = useState(REPORT_PAGE_SIZE);
   const nextPageSize = Math.min(REPORT_PAGE_SIZE, reports.length - visibleCount);
   const isLine = 'lineId' in subject;
@@ -49,13 +48,13 @@ export function ReportSection({ reports, subject }: ReportSectionProps): ReactEl
         />
       )}
       {reports.length === 0 && isLoading && <SkeletonList rowCount={1} />}
-      {reports.length === 0 && !isLoading && hasData && (
+      {reports.length === 0 && !isLoading && hasData && !hasPendingReports && (
         <Card isList>
           <ListRow
             icon="radio-outline"
             tone="accent"
             title={t('common.noReports')}
-            subtitle={hasQueuedReport ? undefined : t('map.noReportsMessage')}
+            subtitle={t('map.noReportsMessage')}
           />
         </Card>
       )}

@@ -14,7 +14,7 @@ import { Section } from '../../components/Section';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { useTimetable } from '../../store/hooks';
-import { SCREEN_MARGIN } from '../../theme';
+import { SCREEN_MARGIN, useIsNarrowWindow } from '../../theme';
 import { NoticeBanners } from '../notices/NoticeBanners';
 import { FollowButton } from '../saved/FollowButton';
 import { NotInTimetableScreen } from './NotInTimetableScreen';
@@ -26,6 +26,7 @@ export function StationScreen({ navigation, route }: ScreenProps<'Station'>): Re
   const { stationId } = route.params;
   const { t } = useTranslation();
   const index = useTimetable();
+  const isNarrow = useIsNarrowWindow();
   const maxLineCount = useFittingLineCount(2 * SCREEN_MARGIN);
   const reports = useFilteredReports((report) => report.resolvedStationId === stationId);
   const platforms = useMemo(() => getBoardingPlatforms(stationId, index), [index, stationId]);
@@ -45,18 +46,19 @@ export function StationScreen({ navigation, route }: ScreenProps<'Station'>): Re
   }
   const lines = index.getStationLines(stationId);
 
+  // Without their icons, both buttons fit one row of a narrow window.
   const footer = (
     <ButtonRow>
       <Button
         variant="secondary"
-        icon="add"
+        icon={isNarrow ? undefined : 'add'}
         label={t('station.newReport')}
         onPress={() =>
           navigation.navigate('NewReport', { source: 'station', location: { stationId } })
         }
       />
       <Button
-        icon="navigate"
+        icon={isNarrow ? undefined : 'navigate'}
         label={t('station.startTrip')}
         isDisabled={platforms.length === 0}
         onPress={() => navigation.navigate('StartTrip', { stationId })}

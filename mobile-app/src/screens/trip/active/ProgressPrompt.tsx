@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button, type ButtonAction } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
 import { formatDirection } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useStores } from '../../../store/hooks';
@@ -33,6 +34,7 @@ export function ProgressPrompt({ trip, progress }: ProgressPromptProps): ReactEl
     const exitName = getStop(leg, leg.exitIndex).name;
     return (
       <PromptCard
+        leading={<IconTile icon="compass" tone="error" />}
         title={t(`trip.deviation.${deviation}.title`, { station: exitName })}
         message={t(`trip.deviation.${deviation}.message`)}
         action={{

@@ -14,9 +14,9 @@ import { RecentTrips } from './RecentTrips';
 import { TripSummaryCard } from './TripSummaryCard';
 
 const FEATURES = [
-  { key: 'reports', icon: 'notifications', tone: 'delay' },
-  { key: 'reminder', icon: 'exit', tone: 'crowding' },
-  { key: 'privacy', icon: 'lock-closed', tone: 'success' },
+  { key: 'reports', icon: 'notifications' },
+  { key: 'reminder', icon: 'exit' },
+  { key: 'privacy', icon: 'lock-closed' },
 ] as const;
 
 /** The Trip tab without a trip. */
@@ -40,11 +40,11 @@ export function TripHome(): ReactElement {
         {!hasRecentTrips && (
           <Section title={t('trip.home.featuresTitle')}>
             <Card isList>
-              {FEATURES.map(({ key, icon, tone }) => (
+              {FEATURES.map(({ key, icon }) => (
                 <ListRow
                   key={key}
                   icon={icon}
-                  tone={tone}
+                  tone="accent"
                   title={t(`trip.home.features.${key}.title`)}
                   subtitle={t(`trip.home.features.${key}.message`)}
                 />

@@ -6,7 +6,11 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { LineBadgeList } from '../../../components/LineBadgeList';
 import { formatDistance } from '../../../components/search/formatDistance';
+import { useFittingLineCount } from '../../../components/search/useFittingLineCount';
 import { useTranslation } from '../../../i18n/useTranslation';
+
+/** The screen margins, the card's padding, the track and the count of further lines. */
+const RESERVED_WIDTH = 110;
 
 interface TransferListProps {
   transfers: StopTransfers;
@@ -18,6 +22,7 @@ export function TransferList({
   impairedLineIds,
 }: TransferListProps): ReactElement | null {
   const { t, locale } = useTranslation();
+  const maxLineCount = useFittingLineCount(RESERVED_WIDTH);
   if (transfers.lines.length === 0 && transfers.walkingConnections.length === 0) {
     return null;
   }
@@ -25,7 +30,11 @@ export function TransferList({
   return (
     <View style={styles.list}>
       {transfers.lines.length > 0 && (
-        <LineBadgeList lines={transfers.lines} markedLineIds={impairedLineIds} />
+        <LineBadgeList
+          lines={transfers.lines}
+          markedLineIds={impairedLineIds}
+          maxCount={maxLineCount}
+        />
       )}
       {transfers.walkingConnections.map(({ station, distanceMeters, lines }) => {
         const walk = { station: station.name, distance: formatDistance(distanceMeters, locale, t) };
@@ -54,6 +63,6 @@ const styles = StyleSheet.create({
   // The list overlaps the padding of the stop's touch target, so it must not take its touches.
   list: { gap: 6, marginTop: -8, paddingBottom: 6, pointerEvents: 'none' },
   connection: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
-  walk: { flexGrow: 1, flexBasis: 190, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  walk: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 2 },
   walkText: { flex: 1 },
 });
