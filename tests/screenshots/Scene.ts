@@ -1,5 +1,6 @@
 import type { PreviewPage } from '../support/previewPage';
 import type { TestProject } from '../support/projects';
+import type { VariantName } from './variants';
 
 export interface SceneContext extends Omit<PreviewPage, 'errors'> {
   project: TestProject;
@@ -13,8 +14,8 @@ export interface Scene {
   isOnboarded?: boolean;
   /** Uses the shared project, where the Cloud Functions run, instead of a private one. */
   needsFunctions?: boolean;
-  /** Copies the light and dark screenshots to docs/screenshots/. */
-  isInReadme?: boolean;
+  /** Copies the screenshot of this variant to docs/screenshots/, for the README. */
+  readmeVariant?: VariantName;
   allowedConsoleErrors?: readonly RegExp[];
   /** Runs before the page loads. */
   seed?(project: TestProject): Promise<unknown>;

@@ -5,6 +5,7 @@ import type { TestProject } from '../support/projects';
 
 const { alexanderplatz, hauptbahnhof, hermannplatz, jannowitzbruecke, kottbusserTor } = STATIONS;
 const { heinrichHeineStrasse, olympiastadion, stadtmitte, warschauerStrasse } = STATIONS;
+const HOENOW = 'de:11000:900175010';
 const TEMPELHOFER_FELD = { pointLat: 52.474, pointLon: 13.403 };
 
 const REPORTS: ReportSeed[] = [
@@ -12,6 +13,7 @@ const REPORTS: ReportSeed[] = [
     type: 'disruption',
     stationId: alexanderplatz,
     lineId: 'subway:U5',
+    direction: HOENOW,
     ageMinutes: 4,
     confirmCount: 6,
   },

@@ -14,7 +14,6 @@ import { DEFAULT_VARIANT_NAMES, VARIANTS, type VariantName } from './variants';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const README_DIRECTORY = path.join(ROOT_DIRECTORY, 'docs/screenshots');
-const README_VARIANT_NAMES: VariantName[] = ['light', 'dark'];
 
 interface Area {
   name: string;
@@ -37,14 +36,6 @@ async function loadAreas(filters: readonly string[]): Promise<Area[]> {
     }
   }
   return areas.filter((area) => area.scenes.length > 0);
-}
-
-async function copyToReadmeDirectory(screenshots: readonly Screenshot[]): Promise<void> {
-  for (const { variantName, filePath } of screenshots) {
-    if (README_VARIANT_NAMES.includes(variantName)) {
-      await cp(filePath, path.join(README_DIRECTORY, path.basename(filePath)));
-    }
-  }
 }
 
 async function takeScreenshots(filters: string[], options: { variant: VariantName[] }) {
@@ -71,8 +62,11 @@ async function takeScreenshots(filters: string[], options: { variant: VariantNam
       errors.forEach((error) => console.log(error.replace(/^/gm, '     ')));
       failureCount += errors.length > 0 ? 1 : 0;
       areaScreenshots.push(...screenshots);
-      if (scene.isInReadme) {
-        await copyToReadmeDirectory(screenshots);
+      const readmePath = screenshots.find(
+        ({ variantName }) => variantName === scene.readmeVariant,
+      )?.filePath;
+      if (readmePath !== undefined) {
+        await cp(readmePath, path.join(README_DIRECTORY, path.basename(readmePath)));
       }
     }
     const pathPrefix = path.join(OUTPUT_DIRECTORY, 'sheets', area.name);

@@ -34,7 +34,7 @@ async function dismissCelebration({ page }: SceneContext): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'badges',
-    isInReadme: true,
+    readmeVariant: 'light',
     needsFunctions: true,
     seed: seedOtherRiders,
     async show(context) {

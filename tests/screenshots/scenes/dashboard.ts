@@ -48,7 +48,6 @@ function createUnloadedScene(failure: 'offline' | 'denied' | 'error' | null): Sc
 const dashboardScenes: Scene[] = [
   {
     name: 'dashboard',
-    isInReadme: true,
     seed: seedTotals,
     async show(context) {
       await openDashboard(context, 'Active devices');

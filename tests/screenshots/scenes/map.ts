@@ -3,6 +3,7 @@ import { seedEventNotice } from '@gleisfunk/dev/seed/notices';
 import { getLeg, U8_PLAN } from '../../support/tripData';
 import { seedCityReports } from '../cityReports';
 import type { Scene, SceneContext } from '../Scene';
+import { setFeedStatus } from '../sceneActions';
 
 /** The wheel distance at which d3-zoom doubles the scale. */
 const WHEEL_DELTA_PER_DOUBLING = -500;
@@ -34,21 +35,14 @@ async function locateAtAlexanderplatz(context: SceneContext): Promise<void> {
 function createFeedScene(status: 'connecting' | 'error'): Scene {
   return {
     name: `map-feed-${status}`,
-    async show({ page, preview }) {
-      await page.getByText('No reports').waitFor();
-      await preview.evaluate(
-        ({ stores }, feedStatus) =>
-          stores.feed.setState({ status: feedStatus, lastUpdatedAt: null }),
-        status,
-      );
-    },
+    show: (context) => setFeedStatus(context, status),
   };
 }
 
 export const scenes: Scene[] = [
   {
     name: 'map',
-    isInReadme: true,
+    readmeVariant: 'light',
     seed: (project) => Promise.all([seedCityReports(project), seedEventNotice(project.firestore)]),
     async show(context) {
       await waitForReports(context);

@@ -2,6 +2,7 @@ import { seedReport, type ReportSeed } from '@gleisfunk/dev/seed/reports';
 
 import { ALEXANDERPLATZ_ID } from '../../support/reportData';
 import type { Scene } from '../Scene';
+import { pressButton, setFeedStatus } from '../sceneActions';
 
 const REPORT_ID = '5d0c7f0e-3a52-4c8e-9d0a-6f1f4b7a2c11';
 const U8_SOUTHBOUND = { lineId: 'subway:U8', direction: 'de:11000:900079221' };
@@ -32,10 +33,18 @@ function showDetail(expectedText: string): Scene['show'] {
   };
 }
 
+const showOwnDetail: Scene['show'] = async (context) => {
+  await context.preview.evaluate(
+    ({ stores }, reportId) => stores.activity.getState().recordAction(reportId, 'author'),
+    REPORT_ID,
+  );
+  await showDetail('This is your report')(context);
+};
+
 export const scenes: Scene[] = [
   {
     name: 'new-report',
-    isInReadme: true,
+    readmeVariant: 'light',
     async show({ page, navigate }) {
       await navigate('NewReport', DELAY_FORM_PARAMS);
       await page.getByRole('radio', { name: '10', exact: true }).click();
@@ -102,13 +111,35 @@ export const scenes: Scene[] = [
   {
     name: 'report-detail-own',
     seed: seedDelay({ type: 'inspection', delayMin: null, comment: null, confirmCount: 0 }),
+    show: showOwnDetail,
+  },
+  {
+    name: 'report-detail-withdraw',
+    seed: seedDelay(),
     async show(context) {
-      await context.preview.evaluate(
-        ({ stores }, reportId) => stores.activity.getState().recordAction(reportId, 'author'),
-        REPORT_ID,
-      );
-      await showDetail('This is your report')(context);
+      await showOwnDetail(context);
+      await pressButton(context, 'Withdraw report');
+      await context.page.getByText('Withdraw your report?').waitFor();
     },
+  },
+  {
+    name: 'report-detail-loading',
+    async show(context) {
+      await setFeedStatus(context, 'connecting');
+      await context.navigate('ReportDetail', { reportId: REPORT_ID });
+    },
+  },
+  {
+    name: 'report-detail-unavailable',
+    async show(context) {
+      await context.goOffline();
+      await showDetail('You’re offline')(context);
+    },
+  },
+  {
+    name: 'report-detail-resolved',
+    seed: seedDelay({ state: 'resolved' }),
+    show: showDetail('No longer current'),
   },
   {
     name: 'report-detail-offline-vote',

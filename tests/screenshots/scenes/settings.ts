@@ -5,7 +5,6 @@ export const scenes: Scene[] = [
   {
     name: 'onboarding',
     isOnboarded: false,
-    isInReadme: true,
     show: ({ page }) => page.getByText('Open the map').waitFor(),
   },
   { name: 'settings', show: showRoute('Tabs', 'Appearance', { screen: 'Settings' }) },

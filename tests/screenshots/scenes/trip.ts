@@ -7,7 +7,7 @@ import { getRoutePoint } from '@gleisfunk/domain/src/trip/testing/tripFixtures';
 import type { TestProject } from '../../support/projects';
 import { U1_PLAN, U8_PLAN, getLeg } from '../../support/tripData';
 import type { Scene, SceneContext } from '../Scene';
-import { pressButton } from '../sceneActions';
+import { pressButton, showRoute } from '../sceneActions';
 import { startTrip } from '../tripSetup';
 
 const FROM_BERNAUER_STRASSE = { ...U8_PLAN, stationId: 'de:11000:900007110' };
@@ -94,6 +94,11 @@ const PLANNING_SCENES: Scene[] = [
       await page.getByText('Problems on this line').first().waitFor();
     },
   },
+  {
+    name: 'start-no-departures',
+    show: showRoute('StartTrip', 'No departures here', { stationId: 'de:11000:900100030' }),
+  },
+  { name: 'change-line-ended', show: showRoute('ChangeLine', 'Your trip has ended') },
   { name: 'start-exit', show: showStartTrip },
   {
     name: 'start-change',
@@ -134,7 +139,7 @@ const PLANNING_SCENES: Scene[] = [
 ];
 
 const RIDE_SCENES: Scene[] = [
-  { name: 'ride', isInReadme: true, seed: seedRouteReports, show: showRide },
+  { name: 'ride', readmeVariant: 'dark', seed: seedRouteReports, show: showRide },
   {
     name: 'ride-waiting',
     seed: seedRouteReports,
@@ -156,6 +161,23 @@ const RIDE_SCENES: Scene[] = [
       await openTrip(context, U8_PLAN, U1_PLAN);
       await passStops(context, 4);
       await context.page.getByText('Change to U1').waitFor();
+    },
+  },
+  {
+    name: 'ride-arrival',
+    async show(context) {
+      await openTrip(context, U8_PLAN);
+      await pressButton(context, 'I’m on board');
+      await advanceTime(context, 7);
+      await context.page.getByText('Arrived at Kottbusser Tor?').waitFor();
+    },
+  },
+  {
+    name: 'ride-end',
+    async show(context) {
+      await showRide(context);
+      await pressButton(context, 'End trip');
+      await context.page.getByText('End this trip?').waitFor();
     },
   },
   {

@@ -13,7 +13,6 @@ async function showPrompt({ preview, page }: SceneContext): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'usage-statistics',
-    isInReadme: true,
     async show(context) {
       await openStatistics(context);
       await context.page.getByRole('switch', { name: 'Share usage statistics' }).click();
