@@ -1,3 +1,4 @@
+import { removeUnreadValues } from '../services/createPersistedValue';
 import { createAccountStores, type AccountStores } from './account/createAccountStores';
 import { createAdminStores, type AdminStores } from './admin/createAdminStores';
 import { createCoreStores, type CoreStores } from './createCoreStores';
@@ -27,6 +28,7 @@ export async function createStores(dependencies: AppDependencies): Promise<Store
     addCleanup: (cleanup) => cleanups.push(cleanup),
     addDataEraser: (eraseData) => dataErasers.push(eraseData),
     async eraseLocalData() {
+      await removeUnreadValues(dependencies.storage);
       await Promise.all(dataErasers.map(async (eraseData) => eraseData()));
     },
   };
