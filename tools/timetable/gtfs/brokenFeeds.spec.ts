@@ -75,7 +75,9 @@ it('names an empty file', async () => {
 it('rejects text that is not UTF-8', async () => {
   const content = Buffer.from(BASE_FEED['stops.txt'], 'latin1');
 
-  await expect(importFeed({ 'stops.txt': content })).rejects.toThrow(/stops.txt.*utf-8/);
+  await expect(importFeed({ 'stops.txt': content })).rejects.toThrow(
+    /^stops.txt, line 3, character 4: the text is not UTF-8/,
+  );
 });
 
 it('rejects a file that is not a zip', async () => {

@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 
 import { InputError } from '../../shared/InputError';
+import { decodeUtf8 } from './decodeUtf8';
 import {
   createFeedError,
   hasSpaceBeforeQuote,
@@ -72,15 +73,6 @@ export function readCsv(bytes: AsyncIterable<Buffer>, options: CsvOptions): Prom
   let rowCount = 0;
   let bufferedLength = 0;
 
-  async function* decodeText() {
-    const decoder = new TextDecoder('utf-8', { fatal: true });
-    for await (const chunk of bytes) {
-      onBytesRead(chunk.length);
-      yield decoder.decode(chunk, { stream: true });
-    }
-    yield decoder.decode();
-  }
-
   function handleValues(values: string[]): void {
     if (!header) {
       header = {
@@ -118,7 +110,7 @@ export function readCsv(bytes: AsyncIterable<Buffer>, options: CsvOptions): Prom
     }
   }
 
-  const text = Readable.from(decodeText());
+  const text = Readable.from(decodeUtf8(bytes, fileName, onBytesRead));
   text.on('data', (chunk: string) => {
     bufferedLength += chunk.length;
   });
