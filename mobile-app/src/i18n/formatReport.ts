@@ -6,7 +6,7 @@ import {
 } from '@gleisfunk/domain';
 import type { TimetableIndex } from '@gleisfunk/timetable';
 
-import { formatDirection } from './formatTransit';
+import { formatDirection, formatShortLineName } from './formatTransit';
 import type { Translate } from './translator';
 
 /** "8 min late", "Ticket inspection". */
@@ -80,7 +80,7 @@ export function formatReportLine(
   if (line === undefined) {
     return null;
   }
-  const name = line.mode === 'bus' ? `${t('transit.modes.bus')} ${line.shortName}` : line.shortName;
+  const name = formatShortLineName(line, t);
   const direction = formatReportDirection(report, index, t);
   return direction === null ? name : `${name} ${direction}`;
 }

@@ -24,6 +24,11 @@ export function formatLineName(line: Pick<Line, 'mode' | 'shortName'>, t: Transl
   return `${t(`transit.modes.${line.mode}`)} ${line.shortName}`;
 }
 
+/** "U8", but "Bus M29": a replacement bus can have the name of a rail line. */
+export function formatShortLineName(line: Pick<Line, 'mode' | 'shortName'>, t: Translate): string {
+  return line.mode === 'bus' ? formatLineName(line, t) : line.shortName;
+}
+
 /** "U8 toward Hermannstr.". */
 export function formatLegName({ line, directionLabel }: TripLeg, t: Translate): string {
   return `${line.shortName} ${formatDirection(directionLabel, t)}`;

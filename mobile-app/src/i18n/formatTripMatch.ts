@@ -1,7 +1,7 @@
 import type { LocatedReport, Trip, TripMatch } from '@gleisfunk/domain';
 import type { TimetableIndex } from '@gleisfunk/timetable';
 
-import { formatLineName } from './formatTransit';
+import { formatShortLineName } from './formatTransit';
 import type { Translate } from './translator';
 
 export interface MatchSubject {
@@ -31,9 +31,7 @@ export function formatMatchTitle(subject: MatchSubject, t: Translate): string {
   }
   const line = report.lineId === null ? undefined : timetable.getLine(report.lineId);
   if (match.reason === 'transfer' && line !== undefined) {
-    // A replacement bus can have the name of a rail line.
-    const name = line.mode === 'bus' ? formatLineName(line, t) : line.shortName;
-    return t('alerts.reasons.transferLine', { event, line: name });
+    return t('alerts.reasons.transferLine', { event, line: formatShortLineName(line, t) });
   }
   return t(`alerts.reasons.${match.reason}`, { event });
 }

@@ -2,8 +2,7 @@ import type { WeeklyRankingEntry } from '@gleisfunk/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { fetchWeeklyRanking } from '../../services/firebase/badges';
-import { isConnectionError } from '../../services/firebase/errors';
-import { logError } from '../../services/logError';
+import { isConnectionError, logUnlessConnectionError } from '../../services/firebase/errors';
 import { subscribeToSignOut } from '../core/createSessionStore';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
@@ -47,11 +46,8 @@ export function createWeeklyRankingStore(
       const { entries } = await fetchWeeklyRanking(context.firebase.functions);
       return { entries: applyOptOut(entries), status: 'ready' };
     } catch (error) {
-      if (isConnectionError(error)) {
-        return { status: 'offline' };
-      }
-      logError('Loading the weekly ranking', error);
-      return { status: 'error' };
+      logUnlessConnectionError('Loading the weekly ranking', error);
+      return { status: isConnectionError(error) ? 'offline' : 'error' };
     }
   }
 

@@ -1,9 +1,8 @@
 import { summarizeInspectionStats, type InspectionHistory } from '@gleisfunk/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isConnectionError } from '../../services/firebase/errors';
+import { isConnectionError, logUnlessConnectionError } from '../../services/firebase/errors';
 import { fetchInspectionStats } from '../../services/firebase/inspectionStats';
-import { logError } from '../../services/logError';
 import { withTimeout } from '../../services/withTimeout';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
@@ -52,11 +51,8 @@ export function createInspectionHistoryStore(
       const history = summarizeInspectionStats(stats, clock.getState().getNow());
       return { status: 'loaded', history };
     } catch (error) {
-      if (isConnectionError(error)) {
-        return { status: 'offline' };
-      }
-      logError('Loading the inspection history', error);
-      return { status: 'error' };
+      logUnlessConnectionError('Loading the inspection history', error);
+      return { status: isConnectionError(error) ? 'offline' : 'error' };
     }
   }
 
