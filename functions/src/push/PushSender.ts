@@ -8,5 +8,6 @@ export interface PushPayload {
 export type PushResult = 'sent' | 'invalidToken' | 'noTransport';
 
 export interface PushSender {
+  /** Can be repeated for a report, so pass `payload.reportId` as the vendor's collapse key. */
   send(token: string, payload: PushPayload): Promise<PushResult>;
 }

@@ -17,23 +17,21 @@ export async function readDispatchCursor(
   return parseCursor(await getDispatchReference(firestore, reportId).get());
 }
 
-/** Moves the cursor past `page`. Returns `false` if another delivery of the trigger did so first. */
-export function claimFollowerPage(
+/** Moves the cursor past `page`, unless another delivery of the trigger has moved it already. */
+export async function completeFollowerPage(
   { firestore, now }: HandlerContext,
   reportId: string,
   page: FollowerPage,
-): Promise<boolean> {
-  return firestore.runTransaction(async (transaction) => {
+): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
     const dispatch = await transaction.get(getDispatchReference(firestore, reportId));
-    if (parseCursor(dispatch) !== page.start) {
-      return false;
+    if (parseCursor(dispatch) === page.start) {
+      transaction.set(dispatch.ref, {
+        schemaVersion: DOCUMENT_SCHEMA_VERSION,
+        cursor: page.end,
+        deleteAt: getDeleteAt(now, RETENTION_DAYS.pushDispatch),
+      });
     }
-    transaction.set(dispatch.ref, {
-      schemaVersion: DOCUMENT_SCHEMA_VERSION,
-      cursor: page.end,
-      deleteAt: getDeleteAt(now, RETENTION_DAYS.pushDispatch),
-    });
-    return true;
   });
 }
 

@@ -10,6 +10,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { createPrivateProject } from '../../../tests/support/projects';
+import { waitUntil } from '../../../tests/support/waitUntil';
 import {
   ALEXANDERPLATZ_ID,
   HERMANNPLATZ_ID,
@@ -20,8 +21,8 @@ import {
   U8_ID,
 } from '../../testing/fixtures';
 import { dispatchFollowAlerts } from './dispatchFollowAlerts';
-import { claimFollowerPage } from './dispatchCursor';
-import { FOLLOWER_PAGE_SIZE, readFollowerPage } from './followerPages';
+import { FOLLOWER_PAGE_SIZE } from './followerPages';
+import type { PushResult } from './PushSender';
 import { unconfiguredPushSender } from './unconfiguredPushSender';
 
 jest.mock('firebase-functions/logger');
@@ -116,17 +117,22 @@ describe('recipients', () => {
 describe('delivery', () => {
   // One single follow shifts the pairs, so that a rider's two follows straddle a page boundary.
   const userIds = Array.from({ length: FOLLOWER_PAGE_SIZE / 2 + 10 }, () => randomUUID()).sort();
+  const FIRST_PAGE_USER_COUNT = FOLLOWER_PAGE_SIZE / 2;
   const seedTwoPages = () =>
     seedFollowers(
       firestore,
       userIds.map((userId, index) => ({ userId, targets: index === 0 ? [LINE] : [LINE, STATION] })),
     );
 
-  /** Leaves the state of a run that crashed after it claimed its first page. */
-  async function claimFirstPage() {
-    const page = await readFollowerPage(firestore, [LINE, STATION], '');
-    await claimFollowerPage({ firestore, now: NOW }, 'report', page);
-    return page;
+  /** Starts a run whose sends after the first `completedSendCount` never settle, as in a crash. */
+  async function interruptDispatch(completedSendCount: number) {
+    const stalledSend = jest.fn<Promise<PushResult>, []>(() =>
+      stalledSend.mock.calls.length <= completedSendCount
+        ? Promise.resolve('sent')
+        : new Promise(() => undefined),
+    );
+    void dispatchFollowAlerts({ firestore, now: NOW }, { send: stalledSend }, 'report');
+    await waitUntil(() => stalledSend.mock.calls.length > completedSendCount);
   }
 
   it('happens once per device across pages, for followers of both line and station', async () => {
@@ -135,11 +141,17 @@ describe('delivery', () => {
     expect(getSentTokens()).toEqual(userIds);
   });
 
-  it('happens once when the trigger is delivered concurrently and again later', async () => {
+  it('does not happen again when the trigger is redelivered after a complete run', async () => {
     await seedTwoPages();
-    await Promise.all([runDispatch(), runDispatch()]);
+    await runDispatch();
     await runDispatch();
     expect(getSentTokens()).toEqual(userIds);
+  });
+
+  it('reaches every follower when the trigger is delivered concurrently', async () => {
+    await seedTwoPages();
+    await Promise.all([runDispatch(), runDispatch()]);
+    expect([...new Set(getSentTokens())]).toEqual(userIds);
   });
 
   it('does not start while no device has a token', async () => {
@@ -148,16 +160,23 @@ describe('delivery', () => {
     expect(await readCollection(firestore, 'pushDispatches')).toEqual([]);
   });
 
-  it('continues after the last claimed page of an interrupted run', async () => {
+  it('repeats the page that an interrupted run was sending', async () => {
     await seedTwoPages();
-    const firstPage = await claimFirstPage();
+    await interruptDispatch(1);
     await runDispatch();
-    expect([...firstPage.userIds, ...getSentTokens()]).toEqual(userIds);
+    expect(getSentTokens()).toEqual(userIds);
+  });
+
+  it('does not repeat a page that an interrupted run has completed', async () => {
+    await seedTwoPages();
+    await interruptDispatch(FIRST_PAGE_USER_COUNT);
+    await runDispatch();
+    expect(getSentTokens()).toEqual(userIds.slice(FIRST_PAGE_USER_COUNT));
   });
 
   it('leaves no uid in the cursor of an interrupted run', async () => {
     await seedTwoPages();
-    await claimFirstPage();
+    await interruptDispatch(FIRST_PAGE_USER_COUNT);
     const { cursor } = await readDocument(firestore, 'pushDispatches/report');
     expect(cursor).toMatch(/^[0-9a-f]{1,8}$/);
   });
@@ -189,13 +208,28 @@ describe('failures', () => {
     expect(await readCollection(firestore, 'pushTokens')).toEqual([]);
   });
 
-  it('of one send are logged, and neither stop the others nor remove the token', async () => {
-    const error = new Error('Connection reset');
-    send.mockRejectedValueOnce(error);
+  it('of one send repeat only that send', async () => {
+    send.mockRejectedValueOnce(new Error('Connection reset'));
     await runDispatch();
-    expect(getSentTokens()).toEqual(['phone', 'tablet']);
+    expect(getSentTokens()).toEqual(['phone', 'phone', 'tablet']);
+  });
+
+  it('that persist for one token are logged and do not remove it', async () => {
+    const error = new Error('Connection reset');
+    send.mockImplementation((token) =>
+      token === 'phone' ? Promise.reject(error) : Promise.resolve('sent'),
+    );
+    await runDispatch();
     expect(await readTokens()).toEqual(['phone', 'tablet']);
     expect(logger.error).toHaveBeenCalledWith('1 of 2 sends failed', error);
+  });
+
+  it('of every send leave the page to the retry of the trigger', async () => {
+    send.mockRejectedValue(new Error('Service unavailable'));
+    await expect(runDispatch()).rejects.toThrow('2 of 2 sends failed');
+    send.mockReset().mockResolvedValue('sent');
+    await runDispatch();
+    expect(getSentTokens()).toEqual(['phone', 'tablet']);
   });
 
   it('include a missing transport, which is logged', async () => {

@@ -11,15 +11,17 @@ import {
 import type { HandlerContext } from '../shared/context';
 import { loadTimetableIndex } from '../shared/timetable';
 import { composePushPayload } from './composePushPayload';
-import { claimFollowerPage, readDispatchCursor } from './dispatchCursor';
+import { completeFollowerPage, readDispatchCursor } from './dispatchCursor';
 import { readFollowerPage } from './followerPages';
-import type { PushPayload, PushSender } from './PushSender';
+import type { PushPayload, PushResult, PushSender } from './PushSender';
 import { hasAnyPushToken, removeAccountToken } from './pushTokens';
 import { readRecipients, type Recipient } from './readRecipients';
 
+const MAX_SEND_ATTEMPT_COUNT = 3;
+
 /**
- * Sends a new report to the devices of its followers, at most once each: a page is claimed before
- * it is sent, so a redelivered trigger continues after the last claimed page.
+ * Sends a new report to the devices of its followers, at least once each: the cursor moves after a
+ * page is sent, so a redelivered trigger repeats the page that was interrupted.
  */
 export async function dispatchFollowAlerts(
   context: HandlerContext,
@@ -49,16 +51,30 @@ export async function dispatchFollowAlerts(
     const page = await readFollowerPage(firestore, targets, cursor);
     const userIds = page.userIds.filter((userId) => userId !== authorId);
     const recipients = await readRecipients(firestore, userIds, report.type, hour);
-    if (await claimFollowerPage(context, reportId, page)) {
-      await sendToRecipients(firestore, pushSender, recipients, ({ locale }) =>
-        composePushPayload(report, locale, timetableIndex),
-      );
-    }
+    await sendToRecipients(firestore, pushSender, recipients, ({ locale }) =>
+      composePushPayload(report, locale, timetableIndex),
+    );
+    await completeFollowerPage(context, reportId, page);
     cursor = await readDispatchCursor(firestore, reportId);
   }
 }
 
-/** A failed send is logged and not repeated, because it can have reached the device. */
+async function sendWithRetries(send: () => Promise<PushResult>): Promise<PushResult> {
+  for (let attemptNumber = 1; ; attemptNumber++) {
+    try {
+      return await send();
+    } catch (error) {
+      if (attemptNumber === MAX_SEND_ATTEMPT_COUNT) {
+        throw error;
+      }
+    }
+  }
+}
+
+/**
+ * Rejects if every send fails, so that the platform retries the trigger after an outage. Other
+ * failures are only logged: one failing token must not repeat the push to everybody else.
+ */
 async function sendToRecipients(
   firestore: Firestore,
   pushSender: PushSender,
@@ -67,7 +83,9 @@ async function sendToRecipients(
 ): Promise<void> {
   const outcomes = await Promise.allSettled(
     recipients.map(async (recipient) => {
-      const result = await pushSender.send(recipient.token, composePayload(recipient));
+      const result = await sendWithRetries(() =>
+        pushSender.send(recipient.token, composePayload(recipient)),
+      );
       if (result === 'invalidToken') {
         await removeAccountToken(firestore, recipient.userId, recipient.token);
       }
@@ -76,7 +94,11 @@ async function sendToRecipients(
   );
   const failures = outcomes.filter((outcome) => outcome.status === 'rejected');
   if (failures.length > 0) {
-    logger.error(`${failures.length} of ${outcomes.length} sends failed`, failures[0]?.reason);
+    const message = `${failures.length} of ${outcomes.length} sends failed`;
+    if (failures.length === outcomes.length) {
+      throw new Error(message, { cause: failures[0]?.reason });
+    }
+    logger.error(message, failures[0]?.reason);
   }
   if (
     outcomes.some((outcome) => outcome.status === 'fulfilled' && outcome.value === 'noTransport')

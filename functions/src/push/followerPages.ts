@@ -2,7 +2,7 @@ import { COLLECTIONS, type FollowTarget } from '@gleisfunk/domain';
 import { Filter, type Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
-/** Also bounds the concurrent sends, and the followers that a crash can skip. */
+/** Also bounds the concurrent sends, and the followers that a retry can notify twice. */
 export const FOLLOWER_PAGE_SIZE = 1000;
 
 /** Holds the uids from `start` to `end`. `end` is exclusive, and `null` on the last page. */
