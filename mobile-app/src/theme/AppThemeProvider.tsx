@@ -3,6 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 
+import { runInBackground } from '../services/logError';
 import { DARK_THEME, LIGHT_THEME } from './themes';
 import { AppThemeContext } from './useAppTheme';
 
@@ -23,7 +24,10 @@ export function AppThemeProvider({ appearance, children }: AppThemeProviderProps
 
   // The root view is visible during screen transitions.
   useEffect(() => {
-    void setBackgroundColorAsync(theme.colors.background);
+    runInBackground(
+      'Setting the root background',
+      setBackgroundColorAsync(theme.colors.background),
+    );
   }, [theme]);
 
   return (
