@@ -30,6 +30,7 @@ it('removes a toast after 5 seconds', async () => {
 it('keeps a persistent toast until it is dismissed', async () => {
   await showToast({ isPersistent: true });
   act(() => jest.advanceTimersByTime(60_000));
+  expect(screen.getByRole('alert')).toHaveTextContent('Done');
 
   fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
 
