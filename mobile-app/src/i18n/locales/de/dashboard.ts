@@ -6,7 +6,7 @@ export const dashboard: Messages['dashboard'] = {
   period: 'Zeitraum',
   days: '%{dayCount} Tage',
   consentNote:
-    'Gezählt werden nur Fahrgäste, die zugestimmt haben. Werte unter %{minimum} erscheinen als „<%{minimum}“.',
+    'Gezählt werden nur Fahrgäste, die zugestimmt haben. Zu ihrem Schutz fehlen Tageswerte unter %{minimum} in allen Zahlen, kleine Zahlen sind daher zu niedrig. „<%{minimum}“ heißt: Es gab keine anderen.',
   reloadFailed: 'Aktualisieren hat nicht geklappt. Du siehst die zuletzt geladenen Zahlen.',
   empty: {
     title: 'Keine Zahlen in diesem Zeitraum',

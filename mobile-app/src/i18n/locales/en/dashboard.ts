@@ -4,7 +4,7 @@ export const dashboard = {
   period: 'Period',
   days: '%{dayCount} days',
   consentNote:
-    'Only riders who agreed to share are counted. Values under %{minimum} show as “<%{minimum}”.',
+    'Only riders who agreed to share are counted. To protect them, every figure leaves out daily counts under %{minimum}, so small figures are too low. “<%{minimum}” means there were no others.',
   reloadFailed: 'Couldn’t refresh. These are the last loaded figures.',
   empty: {
     title: 'No counts in this period',

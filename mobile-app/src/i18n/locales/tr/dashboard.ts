@@ -6,7 +6,7 @@ export const dashboard: Messages['dashboard'] = {
   period: 'Dönem',
   days: '%{dayCount} gün',
   consentNote:
-    'Yalnızca paylaşmayı kabul eden yolcular sayılır. %{minimum} altındaki değerler “<%{minimum}” olarak görünür.',
+    'Yalnızca paylaşmayı kabul eden yolcular sayılır. Onları korumak için %{minimum} altındaki günlük değerler hiçbir sayıya katılmaz; bu yüzden küçük sayılar düşük çıkar. “<%{minimum}”, başka değer olmadığını gösterir.',
   reloadFailed: 'Yenilenemedi. Bunlar son yüklenen değerler.',
   empty: {
     title: 'Bu dönemde veri yok',
