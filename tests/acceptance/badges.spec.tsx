@@ -4,8 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createCredentials, createRegisteredRider } from '../support/accounts';
 import { acquireSharedProject, createPrivateProject } from '../support/projects';
 import { launchApp, renderApp } from '../support/renderApp';
-import { waitForEmptyOutbox, waitUntilOnline } from '../support/reportData';
-import { createRider } from '../support/rider';
+import { createOnlineRider, waitForEmptyOutbox } from '../support/reportData';
 import { enterText, openTab, pressButton } from '../support/screenActions';
 import { waitUntil } from '../support/waitUntil';
 import { publishReport } from './testing/reportSteps';
@@ -24,8 +23,7 @@ async function openBadges(project, reliablePoints) {
 }
 
 async function confirmAsNewRider(project, reportId) {
-  const voter = await createRider(project);
-  await waitUntilOnline(voter);
+  const voter = await createOnlineRider(project);
   await voter.stores.outbox.getState().submitVote(reportId, 'confirm');
   await waitForEmptyOutbox(voter);
 }

@@ -1,6 +1,7 @@
 import { STATIONS, U8_SOUTHBOUND } from '@gleisfunk/dev/seed/berlin';
 import { seedEventNotice } from '@gleisfunk/dev/seed/notices';
 import { findLeg } from '@gleisfunk/domain';
+import { createNoticeDraft } from '@gleisfunk/domain/src/testing/fixtures';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -11,10 +12,9 @@ import { advanceTime } from '../support/tripActions';
 import { waitUntil } from '../support/waitUntil';
 
 const TITLE = 'Cup match at Olympiastadion';
-const EMPTY_TEXT = { title: '', body: '' };
 
 function createGermanTexts(title) {
-  return { de: { title, body: 'Es wird voll.' }, en: EMPTY_TEXT, es: EMPTY_TEXT, tr: EMPTY_TEXT };
+  return createNoticeDraft({ texts: { de: { title, body: 'Es wird voll.' } } }).texts;
 }
 
 async function launchWithNotices(...notices) {

@@ -6,8 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 
 import { renderApp } from '../support/renderApp';
-import { createReportContent, waitUntilOnline } from '../support/reportData';
-import { createRider } from '../support/rider';
+import { createOnlineRider, createReportContent } from '../support/reportData';
 import { openTab, pressButton } from '../support/screenActions';
 import { DELAY_AHEAD, getPresented, receiveReport, startTrip } from '../support/tripActions';
 import { waitUntil } from '../support/waitUntil';
@@ -38,8 +37,7 @@ it('check 7: notifies a rider on U8 of a delay ahead within 30 seconds, and list
   fireEvent.press(await screen.findByTestId('start-trip'));
   const timeline = within(await screen.findByTestId('trip-timeline'));
 
-  const otherRider = await createRider(project);
-  await waitUntilOnline(otherRider);
+  const otherRider = await createOnlineRider(project);
   void otherRider.stores.outbox
     .getState()
     .submitReport(randomUUID(), createReportContent(DELAY_AHEAD));

@@ -4,8 +4,7 @@ import { act, renderAsync } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { createPrivateProject } from '../support/projects';
-import { waitUntilOnline } from '../support/reportData';
-import { createRider } from '../support/rider';
+import { createOnlineRider } from '../support/reportData';
 import { pressButton } from '../support/screenActions';
 import { getPresented, getTrip, startTrip } from '../support/tripActions';
 import { waitUntil } from '../support/waitUntil';
@@ -14,8 +13,7 @@ let rider;
 
 beforeEach(async () => {
   const project = await createPrivateProject();
-  rider = await createRider(project);
-  await waitUntilOnline(rider);
+  rider = await createOnlineRider(project);
   await startTrip(rider);
   const target = { projectId: project.projectId, addresses: rider.network.addresses };
   const stores = Promise.resolve(rider.stores);

@@ -1,7 +1,7 @@
 import { seedReport } from '@gleisfunk/dev/seed/reports';
 
 import { createPrivateProject } from '../support/projects';
-import { ALEXANDERPLATZ_ID, readDocuments, waitUntilOnline } from '../support/reportData';
+import { ALEXANDERPLATZ_ID, createOnlineRider, readDocuments } from '../support/reportData';
 import { createRider } from '../support/rider';
 import { waitUntil } from '../support/waitUntil';
 import { startRefusingAuthServer } from './testing/refusingAuthServer';
@@ -19,8 +19,7 @@ function createRiderWithoutAuth() {
 }
 
 it('keeps the uid and the emoji after a restart', async () => {
-  const rider = await createRider(project);
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(project);
   const { uid, profile } = rider.stores.profile.getState();
 
   await rider.restart();
@@ -62,8 +61,7 @@ it('tells a refused sign-in from an unreachable server', async () => {
 });
 
 it('sends a preference that was changed offline after a restart', async () => {
-  const rider = await createRider(project);
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(project);
   rider.network.disconnect();
   rider.stores.settings.getState().setLocale('tr');
 

@@ -2,8 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@gleisfunk/domain';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createPrivateProject } from '../support/projects';
-import { waitUntilOnline } from '../support/reportData';
-import { createRider } from '../support/rider';
+import { createOnlineRider } from '../support/reportData';
 import {
   DELAY_AHEAD,
   advanceTime,
@@ -21,8 +20,7 @@ let rider;
 
 beforeEach(async () => {
   project = await createPrivateProject();
-  rider = await createRider(project);
-  await waitUntilOnline(rider);
+  rider = await createOnlineRider(project);
   await rider.stores.clock.getState().waitForSynchronization();
 });
 

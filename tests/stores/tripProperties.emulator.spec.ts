@@ -14,8 +14,7 @@ import { createTripStores } from '@gleisfunk/mobile-app/src/store/trip/createTri
 import * as fc from 'fast-check';
 
 import { createPrivateProject } from '../support/projects';
-import { createReportContent, waitUntilOnline } from '../support/reportData';
-import { createRider } from '../support/rider';
+import { createOnlineRider, createReportContent } from '../support/reportData';
 
 const SEED = 20261005;
 
@@ -147,8 +146,7 @@ async function runScenario(rider, sequence, { boardingValue, commands }) {
 }
 
 async function runAllSequences() {
-  const rider = await createRider(await createPrivateProject());
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(await createPrivateProject());
   rider.network.disconnect();
   const { stopSequences } = timetableIndex.timetable;
   const scenarios = fc.sample(scenarioArbitrary, { seed: SEED, numRuns: stopSequences.length });
