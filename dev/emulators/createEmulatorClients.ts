@@ -16,11 +16,17 @@ export interface EmulatorClientOptions extends EmulatorProject {
 export function createEmulatorClients(options: EmulatorClientOptions): FirebaseClients {
   const { appName, projectId, addresses, persistence } = options;
   const firebaseOptions = { projectId, apiKey: 'emulator' };
-  const { auth, firestore } = createFirebaseClients(firebaseOptions, persistence, appName);
-  connectAuthEmulator(auth, formatOrigin(addresses.auth), { disableWarnings: true });
+  const { auth, replacedUserAuth, firestore } = createFirebaseClients(
+    firebaseOptions,
+    persistence,
+    appName,
+  );
+  for (const instance of [auth, replacedUserAuth]) {
+    connectAuthEmulator(instance, formatOrigin(addresses.auth), { disableWarnings: true });
+  }
   connectFirestoreEmulator(firestore, addresses.firestore.host, addresses.firestore.port);
 
   // connectFunctionsEmulator would put `projectId` in the path, where no functions are served.
   const functionsUrl = `${formatOrigin(addresses.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
-  return { auth, firestore, functions: getFunctions(auth.app, functionsUrl) };
+  return { auth, replacedUserAuth, firestore, functions: getFunctions(auth.app, functionsUrl) };
 }

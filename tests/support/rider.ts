@@ -5,7 +5,7 @@ import { createStores, type Stores } from '@gleisfunk/mobile-app/src/store/creat
 import type { AppDependencies } from '@gleisfunk/mobile-app/src/store/StoreContext';
 import bundledTimetableSnapshot from '@gleisfunk/timetable/data/berlin.json';
 import { deleteApp } from 'firebase/app';
-import { inMemoryPersistence, updateCurrentUser, type User } from 'firebase/auth';
+import { inMemoryPersistence, updateCurrentUser } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
@@ -55,7 +55,7 @@ export async function createRider(
   const network = await createTestNetwork({ ...getEmulatorAddresses(), ...options.addresses });
   const device = createTestDevice();
 
-  async function startApp(user: User | null): Promise<RunningApp> {
+  async function startApp(previous?: FirebaseClients): Promise<RunningApp> {
     const firebase = createEmulatorClients({
       appName: randomUUID(),
       projectId: project.projectId,
@@ -63,7 +63,9 @@ export async function createRider(
       persistence: inMemoryPersistence,
     });
     // The SDK's Node build has no persistent storage, so the session is handed over instead.
-    await updateCurrentUser(firebase.auth, user);
+    for (const name of ['auth', 'replacedUserAuth'] as const) {
+      await updateCurrentUser(firebase[name], previous?.[name].currentUser ?? null);
+    }
     const dependencies: AppDependencies = {
       firebase,
       analytics: device.analytics,
@@ -88,14 +90,13 @@ export async function createRider(
   options.beforeStart?.({ ...device, network });
   const rider: Rider = {
     ...device,
-    ...(await startApp(null)),
+    ...(await startApp()),
     network,
     getUserId: () => waitUntil(() => rider.firebase.auth.currentUser?.uid),
     async restart(whileStopped) {
-      const user = rider.firebase.auth.currentUser;
       await stopApp(rider);
       await whileStopped?.();
-      Object.assign(rider, await startApp(user));
+      Object.assign(rider, await startApp(rider.firebase));
     },
   };
   addCleanup(() => stopApp(rider));
@@ -108,5 +109,5 @@ export async function createRider(
 
 async function stopApp({ stores, firebase }: RunningApp): Promise<void> {
   stores.dispose();
-  await deleteApp(firebase.auth.app);
+  await Promise.all([deleteApp(firebase.auth.app), deleteApp(firebase.replacedUserAuth.app)]);
 }

@@ -4,6 +4,8 @@ import type { Functions } from 'firebase/functions';
 
 export interface FirebaseClients {
   auth: Auth;
+  /** Persists the anonymous user that a sign-in replaces in `auth`, until it is deleted. */
+  replacedUserAuth: Auth;
   firestore: Firestore;
   functions: Functions;
 }

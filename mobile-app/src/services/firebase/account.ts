@@ -72,19 +72,6 @@ export async function redeemSignInCode(
   await signInWithCustomToken(auth, customToken);
 }
 
-/** Returns a function that deletes the current user, if anonymous, after a sign-in has replaced it. */
-export function prepareAnonymousUserDeletion({
-  auth,
-  functions,
-}: FirebaseClients): () => Promise<void> {
-  const user = auth.currentUser;
-  return async () => {
-    if (user?.email === null) {
-      await callFunction(functions, 'deleteAnonymousUser', { idToken: await user.getIdToken() });
-    }
-  };
-}
-
 export function signOutUser(auth: Auth): Promise<void> {
   return signOut(auth);
 }

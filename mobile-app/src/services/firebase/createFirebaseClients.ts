@@ -1,5 +1,5 @@
 import { FUNCTIONS_REGION } from '@gleisfunk/domain';
-import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
@@ -12,9 +12,14 @@ export function createFirebaseClients(
   authPersistence: Persistence,
   appName = 'gleisfunk',
 ): FirebaseClients {
-  const app = initializeApp(options, { name: appName, automaticDataCollectionEnabled: false });
+  const createApp = (name: string): FirebaseApp =>
+    initializeApp(options, { name, automaticDataCollectionEnabled: false });
+  const app = createApp(appName);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
+    replacedUserAuth: initializeAuth(createApp(`${appName}-replaced-user`), {
+      persistence: authPersistence,
+    }),
     firestore: getFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };

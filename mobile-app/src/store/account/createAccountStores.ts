@@ -6,6 +6,7 @@ import { createBadgesStore, type BadgesStore } from './createBadgesStore';
 import { createFollowsStore, type FollowsStore } from './createFollowsStore';
 import { createPushStore, type PushStore } from './createPushStore';
 import { createWeeklyRankingStore, type WeeklyRankingStore } from './createWeeklyRankingStore';
+import { watchReplacedUser } from './replaceAnonymousUser';
 import { watchFollowAlerts } from './watchFollowAlerts';
 
 export interface AccountStores {
@@ -23,6 +24,7 @@ export async function createAccountStores(
   const push = await createPushStore(context, sources);
   const follows = await createFollowsStore(context, sources);
   watchFollowAlerts(context, { ...sources, follows });
+  watchReplacedUser(context, sources.session);
   return {
     account: createAccountStore(context, { ...sources, push }),
     badges: await createBadgesStore(context, sources),

@@ -1,38 +1,42 @@
 import { MINUTE_MS } from '@gleisfunk/domain';
 
 import { createRetryTimer } from '../../services/createRetryTimer';
-import { prepareAnonymousUserDeletion } from '../../services/firebase/account';
-import { isConnectionError } from '../../services/firebase/errors';
-import { logError } from '../../services/logError';
+import { logUnlessConnectionError } from '../../services/firebase/errors';
+import { deleteReplacedUser, retainAnonymousUser } from '../../services/firebase/replacedUser';
+import { runForEachUser, type SessionStore } from '../core/createSessionStore';
 import type { StoreContext } from '../StoreContext';
 
 /**
- * Runs `signIn`, then deletes the anonymous user in the background. That user has no credentials,
+ * Runs `signIn` and leaves the anonymous user to `watchReplacedUser`. That user has no password,
  * so the rider could never return to it to delete its data.
  */
 export async function replaceAnonymousUser(
-  context: StoreContext,
+  { firebase }: StoreContext,
   signIn: () => Promise<void>,
 ): Promise<void> {
-  const deleteAnonymousUser = prepareAnonymousUserDeletion(context.firebase);
+  // Only one user can be retained, so an earlier one must be deleted first.
+  await deleteReplacedUser(firebase);
+  await retainAnonymousUser(firebase);
   await signIn();
+}
 
+/** Deletes the replaced user after a sign-in, or at a later start if the app ends before that. */
+export function watchReplacedUser(context: StoreContext, session: SessionStore): void {
   const retryTimer = createRetryTimer(attemptDeletion, MINUTE_MS);
   let isDisposed = false;
 
-  function attemptDeletion(): void {
-    deleteAnonymousUser().catch((error: unknown) => {
-      if (!isConnectionError(error)) {
-        logError('Deleting the replaced anonymous user', error);
-      } else if (!isDisposed) {
+  function attemptDeletion(): undefined {
+    deleteReplacedUser(context.firebase).then(retryTimer.reset, (error: unknown) => {
+      if (!isDisposed) {
+        logUnlessConnectionError('Deleting the replaced anonymous user', error);
         retryTimer.schedule();
       }
     });
   }
 
+  context.addCleanup(runForEachUser(session, attemptDeletion));
   context.addCleanup(() => {
     isDisposed = true;
     retryTimer.reset();
   });
-  attemptDeletion();
 }
