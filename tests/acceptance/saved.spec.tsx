@@ -5,7 +5,7 @@ import { unconfiguredPushGateway } from '@gleisfunk/mobile-app/src/services/devi
 import { LIGHT_THEME } from '@gleisfunk/mobile-app/src/theme/themes';
 import { createTimetableIndex } from '@gleisfunk/timetable';
 import { createTestTimetable } from '@gleisfunk/timetable/src/testing/createTestTimetable';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   createCredentials,
@@ -171,6 +171,19 @@ it('shows a banner for a followed line, and opens the report from the recent ale
   await pressButton(title);
 
   expect(await screen.findByText('Still true?')).toBeOnTheScreen();
+});
+
+it('shows a recent alert in the language chosen after it was raised', async () => {
+  const { project, rider } = await launchFollower([U8_TARGET]);
+  const seed = { ...U8_SOUTHBOUND, stationId: STATIONS.moritzplatz, delayMin: 8 };
+  await seedReport(project.firestore, seed);
+  await pressButton('Dismiss alert');
+  await openTab('Saved');
+  await pressButton('Recent alerts');
+
+  await act(() => rider.stores.settings.getState().setLocale('de'));
+
+  expect(await screen.findByText(/^8 Min.* U8 Richtung Hermannstr\.$/)).toBeOnTheScreen();
 });
 
 it('does not count a row of the recent alerts as an opened alert', async () => {

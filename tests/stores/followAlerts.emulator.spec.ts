@@ -51,7 +51,10 @@ it('raises one alert for a report on a followed line at a followed station', asy
   await waitForReport(rider, report.id);
 
   expect(getAlerts(rider).recentAlerts).toMatchObject([
-    { source: 'follow', title: '8 min late on U8 toward Hermannstr.', body: 'Moritzplatz' },
+    {
+      source: 'follow',
+      texts: { en: { title: '8 min late on U8 toward Hermannstr.', body: 'Moritzplatz' } },
+    },
   ]);
 });
 

@@ -3,6 +3,7 @@ import { seedReports } from '@gleisfunk/dev/seed/reports';
 import { timetableIndex } from '@gleisfunk/dev/seed/timetable';
 import { HOUR_MS, MINUTE_MS } from '@gleisfunk/domain';
 import { randomUUID } from 'node:crypto';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createPrivateProject } from '../support/projects';
 import { createReportContent, waitUntilOnline } from '../support/reportData';
@@ -43,6 +44,17 @@ describe('during a trip', () => {
         body: 'Heinrich-Heine-Str. · on your route',
         target: { kind: 'report', reportId: id },
       },
+    ]);
+  });
+
+  it('schedules the get-off reminder again in a newly chosen language', async () => {
+    rider.stores.trip.getState().boardVehicle();
+
+    rider.stores.settings.getState().setLocale('de');
+    await flushPromises();
+
+    expect([...rider.notifier.scheduled.values()]).toMatchObject([
+      { notification: { title: 'Am nächsten Halt aussteigen' } },
     ]);
   });
 

@@ -59,7 +59,6 @@ async function openQuietHours(context: SceneContext): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'saved',
-    isInReadme: true,
     seed: seedActiveReports,
     async show(context) {
       await openSaved(context, FOLLOWS);
@@ -116,8 +115,14 @@ export const scenes: Scene[] = [
       await raiseFollowAlert(context);
       await context.preview.evaluate(({ stores }) => {
         const { raiseAlerts, dismissBanner } = stores.alerts.getState();
-        const alert = { reportId: 'ended', title: 'Disruption on U5', body: 'Alexanderplatz' };
-        raiseAlerts('follow', [{ ...alert, reportType: 'disruption' }]);
+        const body = 'Alexanderplatz';
+        const texts = {
+          de: { title: 'Störung auf U5', body },
+          en: { title: 'Disruption on U5', body },
+          es: { title: 'Incidencia en U5', body },
+          tr: { title: 'U5 hattında aksama', body },
+        };
+        raiseAlerts('follow', [{ reportId: 'ended', reportType: 'disruption', texts }]);
         dismissBanner();
       });
       await context.navigate('RecentAlerts');

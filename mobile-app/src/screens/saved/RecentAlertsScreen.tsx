@@ -80,8 +80,8 @@ function AlertRow({ alert, report }: { alert: RecentAlert; report?: LocatedRepor
     <ListRow
       icon={REPORT_TYPE_ICONS[reportType]}
       tone={report === undefined ? 'neutral' : reportType}
-      title={alert.title}
-      subtitle={alert.body}
+      title={alert.texts[locale].title}
+      subtitle={alert.texts[locale].body}
       onPress={() => navigation.navigate('ReportDetail', { reportId })}
     >
       <AppText variant="caption" color="textSubtle">

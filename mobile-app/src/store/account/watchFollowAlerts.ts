@@ -8,10 +8,9 @@ import {
 } from '@gleisfunk/domain';
 
 import { formatReportHeadline, formatReportLocation } from '../../i18n/formatReport';
-import { getTranslator } from '../../i18n/translator';
 import type { PushMessage } from '../../ports';
 import { runInBackground } from '../../services/logError';
-import type { ReportAlert } from '../alerts/alert';
+import { createAlertTexts, type ReportAlert } from '../alerts/alert';
 import { runForEachUser, subscribeToSignOut } from '../core/createSessionStore';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
@@ -44,12 +43,13 @@ export function watchFollowAlerts(
 
   function createAlert(report: LocatedReport): ReportAlert {
     const { index } = stores.timetable.getState();
-    const t = getTranslator(stores.settings.getState().locale);
     return {
       reportId: report.id,
       reportType: report.type,
-      title: formatReportHeadline(report, 'station', index, t),
-      body: formatReportLocation(report, index, t),
+      texts: createAlertTexts((t) => ({
+        title: formatReportHeadline(report, 'station', index, t),
+        body: formatReportLocation(report, index, t),
+      })),
     };
   }
 

@@ -1,15 +1,22 @@
-import { REPORT_TYPES } from '@gleisfunk/domain';
+import { LOCALES, REPORT_TYPES } from '@gleisfunk/domain';
 import * as z from 'zod/mini';
+
+import { getTranslator, type Translate } from '../../i18n/translator';
 
 export const alertSourceSchema = z.enum(['trip', 'follow']);
 export type AlertSource = z.infer<typeof alertSourceSchema>;
 
-/** An alert for one report. The texts are translated and never contain the report's comment. */
+export const alertTextSchema = z.object({ title: z.string(), body: z.string() });
+type AlertText = z.infer<typeof alertTextSchema>;
+
+/**
+ * An alert for one report. It holds its text in every language, because it outlives the report and
+ * the trip that the text is composed from. No text contains the report's comment.
+ */
 export const reportAlertSchema = z.object({
   reportId: z.string(),
   reportType: z.enum(REPORT_TYPES),
-  title: z.string(),
-  body: z.string(),
+  texts: z.record(z.enum(LOCALES), alertTextSchema),
 });
 export type ReportAlert = z.infer<typeof reportAlertSchema>;
 
@@ -18,3 +25,12 @@ export const recentAlertSchema = z.extend(reportAlertSchema, {
   raisedAt: z.number(),
 });
 export type RecentAlert = z.infer<typeof recentAlertSchema>;
+
+export function createAlertTexts(composeText: (t: Translate) => AlertText): ReportAlert['texts'] {
+  return {
+    de: composeText(getTranslator('de')),
+    en: composeText(getTranslator('en')),
+    es: composeText(getTranslator('es')),
+    tr: composeText(getTranslator('tr')),
+  };
+}

@@ -1,7 +1,13 @@
 import { DAY_MS } from '@gleisfunk/domain';
 import * as z from 'zod/mini';
 
-import { alertSourceSchema, recentAlertSchema, type ReportAlert } from './alert';
+import {
+  alertSourceSchema,
+  alertTextSchema,
+  createAlertTexts,
+  recentAlertSchema,
+  type ReportAlert,
+} from './alert';
 
 const RETENTION_MS = DAY_MS;
 const MAX_RECENT_ALERT_COUNT = 50;
@@ -16,6 +22,24 @@ export const alertHistorySchema = z.object({
   recordsByReportId: z.record(z.string(), alertRecordSchema),
 });
 export type AlertHistory = z.infer<typeof alertHistorySchema>;
+
+const version1Schema = z.extend(alertHistorySchema, {
+  recentAlerts: z.array(
+    z.extend(z.omit(recentAlertSchema, { texts: true }), alertTextSchema.shape),
+  ),
+});
+
+/** Version 1 stored an alert's text in one language, which thus stands in for all. */
+export function migrateHistoryFromVersion1(data: unknown): AlertHistory {
+  const { recentAlerts, recordsByReportId } = version1Schema.parse(data);
+  return {
+    recentAlerts: recentAlerts.map(({ title, body, ...alert }) => ({
+      ...alert,
+      texts: createAlertTexts(() => ({ title, body })),
+    })),
+    recordsByReportId,
+  };
+}
 
 export const EMPTY_HISTORY: AlertHistory = { recentAlerts: [], recordsByReportId: {} };
 

@@ -1,6 +1,7 @@
+import type { Locale } from '@gleisfunk/domain';
 import { getElement } from '@gleisfunk/timetable';
 
-import type { Translate } from '../../i18n/translator';
+import { getTranslator } from '../../i18n/translator';
 import type { LocalNotification } from '../../ports';
 import type { AlertSource, ReportAlert } from './alert';
 
@@ -10,15 +11,16 @@ const MAX_LISTED_ALERT_COUNT = 3;
 export function createAlertNotification(
   source: AlertSource,
   alerts: readonly ReportAlert[],
-  t: Translate,
+  locale: Locale,
 ): LocalNotification {
-  const { reportId, title, body } = getElement(alerts, 0);
+  const { reportId, texts } = getElement(alerts, 0);
   const fields = { id: `alert-${reportId}`, channel: 'alerts' } as const;
   if (alerts.length === 1) {
-    return { ...fields, title, body, target: { kind: 'report', reportId } };
+    return { ...fields, ...texts[locale], target: { kind: 'report', reportId } };
   }
 
-  const lines = alerts.slice(0, MAX_LISTED_ALERT_COUNT).map((alert) => alert.title);
+  const t = getTranslator(locale);
+  const lines = alerts.slice(0, MAX_LISTED_ALERT_COUNT).map((alert) => alert.texts[locale].title);
   if (alerts.length > lines.length) {
     lines.push(t('alerts.more', { count: alerts.length - lines.length }));
   }

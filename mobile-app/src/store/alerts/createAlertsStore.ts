@@ -2,7 +2,6 @@ import { SECOND_MS, type ReportType } from '@gleisfunk/domain';
 import { getElement } from '@gleisfunk/timetable';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getTranslator } from '../../i18n/translator';
 import type { LocalNotification, NotificationTarget } from '../../ports';
 import { createPersistedValue } from '../../services/createPersistedValue';
 import { runInBackground } from '../../services/logError';
@@ -14,6 +13,7 @@ import {
   addAlerts,
   alertHistorySchema,
   filterHistory,
+  migrateHistoryFromVersion1,
   removeOldEntries,
   type AlertHistory,
 } from './alertHistory';
@@ -66,8 +66,9 @@ export async function createAlertsStore(
   const { getNow } = clock.getState();
   const persistedHistory = createPersistedValue(context.storage, {
     key: 'alerts',
-    version: 1,
+    version: 2,
     schema: alertHistorySchema,
+    migrations: { 1: migrateHistoryFromVersion1 },
   });
   const storedHistory = await persistedHistory.load();
   const bursts = new Map<AlertSource, Burst>();
@@ -124,9 +125,8 @@ export async function createAlertsStore(
     burst.alerts.push(...alerts);
     bursts.set(source, burst);
 
-    const t = getTranslator(settings.getState().locale);
     const notification = {
-      ...createAlertNotification(source, burst.alerts, t),
+      ...createAlertNotification(source, burst.alerts, settings.getState().locale),
       isSilent: isUpdate,
     };
     if (source === 'trip') {

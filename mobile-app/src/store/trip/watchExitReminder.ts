@@ -137,8 +137,23 @@ export async function watchExitReminder(
     }
   }
 
+  /** The operating system holds the text in the language that it was scheduled in. */
+  function translateScheduledReminder(): void {
+    if (reminder !== null && !reminder.isDelivered && reminder.dueAt > clock.getState().getNow()) {
+      cancelReminder();
+      updateReminder();
+    }
+  }
+
   [clock, tripPreferences, tripStore].forEach((source) =>
     context.addCleanup(source.subscribe(updateReminder)),
+  );
+  context.addCleanup(
+    settings.subscribe(({ locale }, previous) => {
+      if (locale !== previous.locale) {
+        translateScheduledReminder();
+      }
+    }),
   );
   updateReminder();
 }

@@ -8,15 +8,14 @@ import {
 import { getMapValue } from '@gleisfunk/timetable';
 
 import { formatMatchLocation, formatMatchTitle } from '../../i18n/formatTripMatch';
-import { getTranslator } from '../../i18n/translator';
-import type { ReportAlert } from '../alerts/alert';
+import { createAlertTexts, type ReportAlert } from '../alerts/alert';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
 import type { TripStores } from './createTripStores';
 
 /** Raises an alert for each new or newly confirmed report that matches the trip. */
 export function watchTripAlerts(context: StoreContext, stores: CoreStores & TripStores): void {
-  const { activity, alerts, clock, reports, settings, timetable, tripPreferences } = stores;
+  const { activity, alerts, clock, reports, timetable, tripPreferences } = stores;
 
   function shouldAlert(report: LocatedReport, trip: Trip): boolean {
     // A confirmation by others alerts only a rider who has not acted on the report or denied it.
@@ -33,12 +32,13 @@ export function watchTripAlerts(context: StoreContext, stores: CoreStores & Trip
   function createAlert(report: LocatedReport, trip: Trip): ReportAlert {
     const match = getMapValue(stores.trip.getState().matchesByReportId, report.id);
     const subject = { report, match, trip, timetable: timetable.getState().index };
-    const t = getTranslator(settings.getState().locale);
     return {
       reportId: report.id,
       reportType: report.type,
-      title: formatMatchTitle(subject, t),
-      body: formatMatchLocation(subject, t),
+      texts: createAlertTexts((t) => ({
+        title: formatMatchTitle(subject, t),
+        body: formatMatchLocation(subject, t),
+      })),
     };
   }
 
