@@ -1,7 +1,13 @@
-import { MINUTE_MS } from '@gleisfunk/domain';
+import { seedReport } from '@gleisfunk/dev/seed/reports';
+import { DAY_MS, MINUTE_MS } from '@gleisfunk/domain';
 
 import { createPrivateProject } from '../support/projects';
-import { createOnlineRider, readDocuments, waitForEmptyOutbox } from '../support/reportData';
+import {
+  ALEXANDERPLATZ_ID,
+  createOnlineRider,
+  readDocuments,
+  waitForEmptyOutbox,
+} from '../support/reportData';
 import { waitUntil } from '../support/waitUntil';
 import {
   TIME_TOLERANCE_MS,
@@ -22,6 +28,7 @@ describe('the message about a dropped report', () => {
     rider.network.disconnect();
     await submitReport(rider);
     await rider.restart(() => rider.clock.advance(16 * MINUTE_MS));
+    rider.network.connect();
     await waitForEmptyOutbox(rider);
     return rider;
   }
@@ -63,7 +70,7 @@ describe.each([4, -20])('with a device clock off by %i minutes', (minutes) => {
   function createRiderWithoutServerTime() {
     return createOnlineRider(project, {
       beforeStart({ clock, network }) {
-        clock.advance(minutes * MINUTE_MS);
+        clock.shiftDeviceTime(minutes * MINUTE_MS);
         network.proxies.functions.setMode('refuse');
       },
     });
@@ -87,14 +94,96 @@ describe.each([4, -20])('with a device clock off by %i minutes', (minutes) => {
 
     expect(Math.abs(offsetMs + minutes * MINUTE_MS)).toBeLessThan(TIME_TOLERANCE_MS);
   });
+});
 
-  it('publishes a report if the clock changed after the last synchronization', async () => {
+describe.each([4, -4, 20, -20])('with the device clock changed by %i minutes', (minutes) => {
+  async function createRiderWithQueuedReport() {
     const rider = await createOnlineRider(project);
-    rider.clock.advance(minutes * MINUTE_MS);
+    rider.network.disconnect();
+    await submitReport(rider);
+    return rider;
+  }
+
+  async function expectPublishedAsNew(rider) {
+    await waitForEmptyOutbox(rider);
+    expect(getToastKeys(rider)).toEqual([]);
+    expect(Math.abs(await readReportAgeMs(project))).toBeLessThan(TIME_TOLERANCE_MS);
+  }
+
+  it('keeps the time of a report made after the change', async () => {
+    const rider = await createOnlineRider(project);
+    rider.clock.shiftDeviceTime(minutes * MINUTE_MS);
 
     await submitReport(rider);
+
+    await expectPublishedAsNew(rider);
+  });
+
+  it('keeps the time of a report queued before the change and a restart', async () => {
+    const rider = await createRiderWithQueuedReport();
+
+    await rider.restart(() => rider.clock.shiftDeviceTime(minutes * MINUTE_MS));
+    rider.network.connect();
+
+    await expectPublishedAsNew(rider);
+  });
+
+  it('drops a report that has waited for 16 minutes', async () => {
+    const rider = await createRiderWithQueuedReport();
+    rider.clock.advance(16 * MINUTE_MS);
+
+    rider.clock.shiftDeviceTime(minutes * MINUTE_MS);
+    rider.network.connect();
     await waitForEmptyOutbox(rider);
 
-    expect(Math.abs(await readReportAgeMs(project))).toBeLessThan(TIME_TOLERANCE_MS);
+    expect(getToastKeys(rider)).toEqual(['report.refusals.tooOld']);
+  });
+});
+
+describe('a lost acknowledgment', () => {
+  /** Leaves the entry of `submitEntry` both on the server and in the outbox, for `offlineMs`. */
+  async function createRiderWithLostAcknowledgment(submitEntry, offlineMs) {
+    const rider = await createOnlineRider(project);
+    rider.network.disconnect();
+    await submitEntry(rider);
+    const unacknowledgedOutbox = rider.storage.values.get('gleisfunk.outbox');
+    rider.network.connect();
+    await waitForEmptyOutbox(rider);
+    rider.network.disconnect();
+    await rider.restart(() => {
+      rider.storage.values.set('gleisfunk.outbox', unacknowledgedOutbox);
+      rider.storage.values.delete('gleisfunk.reportFeed');
+      rider.clock.advance(offlineMs);
+    });
+    return rider;
+  }
+
+  async function getToastKeysAfterReconnect(rider) {
+    rider.network.connect();
+    await waitForEmptyOutbox(rider);
+    return getToastKeys(rider);
+  }
+
+  it('of a report causes no message after 16 minutes offline', async () => {
+    const rider = await createRiderWithLostAcknowledgment(submitReport, 16 * MINUTE_MS);
+
+    expect(await getToastKeysAfterReconnect(rider)).toEqual([]);
+  });
+
+  it('of a vote causes no message after 16 minutes offline', async () => {
+    const { id } = await seedReport(project.firestore, { stationId: ALEXANDERPLATZ_ID });
+    const submitVote = ({ stores }) => stores.outbox.getState().submitVote(id, 'confirm');
+    const rider = await createRiderWithLostAcknowledgment(submitVote, 16 * MINUTE_MS);
+
+    expect(await getToastKeysAfterReconnect(rider)).toEqual([]);
+  });
+
+  it('is reported as unconfirmed once the server has deleted the report', async () => {
+    const rider = await createRiderWithLostAcknowledgment(submitReport, 8 * DAY_MS);
+    for (const collection of ['reports', 'reportOwners']) {
+      await project.firestore.recursiveDelete(project.firestore.collection(collection));
+    }
+
+    expect(await getToastKeysAfterReconnect(rider)).toEqual(['report.refusals.unconfirmed']);
   });
 });

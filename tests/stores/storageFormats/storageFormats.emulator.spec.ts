@@ -5,6 +5,8 @@ import { createRider } from '../../support/rider';
 import { waitUntil } from '../../support/waitUntil';
 // The device storage of a rider on a trip, as a release wrote it. Add samples; never edit one.
 import version1 from './version1.json';
+// Only the values that have a version 2.
+import version2 from './version2.json';
 
 const mockLoadedValues = new Map();
 
@@ -39,10 +41,42 @@ async function startWithStorage(envelopes) {
   return Object.fromEntries(mockLoadedValues);
 }
 
-it('opens every value of version 1 with all of its fields', async () => {
-  const storedValues = Object.entries(version1).map(([key, { data }]) => [key, data]);
+function getData(envelopes) {
+  return Object.fromEntries(Object.entries(envelopes).map(([key, { data }]) => [key, data]));
+}
 
-  expect(await startWithStorage(version1)).toMatchObject(Object.fromEntries(storedValues));
+it('opens every unmigrated value of version 1 with all of its fields', async () => {
+  const envelopes = Object.entries(version1).filter(([key]) => !(key in version2));
+
+  expect(await startWithStorage(version1)).toMatchObject(getData(Object.fromEntries(envelopes)));
+});
+
+it('migrates the alerts of version 1 with their stored text for every language', async () => {
+  const { recentAlerts, recordsByReportId } = version1.alerts.data;
+  const [{ title, body, ...fields }] = recentAlerts;
+  const text = { title, body };
+
+  expect((await startWithStorage(version1)).alerts).toEqual({
+    recentAlerts: [{ ...fields, texts: { de: text, en: text, es: text, tr: text } }],
+    recordsByReportId,
+  });
+});
+
+it('migrates the outbox of version 1 with the time of each entry', async () => {
+  const expectedEntries = version1.outbox.data.map(({ deviceCreatedAt, ...fields }) => ({
+    ...fields,
+    queuedAt: {
+      deviceTime: deviceCreatedAt,
+      serverTime: deviceCreatedAt + version1.clockOffset.data,
+      uptimeMs: expect.any(Number),
+    },
+  }));
+
+  expect((await startWithStorage(version1)).outbox).toEqual(expectedEntries);
+});
+
+it('opens every value of version 2 with all of its fields', async () => {
+  expect(await startWithStorage({ ...version1, ...version2 })).toMatchObject(getData(version2));
 });
 
 it('has a sample of every value that the app reads', async () => {

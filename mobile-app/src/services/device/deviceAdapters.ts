@@ -5,7 +5,13 @@ import { AppState, Platform, type AppStateStatus } from 'react-native';
 import type { AppLifecycle, Clock, DeviceInfo, NetworkMonitor } from '../../ports';
 import { runInBackground } from '../logError';
 
-export const systemClock: Clock = { getNow: () => Date.now() };
+/** React Native provides this global, counting from the device's boot, but declares no type. */
+declare const performance: { now(): number };
+
+export const systemClock: Clock = {
+  getNow: () => Date.now(),
+  getUptimeMs: () => performance.now(),
+};
 
 export function createNetworkMonitor(): NetworkMonitor {
   // The default reachability check would send requests to a third party.

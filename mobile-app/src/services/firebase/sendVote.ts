@@ -42,10 +42,24 @@ export async function sendVote(
   }
 
   // The rules give no reason for a refusal; the rider's own documents do.
-  const storedVote = await fetchReadableDocument(voteReference);
-  if (storedVote !== null) {
-    return storedVote.get('kind') === kind ? 'sent' : 'alreadyVoted';
+  const outcome = await fetchVoteOutcome(firestore, { uid, reportId, kind });
+  if (outcome !== null) {
+    return outcome;
   }
   const ownerReference = doc(firestore, COLLECTIONS.reportOwners, reportId);
   return (await fetchReadableDocument(ownerReference)) === null ? 'reportEnded' : 'ownReport';
+}
+
+/** Resolves to `null` if the server has no vote of `uid` on the report. */
+export async function fetchVoteOutcome(
+  firestore: Firestore,
+  { uid, reportId, kind }: VoteSubmission,
+): Promise<'sent' | 'alreadyVoted' | null> {
+  const storedVote = await fetchReadableDocument(
+    doc(firestore, COLLECTIONS.votes, getVoteId(reportId, uid)),
+  );
+  if (storedVote === null) {
+    return null;
+  }
+  return storedVote.get('kind') === kind ? 'sent' : 'alreadyVoted';
 }

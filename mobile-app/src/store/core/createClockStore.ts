@@ -5,9 +5,13 @@ import { createPersistedValue } from '../../services/createPersistedValue';
 import { logUnlessConnectionError } from '../../services/firebase/errors';
 import { fetchServerTime } from '../../services/firebase/serverTime';
 import type { StoreContext } from '../StoreContext';
+import type { ClockReading } from './clockReading';
 import { subscribeToResume, type ConnectivityStore } from './createConnectivityStore';
 
 const TICK_INTERVAL_MS = 10_000;
+
+/** A larger shift of the device time against the uptime makes the offset outdated. */
+const MAX_CLOCK_SHIFT_MS = 1000;
 
 interface ClockState {
   /** The corrected time at the last tick. Subscribe to it to update ages and estimates. */
@@ -16,6 +20,7 @@ interface ClockState {
   offsetMs: number;
   /** Returns the current corrected time. */
   getNow(): number;
+  readClocks(): ClockReading;
   /** Updates `now`. Background callbacks call it, because Android pauses timers. */
   tick(): void;
   /** Resolves when `offsetMs` is current, or when an attempt to update it has failed. */
@@ -39,15 +44,36 @@ export async function createClockStore(
   const initialOffsetMs = (await persistedOffset.load()) ?? 0;
   // `null` while a synchronization is due.
   let synchronization: Promise<void> | null = null;
+  let bootTimeAtSynchronization = getBootTime();
 
   const store = createStore<ClockState>((set, get) => ({
     now: deviceClock.getNow() + initialOffsetMs,
     offsetMs: initialOffsetMs,
     getNow: () => deviceClock.getNow() + get().offsetMs,
+    readClocks() {
+      const deviceTime = deviceClock.getNow();
+      return {
+        deviceTime,
+        serverTime: deviceTime + get().offsetMs,
+        uptimeMs: deviceClock.getUptimeMs(),
+      };
+    },
     tick: () => set({ now: get().getNow() }),
-    waitForSynchronization: () => (synchronization ??= attemptSynchronization()),
+    waitForSynchronization,
     synchronizeOffset,
   }));
+
+  function getBootTime(): number {
+    return deviceClock.getNow() - deviceClock.getUptimeMs();
+  }
+
+  function waitForSynchronization(): Promise<void> {
+    const shiftMs = Math.abs(getBootTime() - bootTimeAtSynchronization);
+    if (synchronization === null || shiftMs > MAX_CLOCK_SHIFT_MS) {
+      synchronization = attemptSynchronization();
+    }
+    return synchronization;
+  }
 
   async function synchronizeOffset(): Promise<void> {
     const now = await fetchServerTime(firebase.functions);
@@ -59,6 +85,7 @@ export async function createClockStore(
   }
 
   async function attemptSynchronization(): Promise<void> {
+    bootTimeAtSynchronization = getBootTime();
     try {
       await synchronizeOffset();
     } catch (error) {
@@ -71,7 +98,7 @@ export async function createClockStore(
     store.getState().tick();
     const { isConnected, isForeground } = connectivity.getState();
     if (isConnected && isForeground) {
-      synchronization ??= attemptSynchronization();
+      void waitForSynchronization();
     }
   }, TICK_INTERVAL_MS);
   addCleanup(() => clearInterval(timer));

@@ -15,7 +15,12 @@ import type { StoreContext } from '../StoreContext';
 import type { UsageStore } from '../usage/createUsageStore';
 import { deliverEntry, type DeliverySources } from './deliverEntry';
 import { getRefusalMessageKey } from './getRefusalMessageKey';
-import { outboxEntrySchema, type DeliveryOutcome, type OutboxEntry } from './outboxEntry';
+import {
+  migrateEntriesFromVersion1,
+  outboxEntrySchema,
+  type DeliveryOutcome,
+  type OutboxEntry,
+} from './outboxEntry';
 import { persistRefusalToasts } from './persistRefusalToasts';
 import { trackOutcome } from './trackOutcome';
 
@@ -54,8 +59,9 @@ export async function createOutboxStore(
   const { activity, clock, connectivity, feed, session, toasts, usage } = sources;
   const persistedEntries = createPersistedValue(context.storage, {
     key: 'outbox',
-    version: 1,
+    version: 2,
     schema: z.array(outboxEntrySchema),
+    migrations: { 1: (data) => migrateEntriesFromVersion1(data, clock.getState().readClocks()) },
   });
   await persistRefusalToasts(context, toasts);
   const initialEntries = (await persistedEntries.load()) ?? [];
@@ -86,7 +92,7 @@ export async function createOutboxStore(
 
   function createEntryFields(reportId: string): Omit<OutboxEntry, 'kind'> {
     const uid = session.getState().user?.uid ?? null;
-    return { reportId, uid, deviceCreatedAt: context.deviceClock.getNow() };
+    return { reportId, uid, queuedAt: clock.getState().readClocks() };
   }
 
   /** Resolves to `false`, with nothing queued, if the entry cannot be persisted. */

@@ -12,6 +12,7 @@ const REFUSAL_MESSAGE_KEYS = [
   'report.refusals.rejected',
   'report.refusals.reportEnded',
   'report.refusals.tooOld',
+  'report.refusals.unconfirmed',
   'report.refusals.voteTooOld',
 ] as const;
 

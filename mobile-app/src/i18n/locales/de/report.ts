@@ -39,6 +39,11 @@ export const report: Messages['report'] = {
     title: 'Wartet auf Versand',
     message: 'Geht raus, wenn du innerhalb von %{minutes} Minuten Netz hast.',
   },
+  overdue: {
+    title: 'Versand unklar',
+    message:
+      'Nach %{minutes} Minuten wird sie nicht mehr gesendet. Sobald du Netz hast, prüfen wir, ob sie angekommen ist.',
+  },
   form: {
     title: 'Was ist los?',
     typeLabel: 'Art der Meldung',
@@ -129,7 +134,9 @@ export const report: Messages['report'] = {
     ownReport: 'Du kannst deine eigene Meldung nicht bewerten.',
     reportEnded: 'Diese Meldung ist schon beendet.',
     accountChanged:
-      'Etwas noch nicht Gesendetes wurde verworfen, weil du das Konto gewechselt hast.',
+      'Du hast das Konto gewechselt. Eine wartende Meldung oder Antwort wurde vielleicht nicht gesendet.',
+    unconfirmed:
+      'Eine Meldung oder Antwort von vor über einer Woche wurde vielleicht nicht gesendet.',
     notSaved: 'Speichern hat nicht geklappt. Gib Speicherplatz frei und versuch es noch mal.',
   },
 };

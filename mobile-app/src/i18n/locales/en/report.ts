@@ -37,6 +37,11 @@ export const report = {
     title: 'Waiting to send',
     message: 'Goes out if you’re online within %{minutes} minutes.',
   },
+  overdue: {
+    title: 'Delivery unknown',
+    message:
+      'After %{minutes} minutes it won’t be sent anymore. Once you’re connected, we’ll check whether it got through.',
+  },
   form: {
     title: 'What’s happening?',
     typeLabel: 'Type of report',
@@ -126,7 +131,9 @@ export const report = {
     alreadyVoted: 'You’ve already rated this report.',
     ownReport: 'You can’t rate your own report.',
     reportEnded: 'This report has already ended.',
-    accountChanged: 'Something you hadn’t sent yet was dropped because you switched accounts.',
+    accountChanged:
+      'You switched accounts. A report or answer that was still waiting may not have been sent.',
+    unconfirmed: 'A report or answer from over a week ago may not have been sent.',
     notSaved: 'Couldn’t save. Free up some storage on your phone and try again.',
   },
 };

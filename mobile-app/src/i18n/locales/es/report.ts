@@ -39,6 +39,11 @@ export const report: Messages['report'] = {
     title: 'Pendiente de envío',
     message: 'Se enviará si recuperas la conexión en %{minutes} minutos.',
   },
+  overdue: {
+    title: 'Envío sin confirmar',
+    message:
+      'Pasados %{minutes} minutos ya no se envía. Cuando tengas conexión, comprobaremos si llegó.',
+  },
   form: {
     title: '¿Qué pasa?',
     typeLabel: 'Tipo de aviso',
@@ -128,7 +133,9 @@ export const report: Messages['report'] = {
     alreadyVoted: 'Ya has valorado este aviso.',
     ownReport: 'No puedes valorar tu propio aviso.',
     reportEnded: 'Este aviso ya ha terminado.',
-    accountChanged: 'Se ha descartado un envío pendiente porque has cambiado de cuenta.',
+    accountChanged:
+      'Has cambiado de cuenta. Puede que un aviso o una respuesta pendiente no se haya enviado.',
+    unconfirmed: 'Puede que un aviso o una respuesta de hace más de una semana no se haya enviado.',
     notSaved: 'No se ha podido guardar. Libera espacio en el móvil e inténtalo de nuevo.',
   },
 };

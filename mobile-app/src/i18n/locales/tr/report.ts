@@ -39,6 +39,11 @@ export const report: Messages['report'] = {
     title: 'Gönderilmeyi bekliyor',
     message: '%{minutes} dakika içinde bağlanırsan hemen gönderilir.',
   },
+  overdue: {
+    title: 'Gönderim belirsiz',
+    message:
+      '%{minutes} dakika geçtiği için artık gönderilmeyecek. Bağlandığında ulaşıp ulaşmadığına bakacağız.',
+  },
   form: {
     title: 'Ne oluyor?',
     typeLabel: 'Bildirim türü',
@@ -128,7 +133,9 @@ export const report: Messages['report'] = {
     alreadyVoted: 'Bu bildirimi zaten değerlendirdin.',
     ownReport: 'Kendi bildirimini değerlendiremezsin.',
     reportEnded: 'Bu bildirim sona ermiş.',
-    accountChanged: 'Hesap değiştirdiğin için bekleyen bir gönderin silindi.',
+    accountChanged:
+      'Hesap değiştirdin. Bekleyen bir bildirimin veya yanıtın gönderilmemiş olabilir.',
+    unconfirmed: 'Bir haftadan eski bir bildirimin veya yanıtın gönderilmemiş olabilir.',
     notSaved: 'Kaydedilemedi. Telefonunda yer açıp tekrar dene.',
   },
 };
