@@ -122,6 +122,31 @@ describe('a good fix', () => {
   });
 });
 
+describe('a one-stop trip of 133 m', () => {
+  const trip = createBerlinTrip('bus:X76', 'Nahariyastr.', 'Skarbinastr.');
+  const options = { timetable: berlin, now: START_TIME + 2 * MINUTE_MS };
+  const { boardingIndex, exitIndex } = trip.leg;
+
+  it('ends with a fix at the exit', () => {
+    expect(hasArrived(applyFixAt(trip, exitIndex, options))).toBe(true);
+  });
+
+  it('keeps the rider waiting after a fix two thirds of the way', () => {
+    expect(applyFixAt(trip, boardingIndex + 2 / 3, options).position.ride).toBeNull();
+  });
+
+  it('keeps the rider waiting after a fix at the exit with 60 m accuracy', () => {
+    const movedTrip = applyFixAt(trip, exitIndex, { ...options, accuracyMeters: 60 });
+    expect(movedTrip.position.ride).toBeNull();
+  });
+
+  it('does not end by a single outlier between fixes at the boarding stop', () => {
+    const waitingAtStop = applyFixAt(trip, boardingIndex, options);
+    const now = options.now + 5000;
+    expect(hasArrived(applyFixAt(waitingAtStop, exitIndex, { ...options, now }))).toBe(false);
+  });
+});
+
 describe('a fix off the route', () => {
   const now = START_TIME + 2 * MINUTE_MS;
   const offRoute = { eastMeters: 1000, now };

@@ -1,7 +1,7 @@
 import { getDistanceMeters, type TimetableIndex } from '@gleisfunk/timetable';
 
 import { SECOND_MS } from '../time';
-import { findStopCoordinates, getRunTimeSeconds, getStop } from './leg';
+import { findStopCoordinates, getRunTimeSeconds, getStop, type TripLeg } from './leg';
 import { locateOnLeg, type LegLocation, type TripFix } from './locateOnLeg';
 import { ESTIMATE_DELAY_MS } from './progress';
 import type { Trip, TripPosition } from './trip';
@@ -12,6 +12,9 @@ export const MAX_FIX_ACCURACY_METERS = 100;
 /** Within this distance of the current stop, a fix neither boards the rider nor moves them back. */
 const NOISE_RADIUS_METERS = 150;
 
+/** A fix must be this much nearer to the exit than to the current stop, plus twice its accuracy. */
+const EXIT_MARGIN_METERS = 50;
+
 /** No vehicle needs less than this part of its run time. */
 const MIN_RUN_TIME_FRACTION = 0.5;
 
@@ -19,11 +22,32 @@ export interface AgedTripFix extends TripFix {
   ageMs: number;
 }
 
+/** Returns `Infinity` for a stop that a timetable refresh has removed. */
+function getStopDistanceMeters(
+  leg: TripLeg,
+  stopIndex: number,
+  fix: TripFix,
+  timetable: TimetableIndex,
+): number {
+  const point = findStopCoordinates(getStop(leg, stopIndex), timetable);
+  return point === undefined ? Infinity : getDistanceMeters(point, fix);
+}
+
 function isNearCurrentStop(trip: Trip, fix: TripFix, timetable: TimetableIndex): boolean {
-  const point = findStopCoordinates(getStop(trip.leg, trip.position.stopIndex), timetable);
-  return (
-    point !== undefined && getDistanceMeters(point, fix) <= NOISE_RADIUS_METERS + fix.accuracyMeters
-  );
+  const distanceMeters = getStopDistanceMeters(trip.leg, trip.position.stopIndex, fix, timetable);
+  return distanceMeters <= NOISE_RADIUS_METERS + fix.accuracyMeters;
+}
+
+/** Lets a one-stop trip end although its exit lies within `NOISE_RADIUS_METERS`. */
+function isClearlyAtExit(
+  { leg, position }: Trip,
+  fix: TripFix,
+  timetable: TimetableIndex,
+): boolean {
+  const currentMeters = getStopDistanceMeters(leg, position.stopIndex, fix, timetable);
+  const exitMeters = getStopDistanceMeters(leg, leg.exitIndex, fix, timetable);
+  const marginMeters = EXIT_MARGIN_METERS + 2 * fix.accuracyMeters;
+  return position.stopIndex === leg.exitIndex - 1 && currentMeters - exitMeters > marginMeters;
 }
 
 /** On a loop, a location just behind the rider also lies almost one lap ahead. */
@@ -81,7 +105,8 @@ export function applyFix(
 
   const isWaiting = position.ride === null;
   const isBehind = location.stopIndex < position.stopIndex;
-  if ((isWaiting || isBehind) && isNearCurrentStop(trip, fix, timetable)) {
+  const canBeNoise = isWaiting ? !isClearlyAtExit(trip, fix, timetable) : isBehind;
+  if (canBeNoise && isNearCurrentStop(trip, fix, timetable)) {
     return isWaiting
       ? { ...trip, position: { stopIndex: position.stopIndex, confirmedAt: now, ride: null } }
       : moveToLocation(trip, { stopIndex: position.stopIndex, fraction: 0 }, now);
