@@ -26,10 +26,13 @@ interface AppProps {
   MapSurface: MapSurface;
 }
 
-export function App({ stores, MapSurface }: AppProps): ReactElement {
-  /** A rejected `stores` stays rejected, so only a reload can repeat the start-up. */
+export function App({ stores: pendingStores, MapSurface }: AppProps): ReactElement {
+  // Held above the error boundary, so that the recovery screen can read the rider's settings.
+  const [stores, setStores] = useState<Stores | null>(null);
+
+  /** A rejected `pendingStores` stays rejected, so only a reload can repeat the start-up. */
   function retryRendering(resetErrorBoundary: () => void): void {
-    const retry = stores.then(
+    const retry = pendingStores.then(
       () => resetErrorBoundary(),
       () => reloadAppAsync(),
     );
@@ -43,13 +46,14 @@ export function App({ stores, MapSurface }: AppProps): ReactElement {
           <ErrorBoundary
             onError={hideSplashScreen}
             fallbackRender={({ resetErrorBoundary }) => (
-              <AppThemeProvider appearance="system">
-                <RecoveryScreen onRetry={() => retryRendering(resetErrorBoundary)} />
-              </AppThemeProvider>
+              <RecoveryScreen
+                settings={stores?.settings.getState()}
+                onRetry={() => retryRendering(resetErrorBoundary)}
+              />
             )}
           >
             <MapSurfaceContext value={MapSurface}>
-              <AppLoader pendingStores={stores} />
+              <AppLoader pendingStores={pendingStores} stores={stores} onLoad={setStores} />
             </MapSurfaceContext>
           </ErrorBoundary>
         </KeyboardProvider>
@@ -58,16 +62,21 @@ export function App({ stores, MapSurface }: AppProps): ReactElement {
   );
 }
 
+interface AppLoaderProps {
+  pendingStores: Promise<Stores>;
+  stores: Stores | null;
+  onLoad(stores: Stores): void;
+}
+
 /** Keeps the splash screen until the stores and fonts are loaded. */
-function AppLoader({ pendingStores }: { pendingStores: Promise<Stores> }): ReactElement | null {
+function AppLoader({ pendingStores, stores, onLoad }: AppLoaderProps): ReactElement | null {
   const { showBoundary } = useErrorBoundary();
-  const [stores, setStores] = useState<Stores | null>(null);
   const [areFontsLoaded, fontError] = useFonts(APP_FONTS);
   const isLoaded = stores !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    pendingStores.then(setStores, showBoundary);
-  }, [pendingStores, showBoundary]);
+    pendingStores.then(onLoad, showBoundary);
+  }, [onLoad, pendingStores, showBoundary]);
 
   useEffect(() => {
     if (isLoaded) {

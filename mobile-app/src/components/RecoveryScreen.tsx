@@ -1,17 +1,33 @@
-import { selectLocale } from '@gleisfunk/domain';
+import { selectLocale, type Locale } from '@gleisfunk/domain';
 import { getLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { getTranslator } from '../i18n/translator';
+import type { Appearance } from '../store/core/createSettingsStore';
 import { SCREEN_MARGIN, createStyles } from '../theme';
+import { AppThemeProvider } from '../theme/AppThemeProvider';
 import { EmptyStateView } from './EmptyStateView';
 
-/** Replaces the app after a render error. It reads no store, since a store may be the cause. */
-export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
-  const styles = useStyles();
+interface RecoveryScreenProps {
+  /** `undefined` if the stores have not loaded; the device's language and appearance then apply. */
+  settings: { locale: Locale; appearance: Appearance } | undefined;
+  onRetry(): void;
+}
+
+/** Replaces the app after a render error. It subscribes to no store, since one may be the cause. */
+export function RecoveryScreen({ settings, onRetry }: RecoveryScreenProps): ReactElement {
   const languageCodes = getLocales().flatMap(({ languageCode }) => languageCode ?? []);
-  const t = getTranslator(selectLocale(languageCodes));
+  return (
+    <AppThemeProvider appearance={settings?.appearance ?? 'system'}>
+      <RecoveryMessage locale={settings?.locale ?? selectLocale(languageCodes)} onRetry={onRetry} />
+    </AppThemeProvider>
+  );
+}
+
+function RecoveryMessage({ locale, onRetry }: { locale: Locale; onRetry(): void }): ReactElement {
+  const styles = useStyles();
+  const t = getTranslator(locale);
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
