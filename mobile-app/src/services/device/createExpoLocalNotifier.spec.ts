@@ -84,12 +84,12 @@ it('cancels by id', async () => {
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('id-1');
 });
 
-it('creates both channels with heads-up importance', async () => {
+it('creates both channels with heads-up importance and vibration', async () => {
   await notifier.setChannelNames({ alerts: 'Alerts', reminders: 'Reminders' });
   const importance = Notifications.AndroidImportance.HIGH;
   expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual([
-    ['alerts', { name: 'Alerts', importance }],
-    ['reminders', { name: 'Reminders', importance }],
+    ['alerts', { name: 'Alerts', importance, enableVibrate: true }],
+    ['reminders', { name: 'Reminders', importance, enableVibrate: true }],
   ]);
 });
 

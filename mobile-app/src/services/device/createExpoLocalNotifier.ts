@@ -30,9 +30,10 @@ export function createExpoLocalNotifier(): LocalNotifier {
 
   return {
     async setChannelNames(names) {
-      const importance = Notifications.AndroidImportance.HIGH;
+      // A channel does not vibrate by default, and a sound alone is easy to miss on a train.
+      const behavior = { importance: Notifications.AndroidImportance.HIGH, enableVibrate: true };
       for (const [channelId, name] of Object.entries(names)) {
-        await Notifications.setNotificationChannelAsync(channelId, { name, importance });
+        await Notifications.setNotificationChannelAsync(channelId, { name, ...behavior });
       }
     },
     getPermission: async () => getPermissionStatus(await Notifications.getPermissionsAsync()),
