@@ -37,6 +37,9 @@ import { recordUsageBatch } from './usage/recordUsageBatch';
 /** The platform's maximum for an event-driven function. */
 const PAGED_JOB_TIMEOUT_SECONDS = 540;
 
+/** Limits the cost of a flood of calls. An instance serves 80 requests at a time. */
+const MAX_INSTANCE_COUNT = 10;
+
 export interface CloudFunctionDependencies {
   pushSender: PushSender;
 }
@@ -46,7 +49,11 @@ export function createCloudFunctions({
   pushSender,
 }: CloudFunctionDependencies): Record<string, object> {
   initializeApp();
-  setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB' });
+  setGlobalOptions({
+    region: FUNCTIONS_REGION,
+    memory: '512MiB',
+    maxInstances: MAX_INSTANCE_COUNT,
+  });
   return {
     ...createCallables(),
     ...createTriggers(pushSender),

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { CALLABLES } from '@gleisfunk/domain';
 
+import firebaseConfig from '../../firebase.json';
 import { bundleFunctions, PRODUCTION_TARGET } from './bundleFunctions';
 
 const PRINT_ENDPOINTS = `
@@ -14,7 +15,10 @@ const PRINT_ENDPOINTS = `
 
 let outputDirectory: string;
 let dependencies: Record<string, string>;
-let endpoints: Record<string, { region: string[]; eventTrigger?: { retry: boolean } }>;
+let endpoints: Record<
+  string,
+  { region: string[]; maxInstances?: number; eventTrigger?: { retry: boolean } }
+>;
 
 // Loads the bundle outside the repository, where only its declared dependencies resolve.
 beforeAll(async () => {
@@ -57,6 +61,15 @@ it('exports every callable', () => {
 it('deploys every function to europe-west3', () => {
   const regions = Object.values(endpoints).flatMap(({ region }) => region ?? 'default');
   expect(new Set(regions)).toEqual(new Set(['europe-west3']));
+});
+
+it('limits every callable to 10 instances', () => {
+  const limits = Object.keys(CALLABLES).map((name) => endpoints[name].maxInstances);
+  expect(new Set(limits)).toEqual(new Set([10]));
+});
+
+it('creates a missing database in the same region, not in the default one of the Firebase CLI', () => {
+  expect(firebaseConfig.firestore.location).toBe('europe-west3');
 });
 
 it.each(['countVotes', 'dispatchFollowAlerts', 'deleteAccountData'])('retries %s', (name) => {
