@@ -47,7 +47,7 @@ export function App({ stores: pendingStores, MapSurface }: AppProps): ReactEleme
             onError={hideSplashScreen}
             fallbackRender={({ resetErrorBoundary }) => (
               <RecoveryScreen
-                settings={stores?.settings.getState()}
+                settings={stores?.settings}
                 onRetry={() => retryRendering(resetErrorBoundary)}
               />
             )}
