@@ -13,7 +13,7 @@ import type { LocationRequest } from '../../components/search/useLocationRequest
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useStores } from '../../store/hooks';
 import { createStyles, SCREEN_MARGIN } from '../../theme';
-import { NoticeBanners } from '../notices/NoticeBanners';
+import { ActiveNoticeBanner } from '../notices/ActiveNoticeBanner';
 import { LocateButton } from './LocateButton';
 
 const CONTROL_HEIGHT = 52;
@@ -60,7 +60,7 @@ export function MapOverlay({ locationRequest, bottomInset }: MapOverlayProps): R
             style={styles.floating}
           />
         )}
-        {!hasLocationFailure && !isSignInRefused && <NoticeBanners />}
+        {!hasLocationFailure && !isSignInRefused && <ActiveNoticeBanner />}
       </View>
       <View style={styles.buttons}>
         <LocateButton request={locationRequest} style={styles.locateButton} />

@@ -15,7 +15,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { useTimetable } from '../../store/hooks';
 import { SCREEN_MARGIN, useIsNarrowWindow } from '../../theme';
-import { NoticeBanners } from '../notices/NoticeBanners';
+import { ActiveNoticeBanner } from '../notices/ActiveNoticeBanner';
 import { FollowButton } from '../saved/FollowButton';
 import { NotInTimetableScreen } from './NotInTimetableScreen';
 import { PlatformSection } from './PlatformSection';
@@ -75,7 +75,7 @@ export function StationScreen({ navigation, route }: ScreenProps<'Station'>): Re
       footer={footer}
     >
       <LineBadgeList lines={lines} maxCount={maxLineCount} />
-      <NoticeBanners stationIds={stationIds} />
+      <ActiveNoticeBanner stationIds={stationIds} />
       <ReportSection reports={reports} subject={{ stationId }} />
       <Card isList>
         <ListRow

@@ -7,7 +7,7 @@ import { PendingReports } from '../../../components/report/PendingReports';
 import { Screen } from '../../../components/Screen';
 import { TicketReminder } from '../../../components/TicketReminder';
 import { useAppStore } from '../../../store/hooks';
-import { NoticeBanners } from '../../notices/NoticeBanners';
+import { ActiveNoticeBanner } from '../../notices/ActiveNoticeBanner';
 import { LocationPermissionNotice, NotificationPermissionNotice } from '../PermissionNotices';
 import { Timeline } from '../timeline/Timeline';
 import { useDisplayedStop } from '../useDisplayedStop';
@@ -58,7 +58,7 @@ export function ActiveTrip({ trip }: { trip: Trip }): ReactElement {
         <ProgressPrompt trip={trip} progress={progress} />
         <StillTrueCard trip={trip} reports={reports} stationId={currentStationId} />
         {isWaiting && permissionNotices}
-        <NoticeBanners stationIds={routeStationIds} />
+        <ActiveNoticeBanner stationIds={routeStationIds} />
         <PendingReports />
         {isElsewhereFirst && <ElsewhereSection reports={elsewhereReports} />}
         <Timeline trip={trip} reports={reports} />

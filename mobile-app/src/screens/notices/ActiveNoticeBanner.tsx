@@ -6,13 +6,13 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { NoticeBanner } from './NoticeBanner';
 import { useActiveNotices } from './useActiveNotices';
 
-interface NoticeBannersProps {
+interface ActiveNoticeBannerProps {
   /** If given, only notices that name one of these stations are shown. */
   stationIds?: readonly string[];
 }
 
 /** One banner stands for all notices, since more would cover the map. Its screen lists the rest. */
-export function NoticeBanners({ stationIds }: NoticeBannersProps): ReactElement | null {
+export function ActiveNoticeBanner({ stationIds }: ActiveNoticeBannerProps): ReactElement | null {
   const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const [notice, ...otherNotices] = useActiveNotices(stationIds);
