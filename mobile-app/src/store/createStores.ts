@@ -5,14 +5,8 @@ import { createCoreStores, type CoreStores } from './createCoreStores';
 import { createMapStores, type MapStores } from './map/createMapStores';
 import type { AppDependencies, StoreContext } from './StoreContext';
 import { createTripStores, type TripStores } from './trip/createTripStores';
-import { createDashboardStores, type DashboardStores } from './usage/createDashboardStores';
 
-export type StoresByName = CoreStores &
-  TripStores &
-  AccountStores &
-  MapStores &
-  AdminStores &
-  DashboardStores;
+export type StoresByName = CoreStores & TripStores & AccountStores & MapStores & AdminStores;
 
 export type Stores = StoresByName & {
   /** Ends all subscriptions and timers, as the end of the process would. */
@@ -42,7 +36,7 @@ export async function createStores(dependencies: AppDependencies): Promise<Store
     ...(await createAccountStores(context, { ...core, ...trip })),
     ...(await createMapStores(context, core)),
     ...(await createAdminStores(context, core)),
-    ...createDashboardStores(context, core),
+
     dispose: () => cleanups.forEach((cleanup) => cleanup()),
   };
 }

@@ -1,5 +1,9 @@
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
+import {
+  createUsageDashboardStore,
+  type UsageDashboardStore,
+} from '../usage/createUsageDashboardStore';
 import { createModerationStore, type ModerationStore } from './createModerationStore';
 import { createNoticesStore, type NoticesStore } from './createNoticesStore';
 import { createReviewQueueStore, type ReviewQueueStore } from './createReviewQueueStore';
@@ -8,6 +12,7 @@ export interface AdminStores {
   moderation: ModerationStore;
   notices: NoticesStore;
   reviewQueue: ReviewQueueStore;
+  usageDashboard: UsageDashboardStore;
 }
 
 export async function createAdminStores(
@@ -18,5 +23,6 @@ export async function createAdminStores(
     moderation: createModerationStore(context, sources),
     notices: await createNoticesStore(context, sources),
     reviewQueue: createReviewQueueStore(context, sources),
+    usageDashboard: createUsageDashboardStore(context, sources),
   };
 }

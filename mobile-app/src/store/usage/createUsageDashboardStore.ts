@@ -17,9 +17,7 @@ interface UsageDashboardState {
   loadSummaries(): Promise<void>;
 }
 
-export interface DashboardStores {
-  usageDashboard: StoreApi<UsageDashboardState>;
-}
+export type UsageDashboardStore = StoreApi<UsageDashboardState>;
 
 const INITIAL_STATE = { summaries: null, isLoading: false, failure: null };
 
@@ -30,7 +28,10 @@ function classifyFailure(error: unknown): LoadFailure {
   return getRefusalReason(error) === 'moderatorRequired' ? 'denied' : 'error';
 }
 
-export function createDashboardStores(context: StoreContext, sources: CoreStores): DashboardStores {
+export function createUsageDashboardStore(
+  context: StoreContext,
+  sources: CoreStores,
+): UsageDashboardStore {
   const store = createStore<UsageDashboardState>(() => ({ ...INITIAL_STATE, loadSummaries }));
   // A load that finds another number here was superseded, and discards its result.
   let currentLoadNumber = 0;
@@ -62,5 +63,5 @@ export function createDashboardStores(context: StoreContext, sources: CoreStores
       store.setState(INITIAL_STATE);
     }
   });
-  return { usageDashboard: store };
+  return store;
 }
