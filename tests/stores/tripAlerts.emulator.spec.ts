@@ -6,8 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createPrivateProject } from '../support/projects';
-import { createReportContent, waitUntilOnline } from '../support/reportData';
-import { createRider } from '../support/rider';
+import { createOnlineRider, createReportContent, waitUntilOnline } from '../support/reportData';
 import {
   DELAY_AHEAD,
   advanceTime,
@@ -25,8 +24,7 @@ let rider;
 
 beforeEach(async () => {
   project = await createPrivateProject();
-  rider = await createRider(project);
-  await waitUntilOnline(rider);
+  rider = await createOnlineRider(project);
 });
 
 function getAlerts() {
