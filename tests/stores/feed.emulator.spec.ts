@@ -125,6 +125,20 @@ it('keeps the identity of an unchanged report when another one arrives', async (
   expect(getReports(rider)).toContain(firstReport);
 });
 
+it('keeps the identity of an unchanged report after a return to the foreground', async () => {
+  await seedStationReport();
+  const rider = await createRider(project);
+  await waitForReportCount(rider, 1);
+  const [firstReport] = getReports(rider);
+  rider.lifecycle.setForeground(false);
+  await seedStationReport();
+
+  rider.lifecycle.setForeground(true);
+  await waitForReportCount(rider, 2);
+
+  expect(getReports(rider)).toContain(firstReport);
+});
+
 it.each([4, -20])('computes ages with a device clock off by %i minutes', async (minutes) => {
   const report = await seedStationReport({ ageMinutes: 7.2 });
   const rider = await createRider(project, {

@@ -1,4 +1,5 @@
 import { COLLECTIONS, MAX_LISTED_REPORT_COUNT, reportSchema, type Report } from '@gleisfunk/domain';
+import { indexById } from '@gleisfunk/timetable';
 import {
   collection,
   disableNetwork,
@@ -13,6 +14,7 @@ import {
   type QueryDocumentSnapshot,
   type Timestamp,
 } from 'firebase/firestore';
+import { shallow } from 'zustand/shallow';
 
 import type { Unsubscribe } from '../../ports';
 import { fetchReadableDocument } from './fetchReadableDocument';
@@ -33,10 +35,12 @@ export function parseReportDocument(snapshot: QueryDocumentSnapshot): Report | n
 
 /**
  * Listens to the whole city, so the query reveals nothing about the rider's position.
- * An unchanged report keeps its object identity between calls of `listener`.
+ * An unchanged report keeps its object identity between calls of `listener`, and so does one of
+ * `knownReports`, so that a reconnect re-renders no row.
  */
 export function subscribeToActiveReports(
   firestore: Firestore,
+  knownReports: readonly Report[],
   listener: ServerListener<Report[]>,
 ): Unsubscribe {
   const activeReports = query(
@@ -45,6 +49,7 @@ export function subscribeToActiveReports(
     orderBy('createdAt', 'desc'),
     limit(MAX_LISTED_REPORT_COUNT),
   );
+  const knownReportsById = indexById(knownReports);
   const reportsById = new Map<string, Report>();
   let isAwaitingServer = true;
   let disconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -58,7 +63,11 @@ export function subscribeToActiveReports(
         if (report === null) {
           reportsById.delete(change.doc.id);
         } else {
-          reportsById.set(report.id, report);
+          const knownReport = knownReportsById.get(report.id);
+          reportsById.set(
+            report.id,
+            knownReport && shallow(knownReport, report) ? knownReport : report,
+          );
         }
       }
       clearTimeout(disconnectTimer);

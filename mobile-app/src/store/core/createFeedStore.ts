@@ -86,7 +86,7 @@ export async function createFeedStore(
     const shouldListen = isForeground || shouldKeepAliveInBackground;
 
     if (isConnected && shouldListen) {
-      detachListener ??= subscribeToActiveReports(firestore, {
+      detachListener ??= subscribeToActiveReports(firestore, store.getState().serverReports, {
         onValue: handleServerSnapshot,
         onDisconnect: () => setDisconnectedStatus('offline'),
         onError(error) {
