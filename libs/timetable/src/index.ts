@@ -3,6 +3,7 @@ export * from './createTimetableIndex';
 export { getRotation } from './directionLabel';
 export * from './distance';
 export * from './linkTimetable';
+export * from './memoizeByKey';
 export * from './memoizeValue';
 export * from './model';
 export * from './published';

@@ -1,6 +1,7 @@
 import {
   createImportanceCalculator,
   isInBounds,
+  memoizeByKey,
   memoizeValue,
   rankStations,
   sortPreferredFirst,
@@ -12,6 +13,7 @@ import {
 import type { LocatedReport } from '../report';
 import { getDotLabelPlacements, VERTICAL_PLACEMENTS } from './labelPlacements';
 import { MAX_MARKER_COUNT, type DotSymbol, type SelectedMarker } from './marker';
+import { getServedPlatforms } from './platforms';
 import { positionLabels, removeCoveredMarkers } from './positionLabels';
 import { getRailLines, getRailStations } from './railLines';
 import { groupReportsByLocation, type ReportGroup } from './reportGroups';
@@ -48,6 +50,16 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
   const getRailFirstStations = memoizeValue(() => [
     ...new Set([...railStations, ...sortByImportance(timetable.stations)]),
   ]);
+  const getPlatforms = memoizeByKey((stationId: string) => getServedPlatforms(stationId, index));
+  const groupsByReports = new WeakMap<readonly LocatedReport[], ReportGroup[]>();
+
+  /** Panning passes the same `reports` again. */
+  function getGroups(reports: readonly LocatedReport[]): ReportGroup[] {
+    const groups =
+      groupsByReports.get(reports) ?? groupReportsByLocation(sortOldestFirst(reports), index);
+    groupsByReports.set(reports, groups);
+    return groups;
+  }
 
   function sortByImportance(stations: Station[]): Station[] {
     return rankStations(timetable, stations).map(({ station }) => station);
@@ -83,14 +95,19 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
     const reportsByStation = new Map(groups.map(({ station, reports }) => [station, reports]));
     return selectPlatformPins(
       getRailFirstStations().filter((station) => isInBounds(station, stationBounds)),
-      { index, viewport, bounds, getReports: (station) => reportsByStation.get(station) ?? [] },
+      {
+        viewport,
+        bounds,
+        getPlatforms,
+        getReports: (station) => reportsByStation.get(station) ?? [],
+      },
     );
   }
 
   return (viewport, reports) => {
     const tier = getZoomTier(getMetersPerPoint(viewport));
     const bounds = getPaddedBounds(viewport, VIEWPORT_MARGIN);
-    const groups = groupReportsByLocation(sortOldestFirst(reports), index);
+    const groups = getGroups(reports);
     const showsPlatforms = tier.detail === 'platforms';
 
     const badgeGroups = showsPlatforms ? groups.filter(({ station }) => !station) : groups;

@@ -18,7 +18,9 @@ export interface Route {
 }
 
 function getSegmentKey(stationIds: readonly string[], index: number): string {
-  return [getElement(stationIds, index), getElement(stationIds, index + 1)].sort().join('|');
+  const from = getElement(stationIds, index);
+  const to = getElement(stationIds, index + 1);
+  return from < to ? `${from}|${to}` : `${to}|${from}`;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { isInBounds, type Bounds, type Station, type TimetableIndex } from '@gleisfunk/timetable';
+import { isInBounds, type Bounds, type Station } from '@gleisfunk/timetable';
 
 import type { LocatedReport } from '../report';
 import {
@@ -8,7 +8,7 @@ import {
   type Box,
   type SelectedMarker,
 } from './marker';
-import { getServedPlatforms, selectPlatformReports, type ServedPlatform } from './platforms';
+import { selectPlatformReports, type ServedPlatform } from './platforms';
 import { projectPosition, type Viewport } from './viewport';
 
 const MIN_PIN_GAP = 2;
@@ -16,16 +16,16 @@ const PIN_ROW_SHIFTS = [0, 1, -1];
 const REPORT_PIN_ROW_SHIFTS = [0, 1, -1, 2, -2, 3, -3];
 
 interface PlatformPinContext {
-  index: TimetableIndex;
   viewport: Viewport;
   bounds: Bounds;
+  getPlatforms(stationId: string): readonly ServedPlatform[];
   getReports(station: Station): readonly LocatedReport[];
 }
 
 /** Platforms that are close together share one pin. */
 function createStationPins(station: Station, context: PlatformPinContext): SelectedMarker[] {
-  const { index, viewport, getReports } = context;
-  const stationPlatforms = getServedPlatforms(station.id, index);
+  const { viewport, getPlatforms, getReports } = context;
+  const stationPlatforms = getPlatforms(station.id);
   const pins: { leader: ServedPlatform; box: Box; platforms: ServedPlatform[] }[] = [];
   for (const servedPlatform of stationPlatforms) {
     const box = { ...projectPosition(servedPlatform.platform, viewport), ...MARKER_SIZES.platform };
@@ -67,8 +67,12 @@ export function selectPlatformPins(
   context: PlatformPinContext,
 ): SelectedMarker[] {
   const pins: SelectedMarker[] = [];
-  const isPinUnobstructed = (pin: SelectedMarker): boolean =>
-    !pins.some((other) => areBoxesColliding(getSymbolBox(pin), getSymbolBox(other)));
+  const pinBoxes: Box[] = [];
+
+  function isPinUnobstructed(pin: SelectedMarker): boolean {
+    const box = getSymbolBox(pin);
+    return !pinBoxes.some((other) => areBoxesColliding(box, other));
+  }
 
   for (const pin of stations.flatMap((station) => createStationPins(station, context))) {
     const hasReports = pin.reports.length > 0;
@@ -76,7 +80,9 @@ export function selectPlatformPins(
       .map((rowCount) => shiftPin(pin, rowCount, context.viewport))
       .find(isPinUnobstructed);
     if (unobstructedPin || hasReports) {
-      pins.push(unobstructedPin ?? pin);
+      const positionedPin = unobstructedPin ?? pin;
+      pins.push(positionedPin);
+      pinBoxes.push(getSymbolBox(positionedPin));
     }
   }
   return pins.filter(({ position }) => isInBounds(position, context.bounds));

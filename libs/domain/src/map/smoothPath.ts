@@ -2,6 +2,12 @@ import { getDistanceMeters, getElement, type Coordinates } from '@gleisfunk/time
 
 const STEPS_PER_SEGMENT = 8;
 
+/** The Hermite basis functions at the end of each step. */
+const STEP_WEIGHTS = Array.from({ length: STEPS_PER_SEGMENT }, (_, stepIndex) => {
+  const t = (stepIndex + 1) / STEPS_PER_SEGMENT;
+  return { end: t * t * (3 - 2 * t), startTangent: t * (1 - t) ** 2, endTangent: -t * t * (1 - t) };
+});
+
 /** Returns the direction of the curve at `points[index]`, in degrees per meter. */
 function getTangent(points: readonly Coordinates[], index: number): Coordinates {
   const point = getElement(points, index);
@@ -16,25 +22,30 @@ function getTangent(points: readonly Coordinates[], index: number): Coordinates 
 
 /** Returns a cubic Hermite spline through `points`. The timetable has no track geometry. */
 export function smoothPath(points: readonly Coordinates[]): Coordinates[] {
+  const tangents = points.map((_, index) => getTangent(points, index));
   const path = points.slice(0, 1);
   for (let index = 1; index < points.length; index += 1) {
     const start = getElement(points, index - 1);
     const end = getElement(points, index);
-    const startTangent = getTangent(points, index - 1);
-    const endTangent = getTangent(points, index);
+    const startTangent = getElement(tangents, index - 1);
+    const endTangent = getElement(tangents, index);
     const lengthMeters = getDistanceMeters(start, end);
 
-    for (let step = 1; step <= STEPS_PER_SEGMENT; step += 1) {
-      const t = step / STEPS_PER_SEGMENT;
-      const endWeight = t * t * (3 - 2 * t);
-      const startTangentWeight = t * (1 - t) ** 2 * lengthMeters;
-      const endTangentWeight = -t * t * (1 - t) * lengthMeters;
-      const interpolateAxis = (axis: keyof Coordinates): number =>
-        start[axis] +
-        (end[axis] - start[axis]) * endWeight +
-        startTangent[axis] * startTangentWeight +
-        endTangent[axis] * endTangentWeight;
-      path.push({ lat: interpolateAxis('lat'), lon: interpolateAxis('lon') });
+    for (const weights of STEP_WEIGHTS) {
+      const startTangentWeight = weights.startTangent * lengthMeters;
+      const endTangentWeight = weights.endTangent * lengthMeters;
+      path.push({
+        lat:
+          start.lat +
+          (end.lat - start.lat) * weights.end +
+          startTangent.lat * startTangentWeight +
+          endTangent.lat * endTangentWeight,
+        lon:
+          start.lon +
+          (end.lon - start.lon) * weights.end +
+          startTangent.lon * startTangentWeight +
+          endTangent.lon * endTangentWeight,
+      });
     }
   }
   return path;
