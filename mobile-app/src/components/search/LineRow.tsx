@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
-import { LineBadge } from '../LineBadge';
+import { BadgeColumn } from '../BadgeColumn';
 import { ListRow } from '../ListRow';
 import { formatLineRoute } from './formatLineRoute';
 
@@ -19,7 +19,7 @@ export function LineRow({ line, trailing, onPress }: LineRowProps): ReactElement
   return (
     <ListRow
       testID={`line-row-${line.id}`}
-      leading={<LineBadge line={line} size="large" />}
+      leading={<BadgeColumn line={line} />}
       title={formatLineRoute(line, index, t)}
       subtitle={t(`transit.modes.${line.mode}`)}
       trailing={trailing}

@@ -29,7 +29,7 @@ export function SignInCodeSheet({ onClose }: { onClose: () => void }): ReactElem
       {typeof result === 'string' ? (
         <ErrorStateView
           isOffline={result === 'offline'}
-          message={formatAccountFailure(result, t)}
+          message={result === 'offline' ? undefined : formatAccountFailure(result, t)}
           onRetry={requestCode}
           isCompact
         />

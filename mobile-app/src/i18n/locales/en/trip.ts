@@ -97,7 +97,7 @@ export const trip = {
   },
   arrival: {
     title: 'Arrived at %{station}?',
-    message: 'This ends your trip and stops location and alerts.',
+    message: 'This ends your trip and turns off location and alerts.',
     action: 'I’ve arrived',
     cancel: 'Not yet',
   },
@@ -152,7 +152,7 @@ export const trip = {
     action: 'End trip',
     actionShort: 'End trip',
     title: 'End this trip?',
-    message: 'Location and alerts for this trip stop.',
+    message: 'This turns off location and trip alerts.',
     cancel: 'Keep riding',
   },
   summary: {

@@ -13,7 +13,7 @@ export const map: Messages['map'] = {
   },
   sheet: {
     title: 'Ahora mismo',
-    live: 'En directo',
+    live: 'En vivo',
     pending: 'Envío pendiente',
     expand: 'Ver más avisos',
     collapse: 'Ver más mapa',
@@ -25,7 +25,7 @@ export const map: Messages['map'] = {
   },
   pickLocation: {
     title: '¿Dónde es?',
-    pickOnMap: 'Elegir un punto en el mapa',
+    pickOnMap: 'Elegir en el mapa',
     pickOnMapDetail: 'Para algo entre estaciones',
     instruction: 'Mueve el mapa',
     rounding: 'Solo se envía un punto redondeado a unos 100 m.',

@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const notices: Messages['notices'] = {
   title: 'Anuncio de evento',
-  bannerReminder: 'Habrá mucha gente. Lleva un billete válido.',
+  bannerReminder: 'Habrá mucha gente. Lleva billete válido.',
   moreNotices: {
     one: '%{count} anuncio más',
     other: '%{count} anuncios más',

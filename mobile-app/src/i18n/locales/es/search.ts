@@ -24,7 +24,7 @@ export const search: Messages['search'] = {
   },
   location: {
     denied: {
-      title: 'La ubicación está desactivada',
+      title: 'Ubicación desactivada',
       message: 'Puedes buscar una estación por su nombre o elegirla en el mapa.',
     },
     unavailable: {

@@ -1,10 +1,11 @@
 import { REPORT_TYPES, type ReportType, type TripLeg } from '@gleisfunk/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
+import { useBottomBarRegistration } from '../../../components/bottomBarHeights';
 import { ReportTypeTile } from '../../../components/ReportTypeTile';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { createStyles } from '../../../theme';
@@ -25,6 +26,8 @@ export const QuickReportBar = memo(function QuickReportBar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const [height, setHeight] = useState(0);
+  useBottomBarRegistration(height);
 
   function openReportForm(type: ReportType): void {
     const route = { location: { stationId }, lineId: leg.line.id, direction: leg.direction };
@@ -32,7 +35,7 @@ export const QuickReportBar = memo(function QuickReportBar({
   }
 
   return (
-    <View style={styles.bar}>
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.bar}>
       {REPORT_TYPES.map((type) => (
         <AppPressable
           key={type}

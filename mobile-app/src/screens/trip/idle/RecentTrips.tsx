@@ -1,6 +1,7 @@
 import { findLeg, getStop, type TripRoute } from '@gleisfunk/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { BadgeColumn } from '../../../components/BadgeColumn';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Icon } from '../../../components/Icon';
@@ -10,7 +11,6 @@ import { SectionAction } from '../../../components/SectionAction';
 import { formatDirection, formatLineName } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore, useTimetable } from '../../../store/hooks';
-import { BadgeColumn } from '../BadgeColumn';
 
 export function RecentTrips(): ReactElement | null {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import type { BoardingOption } from '@gleisfunk/timetable';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BadgeColumn } from '../../../components/BadgeColumn';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Tag } from '../../../components/Tag';
 import { formatDirection, formatLineName } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore, useTimetable } from '../../../store/hooks';
-import { BadgeColumn } from '../BadgeColumn';
 
 interface BoardingOptionListProps {
   options: readonly BoardingOption[];

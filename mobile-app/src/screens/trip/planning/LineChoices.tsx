@@ -3,6 +3,7 @@ import { searchLines } from '@gleisfunk/timetable';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BadgeColumn } from '../../../components/BadgeColumn';
 import { Card } from '../../../components/Card';
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { Icon } from '../../../components/Icon';
@@ -13,7 +14,6 @@ import { TextField } from '../../../components/TextField';
 import { formatLineName } from '../../../i18n/formatTransit';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTimetable } from '../../../store/hooks';
-import { BadgeColumn } from '../BadgeColumn';
 import { ChangeOptionSections } from './ChangeOptionSections';
 import type { CurrentStation } from './CurrentStationCard';
 

@@ -2,7 +2,7 @@ import type { TripLine } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LineBadge } from '../../components/LineBadge';
+import { LineBadge } from './LineBadge';
 
 interface BadgeColumnProps {
   line: TripLine;
@@ -19,6 +19,6 @@ export function BadgeColumn({ line, isDimmed = false }: BadgeColumnProps): React
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 52, alignItems: 'flex-start' },
+  column: { minWidth: 54, alignItems: 'flex-start' },
   dimmed: { opacity: 0.6 },
 });
