@@ -10,8 +10,8 @@ export const report: Messages['report'] = {
     posted: 'gemeldet',
   },
   confirmed: {
-    one: '%{count}× bestätigt',
-    other: '%{count}× bestätigt',
+    one: '%{count}×\u00a0bestätigt',
+    other: '%{count}×\u00a0bestätigt',
   },
   notConfirmed: 'Unbestätigt',
   origin: {

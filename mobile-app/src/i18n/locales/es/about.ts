@@ -31,7 +31,7 @@ export const about: Messages['about'] = {
       'Modificados para Gleisfunk: se acortan nombres, se unen paradas y se omiten recorridos poco frecuentes. La fuente no respalda esta app.',
   },
   licenses: {
-    title: 'Licencias de código abierto',
+    title: 'Licencias de software',
     introduction:
       'Gleisfunk se apoya en %{packageCount} paquetes de código abierto. Gracias a quienes los mantienen.',
   },

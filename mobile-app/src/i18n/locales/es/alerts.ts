@@ -39,7 +39,7 @@ export const alerts: Messages['alerts'] = {
     title: 'Durante un viaje',
     footnote: 'Una alerta por aviso. Lo que desactives aquí sigue apareciendo en tu viaje.',
     reminder: 'Recordatorio para bajar',
-    reminderHint: 'Una parada antes de bajar o hacer transbordo',
+    reminderHint: 'Una parada antes de bajar o cambiar',
   },
   permissions: {
     allow: {

@@ -6,7 +6,7 @@ export const dashboard: Messages['dashboard'] = {
   period: 'Periodo',
   days: '%{dayCount} días',
   consentNote:
-    'Solo se cuenta a quienes aceptaron compartir. Para protegerlos, todas las cifras omiten los valores diarios menores de %{minimum}, así que las cifras pequeñas se quedan cortas. «<%{minimum}» indica que no hubo otros.',
+    'Solo se cuenta a quienes aceptaron compartir. Para protegerlos, todas las cifras omiten los valores diarios menores de %{minimum}, así que las cifras pequeñas se quedan cortas. “<%{minimum}” indica que no hubo otros.',
   reloadFailed: 'No se ha podido actualizar. Estas son las últimas cifras cargadas.',
   empty: {
     title: 'Sin datos en este periodo',
@@ -48,7 +48,7 @@ export const dashboard: Messages['dashboard'] = {
   alerts: {
     title: 'Tasa de apertura de alertas',
     trip: 'Del viaje',
-    follow: 'De líneas y estaciones seguidas',
+    follow: 'De Guardados',
   },
   successRates: {
     search: 'Búsquedas con resultados',

@@ -10,8 +10,8 @@ export const report: Messages['report'] = {
     posted: 'publicado',
   },
   confirmed: {
-    one: '%{count} confirmación',
-    other: '%{count} confirmaciones',
+    one: '%{count}\u00a0confirmación',
+    other: '%{count}\u00a0confirmaciones',
   },
   notConfirmed: 'Sin confirmar',
   origin: {
@@ -31,8 +31,8 @@ export const report: Messages['report'] = {
     onLine: '%{title} en %{line}',
   },
   feed: {
-    offline: 'Sin conexión – actualizado a las %{time}',
-    offlineWithoutData: 'Sin conexión – los avisos se cargarán al conectarte',
+    offline: 'Sin conexión: datos de las %{time}',
+    offlineWithoutData: 'Sin conexión: los avisos se cargarán al conectarte',
     error: 'No se han podido actualizar los avisos.',
   },
   pending: {
@@ -49,7 +49,7 @@ export const report: Messages['report'] = {
     typeLabel: 'Tipo de aviso',
     typeMissing: 'Elige qué está pasando.',
     where: 'Dónde',
-    chooseLocation: 'Elige una estación o un punto',
+    chooseLocation: 'Elige estación o punto',
     locationMissing: 'Elige dónde está pasando.',
     line: 'Línea y sentido · opcional',
     direction: 'Sentido',
@@ -59,7 +59,7 @@ export const report: Messages['report'] = {
     delayInvalid: 'Escribe un número entero de %{min} a %{max}.',
     comment: 'Añade un comentario',
     commentTooLong: 'Acorta tu comentario a %{max} caracteres.',
-    privacy: 'Aparece como %{emoji}, sin tu nombre ni tu posición GPS',
+    privacy: 'Aparece como %{emoji}, sin nombre ni posición GPS',
     send: 'Enviar aviso',
     sendAnyway: 'Enviar otro',
     equalTitle: 'Ya hay un aviso: %{title}',

@@ -10,8 +10,8 @@ export const report: Messages['report'] = {
     posted: 'bildirildi',
   },
   confirmed: {
-    one: '%{count} onay',
-    other: '%{count} onay',
+    one: '%{count}\u00a0onay',
+    other: '%{count}\u00a0onay',
   },
   notConfirmed: 'Onay yok',
   origin: {
