@@ -2,7 +2,7 @@ import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { seedReport } from '@gleisfunk/dev/seed/reports';
 import { MINUTE_MS } from '@gleisfunk/domain';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { createPrivateProject } from '../support/projects';
@@ -15,6 +15,7 @@ import {
   waitUntilOnline,
 } from '../support/reportData';
 import { pressButton, selectRadio } from '../support/screenActions';
+import { advanceTime } from '../support/tripActions';
 import { waitUntil } from '../support/waitUntil';
 
 let project;
@@ -55,6 +56,29 @@ it('check 9: publishes an offline report with its original time after a reconnec
 
   expect(await screen.findByRole('button', { name: /^Crowding, 9 min ago/ })).toBeOnTheScreen();
   expect(screen.queryByText('Waiting to send')).toBeNull();
+});
+
+describe('a report that has waited offline for 16 minutes', () => {
+  beforeEach(async () => {
+    rider.network.disconnect();
+    await selectRadio('Crowding');
+    await pressButton('Send report');
+    await waitForStationScreen();
+    await act(() => advanceTime(rider, 16 * MINUTE_MS));
+  });
+
+  it('is shown with an unknown delivery', async () => {
+    expect(await screen.findByText('Delivery unknown')).toBeOnTheScreen();
+  });
+
+  it('does not block an equal report', async () => {
+    await pressButton('New report');
+    await selectRadio('Crowding');
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
+  });
 });
 
 it('does not read "No reports" below a report that is waiting to be sent', async () => {

@@ -87,6 +87,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'report-overdue',
+    async show({ page, preview, navigate, goOffline }) {
+      await navigate('Station', { stationId: ALEXANDERPLATZ_ID });
+      await navigate('NewReport', DELAY_FORM_PARAMS);
+      await goOffline();
+      await page.getByRole('button', { name: 'Send report' }).click();
+      await page.getByText('Waiting to send').last().waitFor();
+      await preview.evaluate(({ clock }) => clock.advance(16 * 60_000));
+      await page.getByText('Delivery unknown').last().waitFor();
+    },
+  },
+  {
     name: 'report-pending-point',
     async show({ page, navigate, goOffline }) {
       await page.getByText('No reports').waitFor();

@@ -1,15 +1,17 @@
-import { MAX_QUEUE_AGE_MINUTES, resolveStationId, type ReportContent } from '@gleisfunk/domain';
+import { MAX_QUEUE_AGE_MINUTES, resolveStationId } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatReportLocation, formatReportTitle } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
+import type { ReportEntry } from '../../store/outbox/outboxEntry';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ReportTypeTile } from '../ReportTypeTile';
 import { Tag } from '../Tag';
 import { ReportLine } from './ReportLine';
+import { useOutboxStatus } from './useOutboxStatus';
 import { usePendingReports, type PendingReportFilter } from './usePendingReports';
 
 /** Renders one card per report of the rider that is still in the outbox. */
@@ -17,16 +19,19 @@ export function PendingReports(filter: PendingReportFilter): ReactElement {
   const pendingReports = usePendingReports(filter);
   return (
     <>
-      {pendingReports.map(({ reportId, content }) => (
-        <PendingReportCard key={reportId} content={content} />
+      {pendingReports.map((entry) => (
+        <PendingReportCard key={entry.reportId} entry={entry} />
       ))}
     </>
   );
 }
 
-function PendingReportCard({ content }: { content: ReportContent }): ReactElement {
+function PendingReportCard({ entry }: { entry: ReportEntry }): ReactElement {
+  const { content } = entry;
   const { t } = useTranslation();
   const index = useTimetable();
+  const isOverdue = useOutboxStatus(entry.reportId) === 'overdue';
+  const status = isOverdue ? 'overdue' : 'pending';
   const location = { ...content, resolvedStationId: resolveStationId(content, index) };
 
   return (
@@ -42,9 +47,13 @@ function PendingReportCard({ content }: { content: ReportContent }): ReactElemen
         </View>
       </View>
       <View style={styles.status}>
-        <Tag label={t('report.pending.title')} icon="cloud-upload" tone="accent" />
+        <Tag
+          label={t(`report.${status}.title`)}
+          icon={isOverdue ? 'cloud-offline' : 'cloud-upload'}
+          tone={isOverdue ? 'neutral' : 'accent'}
+        />
         <AppText variant="caption" color="textSubtle">
-          {t('report.pending.message', { minutes: MAX_QUEUE_AGE_MINUTES })}
+          {t(`report.${status}.message`, { minutes: MAX_QUEUE_AGE_MINUTES })}
         </AppText>
       </View>
     </Card>

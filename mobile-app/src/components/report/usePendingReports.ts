@@ -1,6 +1,7 @@
-import { resolveStationId, type ReportContent } from '@gleisfunk/domain';
+import { resolveStationId } from '@gleisfunk/domain';
 
 import { useAppStore, useTimetable } from '../../store/hooks';
+import type { ReportEntry } from '../../store/outbox/outboxEntry';
 
 export interface PendingReportFilter {
   stationId?: string;
@@ -8,10 +9,7 @@ export interface PendingReportFilter {
 }
 
 /** Returns the rider's reports that are still in the outbox and match the given filter fields. */
-export function usePendingReports({ stationId, lineId }: PendingReportFilter = {}): {
-  reportId: string;
-  content: ReportContent;
-}[] {
+export function usePendingReports({ stationId, lineId }: PendingReportFilter = {}): ReportEntry[] {
   const index = useTimetable();
   const entries = useAppStore('outbox', (state) => state.entries);
   return entries

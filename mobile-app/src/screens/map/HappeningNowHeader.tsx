@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { useOutboxStatus } from '../../components/report/useOutboxStatus';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore } from '../../store/hooks';
 import { createStyles, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../theme';
@@ -26,7 +27,7 @@ export function HappeningNowHeader({
   const styles = useStyles();
   const { t } = useTranslation();
   const isLive = useAppStore('feed', (state) => state.status === 'live');
-  const hasQueuedEntries = useAppStore('outbox', (state) => state.entries.length > 0);
+  const outboxStatus = useOutboxStatus();
   const status =
     reportCount === 0
       ? t('map.sheet.live')
@@ -50,9 +51,9 @@ export function HappeningNowHeader({
             {status}
           </AppText>
         )}
-        {!isLive && hasQueuedEntries && (
+        {!isLive && outboxStatus !== null && (
           <AppText variant="label" color="accent" maxFontSizeMultiplier={1.4}>
-            {t('map.sheet.pending')}
+            {t(outboxStatus === 'overdue' ? 'report.overdue.title' : 'map.sheet.pending')}
           </AppText>
         )}
       </AppPressable>

@@ -1,4 +1,4 @@
-import type { VoteKind } from '@gleisfunk/domain';
+import { MAX_QUEUE_AGE_MINUTES, type VoteKind } from '@gleisfunk/domain';
 import { useState, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { InlineNotice } from '../../components/InlineNotice';
+import { useOutboxStatus } from '../../components/report/useOutboxStatus';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppStore, useStores } from '../../store/hooks';
 import { WithdrawButton } from './WithdrawButton';
@@ -14,9 +15,7 @@ export function ReportActions({ reportId }: { reportId: string }): ReactElement 
   const { t } = useTranslation();
   const { outbox } = useStores();
   const action = useAppStore('activity', (state) => state.getAction(reportId));
-  const isPending = useAppStore('outbox', ({ entries }) =>
-    entries.some((entry) => entry.reportId === reportId),
-  );
+  const outboxStatus = useOutboxStatus(reportId);
   const [isFlagSheetVisible, setIsFlagSheetVisible] = useState(false);
   const isAuthor = action === 'author';
 
@@ -26,7 +25,11 @@ export function ReportActions({ reportId }: { reportId: string }): ReactElement 
 
   if (action === 'confirm' || action === 'deny') {
     const answer = t(`report.detail.${action === 'confirm' ? 'confirmedByYou' : 'deniedByYou'}`);
-    return isPending ? (
+    if (outboxStatus === 'overdue') {
+      const message = t('report.overdue.message', { minutes: MAX_QUEUE_AGE_MINUTES });
+      return <InlineNotice icon="cloud-offline" title={answer} message={message} />;
+    }
+    return outboxStatus === 'pending' ? (
       <InlineNotice icon="cloud-upload" title={answer} message={t('report.detail.votePending')} />
     ) : (
       <InlineNotice variant="success" message={answer} />

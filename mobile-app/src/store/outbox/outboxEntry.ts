@@ -23,6 +23,7 @@ export const outboxEntrySchema = z.intersection(
   z.object({ queuedAt: clockReadingSchema }),
 );
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+export type ReportEntry = Extract<OutboxEntry, { kind: 'report' }>;
 
 const version1EntrySchema = z.intersection(
   undatedEntrySchema,
