@@ -49,6 +49,7 @@ export async function createFeedStore(
   let shouldKeepAliveInBackground = false;
   let cacheWriteTimer: ReturnType<typeof setTimeout> | undefined;
   let lastConnectionAttemptAt = getNow();
+  let isRestarting = false;
 
   const store = createStore<FeedState>(() => ({
     ...cachedFeed,
@@ -104,8 +105,14 @@ export async function createFeedStore(
 
   function reconnectListener(): void {
     lastConnectionAttemptAt = getNow();
-    if (store.getState().status === 'offline') {
-      runInBackground('Restarting the Firestore connection', restartConnection(firestore));
+    // Overlapping restarts enable the network twice. The SDK then opens a second stream, and the
+    // timeout of the first one reports a working connection as offline 10 seconds later.
+    if (store.getState().status === 'offline' && !isRestarting) {
+      isRestarting = true;
+      const restart = restartConnection(firestore).finally(() => {
+        isRestarting = false;
+      });
+      runInBackground('Restarting the Firestore connection', restart);
     }
     updateListener();
   }
