@@ -181,6 +181,19 @@ describe('"Still true?"', () => {
     });
   });
 
+  it('answers only one of two reports on a double tap, and then asks about the other', async () => {
+    await receiveReport(project, rider, { ...DELAY_AHEAD, type: 'crowding', delayMin: null });
+    moveRider(rider, 2);
+    const confirmButton = await screen.findByRole('button', { name: 'Confirm' });
+
+    fireEvent.press(confirmButton);
+    fireEvent.press(confirmButton);
+
+    await waitForDocument(project, 'votes');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled());
+    expect((await project.firestore.collection('votes').get()).size).toBe(1);
+  });
+
   it('is asked once, also across a restart', async () => {
     moveRider(rider, 2);
     await pressButton('Can’t tell');

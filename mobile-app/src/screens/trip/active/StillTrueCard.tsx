@@ -1,5 +1,5 @@
 import { shouldAskAboutReport, type LocatedReport, type Trip } from '@gleisfunk/domain';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -11,6 +11,9 @@ import { ReportTypeTile } from '../../../components/ReportTypeTile';
 import { formatReportHeadline } from '../../../i18n/formatReport';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppStore, useStores, useTimetable } from '../../../store/hooks';
+
+/** An answered question stays this long, so that a double tap cannot answer the next one. */
+const ANSWERED_DURATION_MS = 1000;
 
 interface StillTrueCardProps {
   trip: Trip;
@@ -28,21 +31,33 @@ export function StillTrueCard({
   const stores = useStores();
   const timetable = useTimetable();
   const actionsByReportId = useAppStore('activity', (state) => state.actionsByReportId);
-  const report = reports.find(
-    (candidate) =>
-      shouldAskAboutReport(candidate, trip, stationId) && !(candidate.id in actionsByReportId),
-  );
+  const [answeredReport, setAnsweredReport] = useState<LocatedReport | null>(null);
+  const isAnswered = answeredReport !== null;
+
+  useEffect(() => {
+    const timer = isAnswered
+      ? setTimeout(() => setAnsweredReport(null), ANSWERED_DURATION_MS)
+      : undefined;
+    return () => clearTimeout(timer);
+  }, [isAnswered]);
+
+  const report =
+    answeredReport ??
+    reports.find(
+      (candidate) =>
+        shouldAskAboutReport(candidate, trip, stationId) && !(candidate.id in actionsByReportId),
+    );
   if (report === undefined) {
     return null;
   }
 
-  const reportId = report.id;
-  const dismissQuestion = () => stores.trip.getState().dismissQuestion(reportId);
-  function submitAnswer(voteKind: 'confirm' | 'deny'): void {
+  const dismissQuestion = () => stores.trip.getState().dismissQuestion(report.id);
+  const submitAnswer = (voteKind: 'confirm' | 'deny') => {
+    setAnsweredReport(report);
     dismissQuestion();
-    void stores.outbox.getState().submitVote(reportId, voteKind);
+    void stores.outbox.getState().submitVote(report.id, voteKind);
     stores.toasts.getState().showToast({ messageKey: 'trip.question.thanks', tone: 'success' });
-  }
+  };
 
   return (
     <Card testID="still-true">
@@ -69,12 +84,14 @@ export function StillTrueCard({
           label={t('report.detail.deny')}
           variant="secondary"
           isCompact
+          isDisabled={isAnswered}
           haptic={null}
           onPress={() => submitAnswer('deny')}
         />
         <Button
           label={t('report.detail.confirm')}
           isCompact
+          isDisabled={isAnswered}
           haptic={null}
           onPress={() => submitAnswer('confirm')}
         />
