@@ -1,6 +1,6 @@
 import { STATIONS, U8_SOUTHBOUND } from '@gleisfunk/dev/seed/berlin';
 import { seedReports } from '@gleisfunk/dev/seed/reports';
-import { SECOND_MS } from '@gleisfunk/domain';
+import { MINUTE_MS, SECOND_MS } from '@gleisfunk/domain';
 import * as appTextModule from '@gleisfunk/mobile-app/src/components/AppText';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
 import { act, screen } from '@testing-library/react-native';
@@ -153,4 +153,15 @@ it('renders no screen for a clock tick, with five screens mounted and a trip und
 
   expect(texts).not.toContain('Next stop');
   expect(texts).not.toContain('Alexanderplatz');
+});
+
+it("renders a stop's time but not its transfers when a minute passes on a trip", async () => {
+  await openTrip();
+  act(() => rider.stores.trip.getState().boardVehicle());
+  expect(screen.getAllByText('U1')).not.toEqual([]);
+
+  const texts = await getRenderedTexts(() => advanceTime(rider, MINUTE_MS));
+
+  expect(texts).toContain('Kottbusser Tor');
+  expect(texts).not.toContain('U1');
 });

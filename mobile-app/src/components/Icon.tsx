@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useAppTheme, type ColorName, type IconName } from '../theme';
 
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or the adjacent text carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = 'text',
@@ -29,4 +29,4 @@ export function Icon({
       maxFontSizeMultiplier={1.5}
     />
   );
-}
+});

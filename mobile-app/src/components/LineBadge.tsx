@@ -1,5 +1,5 @@
 import type { Line, Mode } from '@gleisfunk/timetable';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatLineName } from '../i18n/formatTransit';
@@ -35,7 +35,7 @@ export function LineBadge({
   isInverted = false,
 }: LineBadgeProps): ReactElement {
   const { t } = useTranslation();
-  const { fill, text } = useMemo(() => getLineColors(line.color), [line.color]);
+  const { fill, text } = getLineColors(line.color);
   const { height, minWidth, paddingHorizontal, fontSize } = SIZES[size];
   const [topLeft, topRight, bottomRight, bottomLeft] = CORNER_RATIOS[line.mode];
 

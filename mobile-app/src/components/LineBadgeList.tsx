@@ -1,11 +1,12 @@
 import { sortPreferredFirst, type Line } from '@gleisfunk/timetable';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTranslation } from '../i18n/useTranslation';
 import { createStyles } from '../theme';
 import { AppText } from './AppText';
 import { LineBadge } from './LineBadge';
+import { areRowPropsEqual } from './report/areRowPropsEqual';
 
 interface LineBadgeListProps {
   lines: readonly Line[];
@@ -15,7 +16,7 @@ interface LineBadgeListProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function LineBadgeList({
+export const LineBadgeList = memo(function LineBadgeList({
   lines,
   maxCount = 6,
   markedLineIds = [],
@@ -29,14 +30,16 @@ export function LineBadgeList({
 
   return (
     <View style={[styles.list, style]}>
-      {sortedLines.slice(0, maxCount).map((line) => (
-        <View key={line.id}>
-          <LineBadge line={line} />
-          {isMarked(line) && (
+      {sortedLines.slice(0, maxCount).map((line) =>
+        isMarked(line) ? (
+          <View key={line.id}>
+            <LineBadge line={line} />
             <View accessible role="img" aria-label={t('common.hasReports')} style={styles.marker} />
-          )}
-        </View>
-      ))}
+          </View>
+        ) : (
+          <LineBadge key={line.id} line={line} />
+        ),
+      )}
       {overflowCount > 0 && (
         <AppText
           variant="label"
@@ -50,7 +53,7 @@ export function LineBadgeList({
       )}
     </View>
   );
-}
+}, areRowPropsEqual);
 
 const useStyles = createStyles(({ colors, radii }) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },

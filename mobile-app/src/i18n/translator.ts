@@ -1,4 +1,5 @@
 import type { Locale } from '@gleisfunk/domain';
+import { memoizeByKey } from '@gleisfunk/timetable';
 import { I18n } from 'i18n-js';
 
 import { de } from './locales/de';
@@ -25,7 +26,9 @@ export type Translate = (key: MessageKey, parameters?: Record<string, string | n
 const i18n = new I18n({ de, en, es, tr });
 
 function createTranslator(locale: Locale): Translate {
-  return (key, parameters) => i18n.t(key, { ...parameters, locale });
+  // Every row of a list requests the same labels, and `i18n.t` is slow.
+  const getLabel = memoizeByKey((key: MessageKey) => i18n.t(key, { locale }));
+  return (key, parameters) => (parameters ? i18n.t(key, { ...parameters, locale }) : getLabel(key));
 }
 
 const TRANSLATORS: Record<Locale, Translate> = {

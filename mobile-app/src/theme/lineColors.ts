@@ -1,3 +1,4 @@
+import { memoizeByKey } from '@gleisfunk/timetable';
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 import mixPlugin from 'colord/plugins/mix';
@@ -33,7 +34,7 @@ function mixColors(baseColor: string, addedColor: string, ratio: number): string
 }
 
 /** Returns white text, on a slightly darkened fill where that suffices, otherwise black text. */
-export function getLineColors(lineColor: string): LineColors {
+export const getLineColors = memoizeByKey((lineColor: string): LineColors => {
   for (const amount of DARKENING_AMOUNTS) {
     const fill = colord(lineColor).darken(amount).toHex();
     if (isLegible(white, fill)) {
@@ -41,7 +42,7 @@ export function getLineColors(lineColor: string): LineColors {
     }
   }
   return { fill: lineColor, text: black };
-}
+});
 
 export function getHeroColors(lineColor: string): HeroColors {
   const { fill, text } = getLineColors(lineColor);

@@ -1,5 +1,5 @@
 import type { LocatedReport } from '@gleisfunk/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { ReportRow } from '../../../components/report/ReportRow';
 import { findReportStationName, formatMatchTitle } from '../../../i18n/formatTripMatch';
@@ -12,7 +12,10 @@ interface MatchRowProps {
 }
 
 /** A report row whose title says why the report matters to the trip. */
-export function MatchRow({ report, showsStation }: MatchRowProps): ReactElement {
+export const MatchRow = memo(function MatchRow({
+  report,
+  showsStation,
+}: MatchRowProps): ReactElement {
   const { t } = useTranslation();
   const timetable = useTimetable();
   const title = useAppStore('trip', ({ trip, matchesByReportId }) => {
@@ -25,4 +28,4 @@ export function MatchRow({ report, showsStation }: MatchRowProps): ReactElement 
     return [formatMatchTitle(subject, t), stationName].filter(Boolean).join(' · ');
   });
   return <ReportRow report={report} title={title} />;
-}
+});

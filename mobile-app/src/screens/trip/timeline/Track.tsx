@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { View, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { MIN_TARGET_SIZE, createStyles, useAppTheme, withOpacity } from '../../../theme';
 
 const TRACK_WIDTH = 40;
+const SEGMENT_WIDTH = 6;
+const HALO_SIZE = 30;
 const DASH_COUNT = 60;
 
 export type SegmentStyle = 'none' | 'passed' | 'ahead' | 'estimated';
@@ -18,7 +20,12 @@ interface TrackProps {
 }
 
 /** One row's part of the vertical line, with the stop's marker beside the row's first text line. */
-export function Track({ color, above, below, marker }: TrackProps): ReactElement {
+export const Track = memo(function Track({
+  color,
+  above,
+  below,
+  marker,
+}: TrackProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
@@ -29,35 +36,44 @@ export function Track({ color, above, below, marker }: TrackProps): ReactElement
     stop: { borderColor: color },
     interchange: { borderColor: colors.text },
   };
+  const isMarkerSmall = marker === 'stop' || marker === 'passed';
+
+  function getCircleStyle(size: number): ViewStyle {
+    return { top: markerCenter - size / 2, width: size, height: size };
+  }
 
   return (
     <View aria-hidden style={styles.track}>
-      <View style={{ height: markerCenter }}>
-        <Segment color={color} variant={above} />
-      </View>
-      <View style={styles.fill}>
-        <Segment color={color} variant={below} />
-      </View>
-      <View
-        style={[
-          styles.halo,
-          { top: markerCenter - 15 },
-          marker === 'current' && { backgroundColor: withOpacity(color, 0.3) },
-        ]}
-      >
+      <Segment color={color} variant={above} extent={{ top: 0, height: markerCenter }} />
+      <Segment color={color} variant={below} extent={{ top: markerCenter, bottom: 0 }} />
+      {marker === 'current' && (
         <View
           style={[
-            styles.marker,
-            marker === 'stop' || marker === 'passed' ? styles.smallMarker : styles.largeMarker,
-            markerColors[marker],
+            styles.circle,
+            getCircleStyle(HALO_SIZE),
+            { backgroundColor: withOpacity(color, 0.3) },
           ]}
         />
-      </View>
+      )}
+      <View
+        style={[
+          styles.circle,
+          getCircleStyle(isMarkerSmall ? 13 : 19),
+          { borderWidth: isMarkerSmall ? 3 : 3.5, backgroundColor: colors.surface },
+          markerColors[marker],
+        ]}
+      />
     </View>
   );
+});
+
+interface SegmentProps {
+  color: string;
+  variant: SegmentStyle;
+  extent: Pick<ViewStyle, 'top' | 'bottom' | 'height'>;
 }
 
-function Segment({ color, variant }: { color: string; variant: SegmentStyle }): ReactElement {
+function Segment({ color, variant, extent }: SegmentProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const fills = {
@@ -67,7 +83,7 @@ function Segment({ color, variant }: { color: string; variant: SegmentStyle }): 
     none: undefined,
   };
   return (
-    <View style={[styles.segment, { backgroundColor: fills[variant] }]}>
+    <View style={[styles.segment, extent, { backgroundColor: fills[variant] }]}>
       {variant === 'estimated' &&
         Array.from({ length: DASH_COUNT }, (_, index) => (
           <View key={index} style={[styles.dash, { backgroundColor: color }]} />
@@ -76,20 +92,9 @@ function Segment({ color, variant }: { color: string; variant: SegmentStyle }): 
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ radii }) => ({
   track: { width: TRACK_WIDTH, alignItems: 'center' },
-  fill: { flex: 1 },
-  segment: { position: 'absolute', top: 0, bottom: 0, left: -3, width: 6, overflow: 'hidden' },
+  segment: { position: 'absolute', width: SEGMENT_WIDTH, overflow: 'hidden' },
   dash: { height: 8, marginVertical: 2, flexShrink: 0, borderRadius: 2 },
-  halo: {
-    position: 'absolute',
-    width: 30,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-  },
-  marker: { borderRadius: radii.full, backgroundColor: colors.surface },
-  smallMarker: { width: 13, height: 13, borderWidth: 3 },
-  largeMarker: { width: 19, height: 19, borderWidth: 3.5 },
+  circle: { position: 'absolute', borderRadius: radii.full },
 }));
