@@ -1,5 +1,5 @@
 import type { Station } from '@gleisfunk/timetable';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../i18n/useTranslation';
@@ -19,7 +19,7 @@ interface StationRowProps {
   onPress(station: Station): void;
 }
 
-export function StationRow({
+export const StationRow = memo(function StationRow({
   station,
   distanceMeters,
   trailing,
@@ -46,7 +46,7 @@ export function StationRow({
       </View>
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 2 },

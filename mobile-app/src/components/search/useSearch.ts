@@ -1,5 +1,5 @@
 import { searchLines, type Line, type Station } from '@gleisfunk/timetable';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppStore, useTimetable } from '../../store/hooks';
@@ -23,7 +23,8 @@ export function useSearch({ includesLines }: { includesLines: boolean }): Search
   const trackCompletedSearch = useAppStore('search', (state) => state.trackCompletedSearch);
   const [query, setQuery] = useState('');
   const trackedQueryRef = useRef('');
-  const text = query.trim();
+  // The field shows a keystroke at once; the results follow in a render that yields to the next one.
+  const text = useDeferredValue(query.trim());
 
   const stations = useMemo(() => (text === '' ? [] : searchStations(text)), [searchStations, text]);
   const lines = useMemo(
@@ -44,10 +45,10 @@ export function useSearch({ includesLines }: { includesLines: boolean }): Search
     return () => clearTimeout(timer);
   }, [text, trackQueryOnce]);
 
-  function completeSearch(): void {
+  const completeSearch = useCallback(() => {
     trackQueryOnce();
     Keyboard.dismiss();
-  }
+  }, [trackQueryOnce]);
 
   return { query, hasQuery: text !== '', stations, lines, setQuery, completeSearch };
 }

@@ -1,5 +1,5 @@
 import { rankStations, type Line, type Station } from '@gleisfunk/timetable';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -35,15 +35,19 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
     [timetable],
   );
   const stations = search.hasQuery ? search.stations : mainStations;
+  const { completeSearch } = search;
 
-  function openStation(station: Station): void {
-    search.completeSearch();
-    addRecentSearch({ type: 'station', id: station.id });
-    navigation.navigate('Station', { stationId: station.id });
-  }
+  const openStation = useCallback(
+    (station: Station) => {
+      completeSearch();
+      addRecentSearch({ type: 'station', id: station.id });
+      navigation.navigate('Station', { stationId: station.id });
+    },
+    [addRecentSearch, completeSearch, navigation],
+  );
 
   function openLine(line: Line): void {
-    search.completeSearch();
+    completeSearch();
     addRecentSearch({ type: 'line', id: line.id });
     navigation.navigate('Line', { lineId: line.id });
   }
