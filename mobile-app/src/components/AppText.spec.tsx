@@ -14,3 +14,9 @@ it('leaves the slash of a fraction unchanged', async () => {
 
   expect(screen.getByText('15/200')).toBeOnTheScreen();
 });
+
+it('leaves selectable text unchanged', async () => {
+  await renderComponent(<AppText selectable>example.org/Baustelle</AppText>);
+
+  expect(screen.getByText('example.org/Baustelle')).toBeOnTheScreen();
+});

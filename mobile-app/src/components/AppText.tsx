@@ -36,6 +36,8 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useAppTheme();
+  // Selectable text must be copied as it was written.
+  const shouldAddLineBreaks = typeof children === 'string' && !textProps.selectable;
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
@@ -49,7 +51,7 @@ export function AppText({
         style,
       ]}
     >
-      {typeof children === 'string' ? addLineBreakOpportunities(children) : children}
+      {shouldAddLineBreaks ? addLineBreakOpportunities(children) : children}
     </Text>
   );
 }
