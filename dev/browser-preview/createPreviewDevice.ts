@@ -15,6 +15,7 @@ import {
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from '../fakes/fakeNetworkMonitor';
 import { createBrowserStorage } from './browserStorage';
 import { createPageNotifier, type PageNotifier } from './pageNotifier';
+import { persistPermission } from './persistPermission';
 
 /** Alexanderplatz, about 100 m from the station. */
 const INITIAL_POSITION = { lat: 52.5222, lon: 13.4126 };
@@ -34,7 +35,7 @@ export interface PreviewDevice {
 /** Creates the stand-ins for a phone. `riderName` selects the stored sign-in and data. */
 export function createPreviewDevice(emulators: EmulatorProject, riderName: string): PreviewDevice {
   const clock = createFakeClock();
-  const location = createFakeLocationProvider(clock);
+  const location = persistPermission(createFakeLocationProvider(clock), `${riderName}.location`);
   location.setPosition(INITIAL_POSITION);
 
   const network = createFakeNetworkMonitor();
@@ -55,6 +56,6 @@ export function createPreviewDevice(emulators: EmulatorProject, riderName: strin
   const push = createFakePushGateway();
   connectToFakeSender(push, emulators.projectId, emulators.addresses.firestore);
 
-  const notifier = createPageNotifier();
+  const notifier = persistPermission(createPageNotifier(), `${riderName}.notifications`);
   return { analytics, clock, firebase, lifecycle, location, network, notifier, push, storage };
 }
