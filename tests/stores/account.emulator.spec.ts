@@ -25,11 +25,10 @@ import {
 } from '../support/reportData';
 import { createRider } from '../support/rider';
 import { waitUntil } from '../support/waitUntil';
+import { getToastKeys } from './testing/outboxSteps';
 
 const getAccount = (rider) => rider.stores.account.getState();
 const getUser = (rider) => rider.stores.session.getState().user;
-const getMessageKeys = (rider) =>
-  rider.stores.toasts.getState().toasts.map(({ messageKey }) => messageKey);
 
 describe('creating an account', () => {
   it('keeps the anonymous uid and marks the profile as registered', async () => {
@@ -145,7 +144,7 @@ describe('signing out', () => {
 
     await getAccount(rider).signOut();
 
-    expect(getMessageKeys(rider)).not.toContain('account.failures.sessionExpired');
+    expect(getToastKeys(rider)).not.toContain('account.failures.sessionExpired');
   });
 
   it('leaves nothing of the account in storage', async () => {
@@ -203,7 +202,6 @@ describe('signing out', () => {
   it('erases the cached account when the session has ended while the app was closed', async () => {
     const project = await createPrivateProject();
     const { rider, account } = await createRegisteredRider(project);
-    // The emulator can stream concurrent commits out of order, and the SDK then drops one.
     await waitForPushToken(project, account, rider);
     await followTargets(rider, U8_TARGET);
     await seedReport(project.firestore, { stationId: STATIONS.moritzplatz, lineId: 'subway:U8' });
@@ -214,7 +212,7 @@ describe('signing out', () => {
     await waitUntil(() => getUser(restartedRider));
     await waitUntil(() => !restartedRider.stores.push.getState().hasToken);
 
-    expect(getMessageKeys(restartedRider)).toEqual(['account.failures.sessionExpired']);
+    expect(getToastKeys(restartedRider)).toEqual(['account.failures.sessionExpired']);
     expect(restartedRider.stores.follows.getState().follows).toEqual([]);
     expect(findStorageKeys(rider, [account.userId, '"follow"'])).toEqual([]);
   });
@@ -244,7 +242,7 @@ describe('an account that another device deletes', () => {
     await deleteAccountData({ firestore: project.firestore, now: Date.now() }, account.userId);
 
     await waitUntil(() => getUser(rider)?.isRegistered === false);
-    expect(getMessageKeys(rider)).toContain('account.failures.sessionExpired');
+    expect(getToastKeys(rider)).toContain('account.failures.sessionExpired');
   });
 
   it('is signed out by an attempt to delete it before the cleanup has run', async () => {

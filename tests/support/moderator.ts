@@ -1,3 +1,4 @@
+import type { Credentials } from '@gleisfunk/mobile-app/src/services/firebase/account';
 import { setModeratorRole } from '@gleisfunk/tools/moderator/setModeratorRole';
 import { randomUUID } from 'node:crypto';
 
@@ -5,11 +6,6 @@ import type { TestProject } from './projects';
 import { waitUntilOnline } from './reportData';
 import type { Rider } from './rider';
 import { waitUntil } from './waitUntil';
-
-interface Credentials {
-  email: string;
-  password: string;
-}
 
 export async function createModeratorAccount(project: TestProject): Promise<Credentials> {
   const credentials = { email: `${randomUUID().slice(0, 8)}@example.com`, password: randomUUID() };

@@ -3,6 +3,7 @@ import { formatOrigin, getEmulatorAddresses } from '@gleisfunk/dev/emulators/con
 import type { Browser, BrowserContext, JSHandle, Page } from 'playwright-core';
 
 import { addCleanup } from './cleanup';
+import { startHttpProxy } from './httpProxy';
 import type { TestProject } from './projects';
 
 const ACTION_TIMEOUT_MS = 45_000;
@@ -37,12 +38,15 @@ export interface PreviewPage {
 
 /**
  * The Firestore emulator closes a connection after each listener response without announcing it.
- * If Chromium has already reused that connection for a commit, it sends the commit again and logs
- * the refusal of the duplicate. Playwright's own HTTP client shares no connection with listeners.
+ * If Chromium has already reused that connection, it sends the request again and logs the refusal
+ * of the duplicate. The proxy reuses no connection to the emulator.
  */
-async function isolateCommitConnections(context: BrowserContext): Promise<void> {
-  await context.route(/\/documents:commit/, async (route) =>
-    route.fulfill({ response: await route.fetch() }),
+async function routeFirestoreThroughProxy(context: BrowserContext): Promise<void> {
+  const { firestore } = getEmulatorAddresses();
+  const emulatorOrigin = formatOrigin(firestore);
+  const proxyOrigin = formatOrigin(await startHttpProxy(firestore));
+  await context.route(`${emulatorOrigin}/**`, (route, request) =>
+    route.continue({ url: request.url().replace(emulatorOrigin, proxyOrigin) }),
   );
   addCleanup(() => context.unrouteAll({ behavior: 'ignoreErrors' }));
 }
@@ -67,7 +71,7 @@ export async function openPreviewPage(
   await context.addInitScript('window.__name = (target) => target');
   // Keeps Metro from reloading the page when a source file changes.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
-  await isolateCommitConnections(context);
+  await routeFirestoreThroughProxy(context);
 
   const page = await context.newPage();
   const errors: string[] = [];

@@ -1,9 +1,10 @@
-import { LOOPBACK_HOST } from '@gleisfunk/dev/emulators/config';
+import { formatOrigin } from '@gleisfunk/dev/emulators/config';
 import { ROOT_DIRECTORY, runCommand } from '@gleisfunk/dev/scripts/childProcess';
 import express from 'express';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import path from 'node:path';
+
+import { listenOnLoopback } from './listenOnLoopback';
 
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/browser-preview');
 
@@ -20,12 +21,9 @@ export async function startPreviewServer({ isProduction = false } = {}): Promise
   // Only a development build logs React's warnings as console errors.
   const modeArgs = isProduction ? [] : ['--dev'];
   await runCommand('npx', ['expo', 'export', '--platform=web', ...modeArgs], PREVIEW_DIRECTORY);
-  const server = express()
-    .use(express.static(path.join(PREVIEW_DIRECTORY, 'dist')))
-    .listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
+  const server = createServer(express().use(express.static(path.join(PREVIEW_DIRECTORY, 'dist'))));
   return {
-    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+    url: formatOrigin(await listenOnLoopback(server)),
     close: () => server.close().closeAllConnections(),
   };
 }

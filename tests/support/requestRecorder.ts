@@ -1,13 +1,12 @@
 import {
-  LOOPBACK_HOST,
   getEmulatorAddresses,
   type Address,
   type EmulatorAddresses,
 } from '@gleisfunk/dev/emulators/config';
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo } from 'node:net';
+import { connect, createServer } from 'node:net';
 
 import { addCleanup } from './cleanup';
+import { listenOnLoopback } from './listenOnLoopback';
 
 export interface RequestRecorder {
   /** Pass these to `createRider`. */
@@ -29,9 +28,9 @@ export async function startRequestRecorder(): Promise<RequestRecorder> {
       upstream.on('error', () => client.destroy());
       client.pipe(upstream).pipe(client);
     });
-    await once(server.listen(0, LOOPBACK_HOST), 'listening');
+    const address = await listenOnLoopback(server);
     addCleanup(() => server.close());
-    return { host: LOOPBACK_HOST, port: (server.address() as AddressInfo).port };
+    return address;
   }
 
   const targets = getEmulatorAddresses();

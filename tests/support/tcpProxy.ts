@@ -1,6 +1,7 @@
-import { LOOPBACK_HOST, type Address } from '@gleisfunk/dev/emulators/config';
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import type { Address } from '@gleisfunk/dev/emulators/config';
+import { connect, createServer, type Socket } from 'node:net';
+
+import { listenOnLoopback } from './listenOnLoopback';
 
 /**
  * `refuse` closes every connection. `stall` keeps connections open and forwards nothing.
@@ -14,7 +15,31 @@ export interface TcpProxy {
   close(): void;
 }
 
-export async function startTcpProxy(target: Address): Promise<TcpProxy> {
+export interface TcpProxyOptions {
+  /** In `forward` mode, closes a connection on which the target has sent nothing for this long. */
+  idleTimeoutSeconds?: number;
+}
+
+/**
+ * Calls `onIdle` when `socket` has received no data for `timeoutSeconds`. Counts timer ticks,
+ * because `socket.setTimeout` would also count the time in which Babel blocks the event loop.
+ */
+function watchIdleTime(socket: Socket, timeoutSeconds: number, onIdle: () => void): void {
+  let idleSeconds = 0;
+  const timer = setInterval(() => {
+    idleSeconds += 1;
+    if (idleSeconds === timeoutSeconds) {
+      onIdle();
+    }
+  }, 1000);
+  socket.on('data', () => (idleSeconds = 0));
+  socket.on('close', () => clearInterval(timer));
+}
+
+export async function startTcpProxy(
+  target: Address,
+  { idleTimeoutSeconds }: TcpProxyOptions = {},
+): Promise<TcpProxy> {
   const sockets = new Set<Socket>();
   let mode: ProxyMode = 'forward';
 
@@ -40,11 +65,14 @@ export async function startTcpProxy(target: Address): Promise<TcpProxy> {
     const upstream = connect({ ...target, noDelay: true });
     forwardData(client, upstream, ['forward', 'dropResponses']);
     forwardData(upstream, client, ['forward']);
+    if (idleTimeoutSeconds !== undefined) {
+      watchIdleTime(upstream, idleTimeoutSeconds, () => mode === 'forward' && client.destroy());
+    }
   });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  const address = await listenOnLoopback(server);
 
   return {
-    address: { host: LOOPBACK_HOST, port: (server.address() as AddressInfo).port },
+    address,
     setMode(nextMode) {
       // A stream that has lost bytes cannot continue.
       if (nextMode === 'refuse' || mode !== 'forward') {

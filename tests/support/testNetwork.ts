@@ -7,6 +7,12 @@ import {
 import { addCleanup } from './cleanup';
 import { startTcpProxy, type ProxyMode, type TcpProxy } from './tcpProxy';
 
+/**
+ * The Firestore emulator can lose a listener's update when two commits overlap, or a commit and
+ * the start of that listener. The SDK receives the update after it has reconnected.
+ */
+const FIRESTORE_IDLE_TIMEOUT_SECONDS = 15;
+
 /** The network of one rider: a TCP proxy in front of each emulator, and the device's monitor. */
 export interface TestNetwork {
   addresses: EmulatorAddresses;
@@ -21,7 +27,9 @@ export async function createTestNetwork(targets: EmulatorAddresses): Promise<Tes
   const monitor = createFakeNetworkMonitor();
   const proxies = {
     auth: await startTcpProxy(targets.auth),
-    firestore: await startTcpProxy(targets.firestore),
+    firestore: await startTcpProxy(targets.firestore, {
+      idleTimeoutSeconds: FIRESTORE_IDLE_TIMEOUT_SECONDS,
+    }),
     functions: await startTcpProxy(targets.functions),
   };
   addCleanup(() => Object.values(proxies).forEach((proxy) => proxy.close()));

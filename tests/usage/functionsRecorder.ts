@@ -1,15 +1,9 @@
-import {
-  formatOrigin,
-  getEmulatorAddresses,
-  LOOPBACK_HOST,
-  type Address,
-} from '@gleisfunk/dev/emulators/config';
-import { once } from 'node:events';
+import { formatOrigin, getEmulatorAddresses, type Address } from '@gleisfunk/dev/emulators/config';
 import { createServer, request as sendRequest, type IncomingHttpHeaders } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { addCleanup } from '../support/cleanup';
+import { listenOnLoopback } from '../support/listenOnLoopback';
 
 interface RecordedRequest {
   functionName: string;
@@ -28,10 +22,10 @@ export interface FunctionsRecorder {
 export async function startFunctionsRecorder(): Promise<FunctionsRecorder> {
   const requests: RecordedRequest[] = [];
   const server = createServer();
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  const address = await listenOnLoopback(server);
   addCleanup(() => server.close().closeAllConnections());
   const recorder: FunctionsRecorder = {
-    address: { host: LOOPBACK_HOST, port: (server.address() as AddressInfo).port },
+    address,
     isAvailable: true,
     getRequests: (name) => requests.filter(({ functionName }) => functionName === name),
   };
