@@ -2,42 +2,40 @@ import { STATIONS } from '@gleisfunk/dev/seed/berlin';
 import { seedReport } from '@gleisfunk/dev/seed/reports';
 import { MINUTE_MS } from '@gleisfunk/domain';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-import { createPrivateProject } from '../support/projects';
-import { launchApp } from '../support/renderApp';
-import {
-  ALEXANDERPLATZ_ID,
-  createReportContent,
-  readDocuments,
-  waitForEmptyOutbox,
-  waitUntilOnline,
-} from '../support/reportData';
+import { ALEXANDERPLATZ_ID, createReportContent, readDocuments } from '../support/reportData';
 import { pressButton, selectRadio } from '../support/screenActions';
 import { advanceTime } from '../support/tripActions';
 import { waitUntil } from '../support/waitUntil';
+import { launchOnlineApp } from './testing/launchOnlineApp';
+import { publishReport, waitForDocument } from './testing/reportSteps';
 
 let project;
 let rider;
 
 beforeEach(async () => {
-  project = await createPrivateProject();
-  rider = await launchApp(project);
-  await waitUntilOnline(rider);
+  ({ project, rider } = await launchOnlineApp());
   navigationRef.navigate('Station', { stationId: ALEXANDERPLATZ_ID });
   await pressButton('New report');
 });
 
 async function sendAndReadReport() {
   await pressButton('Send report');
-  return waitUntil(async () => (await readDocuments(project, 'reports'))[0]);
+  return waitForDocument(project, 'reports');
 }
 
 async function typeDelay(text) {
   await selectRadio('Delay');
   await selectRadio('Other');
   fireEvent.changeText(await screen.findByLabelText('Minutes'), text);
+}
+
+async function exhaustReportQuota() {
+  for (let reportCount = 0; reportCount < 6; reportCount++) {
+    await publishReport(rider);
+  }
 }
 
 function waitForStationScreen() {
@@ -92,7 +90,7 @@ it('does not read "No reports" below a report that is waiting to be sent', async
   expect(screen.queryByText('No reports')).toBeNull();
 });
 
-it('stores every input and returns to the station', async () => {
+it('stores every input', async () => {
   await selectRadio('Delay');
   await selectRadio('U-Bahn U8');
   await selectRadio('Hermannstr.');
@@ -107,7 +105,14 @@ it('stores every input and returns to the station', async () => {
     delayMin: 10,
     comment: 'Door stuck',
   });
-  await waitForStationScreen();
+});
+
+it('returns to the station after sending', async () => {
+  await selectRadio('Crowding');
+
+  await pressButton('Send report');
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Station'));
 });
 
 it('reads a delay typed as " 05 " as 5 minutes', async () => {
@@ -129,10 +134,7 @@ it('asks for the type if none is chosen', async () => {
 });
 
 it('keeps the form and asks the rider to wait at the 7th report in an hour', async () => {
-  for (let reportCount = 0; reportCount < 6; reportCount++) {
-    await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent());
-  }
-  await waitForEmptyOutbox(rider);
+  await exhaustReportQuota();
 
   await selectRadio('Crowding');
   await pressButton('Send report');
@@ -142,10 +144,7 @@ it('keeps the form and asks the rider to wait at the 7th report in an hour', asy
 });
 
 it('shows the refusal of a report whose form was closed while sending', async () => {
-  for (let reportCount = 0; reportCount < 6; reportCount++) {
-    await rider.stores.outbox.getState().submitReport(randomUUID(), createReportContent());
-  }
-  await waitForEmptyOutbox(rider);
+  await exhaustReportQuota();
   await selectRadio('Crowding');
   const closeButton = screen.getByRole('button', { name: 'Close' });
 
@@ -178,7 +177,7 @@ it('offers to confirm an equal report instead of sending a second one', async ()
 
   await pressButton('Confirm it');
 
-  const vote = await waitUntil(async () => (await readDocuments(project, 'votes'))[0]);
+  const vote = await waitForDocument(project, 'votes');
   expect(vote).toMatchObject({ reportId: report.id, kind: 'confirm' });
 });
 
