@@ -2,7 +2,7 @@ import { seedReport } from '@gleisfunk/dev/seed/reports';
 import { MINUTE_MS, getAgeMinutes } from '@gleisfunk/domain';
 
 import { createPrivateProject } from '../support/projects';
-import { ALEXANDERPLATZ_ID, waitUntilOnline } from '../support/reportData';
+import { ALEXANDERPLATZ_ID, createOnlineRider, waitUntilOnline } from '../support/reportData';
 import { createRider } from '../support/rider';
 import { waitUntil } from '../support/waitUntil';
 
@@ -62,8 +62,7 @@ it('discards a corrupt cache and loads the reports from the server', async () =>
 });
 
 it('lists a report from the time in the background on resume', async () => {
-  const rider = await createRider(project);
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(project);
   rider.lifecycle.setForeground(false);
   const report = await seedStationReport();
   expect(rider.stores.feed.getState().status).not.toBe('live');
@@ -76,8 +75,7 @@ it('lists a report from the time in the background on resume', async () => {
 
 it('does not report being offline while it reconnects on resume', async () => {
   await seedStationReport();
-  const rider = await createRider(project);
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(project);
   rider.lifecycle.setForeground(false);
   const statuses = new Set();
   rider.stores.feed.subscribe(({ status }) => statuses.add(status));
@@ -90,8 +88,7 @@ it('does not report being offline while it reconnects on resume', async () => {
 
 it('reports being offline if the server does not answer on resume', async () => {
   await seedStationReport();
-  const rider = await createRider(project);
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(project);
   rider.lifecycle.setForeground(false);
   rider.network.proxies.firestore.setMode('stall');
 
@@ -102,8 +99,7 @@ it('reports being offline if the server does not answer on resume', async () => 
 });
 
 it('receives a report from the time offline on reconnect', async () => {
-  const rider = await createRider(project);
-  await waitUntilOnline(rider);
+  const rider = await createOnlineRider(project);
   rider.network.disconnect();
   await seedStationReport();
 
