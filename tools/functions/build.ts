@@ -1,6 +1,7 @@
 import { program } from 'commander';
 
 import { bundleFunctions, DEV_TARGET, PRODUCTION_TARGET } from './bundleFunctions';
+import { writeLockfile } from './lockfile';
 
 program
   .name('npm run functions:build --')
@@ -9,6 +10,9 @@ program
   .action(async ({ dev }: { dev?: true }) => {
     const target = dev ? DEV_TARGET : PRODUCTION_TARGET;
     await bundleFunctions(target);
+    if (!dev) {
+      await writeLockfile(target.outputDirectory);
+    }
     console.log(`Bundled ${target.entryFile} into ${target.outputDirectory}`);
   });
 

@@ -6,7 +6,9 @@ import path from 'node:path';
 import { CALLABLES } from '@gleisfunk/domain';
 
 import firebaseConfig from '../../firebase.json';
+import rootLockfile from '../../package-lock.json';
 import { bundleFunctions, PRODUCTION_TARGET } from './bundleFunctions';
+import { writeLockfile } from './lockfile';
 
 const PRINT_ENDPOINTS = `
   const entries = Object.entries(require('.')).map(([name, value]) => [name, value.__endpoint]);
@@ -15,6 +17,7 @@ const PRINT_ENDPOINTS = `
 
 let outputDirectory: string;
 let dependencies: Record<string, string>;
+let lockedPackages: Record<string, { version: string }>;
 let endpoints: Record<
   string,
   { region: string[]; maxInstances?: number; eventTrigger?: { retry: boolean } }
@@ -24,6 +27,10 @@ let endpoints: Record<
 beforeAll(async () => {
   outputDirectory = await mkdtemp(path.join(tmpdir(), 'gleisfunk-functions-'));
   await bundleFunctions({ ...PRODUCTION_TARGET, outputDirectory });
+  await writeLockfile(outputDirectory);
+  ({ packages: lockedPackages } = JSON.parse(
+    await readFile(path.join(outputDirectory, 'package-lock.json'), 'utf8'),
+  ));
   ({ dependencies } = JSON.parse(
     await readFile(path.join(outputDirectory, 'package.json'), 'utf8'),
   ));
@@ -42,7 +49,7 @@ beforeAll(async () => {
     },
   });
   endpoints = JSON.parse(output);
-}, 60_000);
+}, 120_000);
 
 afterAll(() => rm(outputDirectory, { recursive: true }));
 
@@ -52,6 +59,15 @@ it('declares only the Firebase packages, at exact versions', () => {
     'firebase-admin': exactVersion,
     'firebase-functions': exactVersion,
   });
+});
+
+it('locks an indirect dependency to the tested version', () => {
+  const location = 'node_modules/@google-cloud/firestore';
+  expect(lockedPackages[location].version).toBe(rootLockfile.packages[location].version);
+});
+
+it('locks no workspace and no package of the app', () => {
+  expect(Object.keys(lockedPackages).join()).not.toMatch(/gleisfunk|browser-preview|react/);
 });
 
 it('exports every callable', () => {

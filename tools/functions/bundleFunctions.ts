@@ -1,8 +1,9 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build } from 'esbuild';
-import * as z from 'zod/mini';
+
+import { readLockedVersions } from './lockfile';
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 const NODE_VERSION = '22';
@@ -27,10 +28,6 @@ export const DEV_TARGET: BundleTarget = {
   outputDirectory: 'dev/functions/dist',
 };
 
-const lockfileSchema = z.object({
-  packages: z.record(z.string(), z.object({ version: z.optional(z.string()) })),
-});
-
 /** Writes index.js and a package.json that names no workspace package. */
 export async function bundleFunctions(target: BundleTarget): Promise<void> {
   const outputDirectory = path.resolve(REPOSITORY_DIRECTORY, target.outputDirectory);
@@ -52,19 +49,4 @@ export async function bundleFunctions(target: BundleTarget): Promise<void> {
     dependencies: await readLockedVersions(EXTERNAL_PACKAGES),
   };
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
-}
-
-/** Pins the deployment to the versions that the tests ran against. */
-async function readLockedVersions(packageNames: string[]): Promise<Record<string, string>> {
-  const lockfileText = await readFile(path.join(REPOSITORY_DIRECTORY, 'package-lock.json'), 'utf8');
-  const { packages } = lockfileSchema.parse(JSON.parse(lockfileText));
-  return Object.fromEntries(
-    packageNames.map((name) => {
-      const version = packages[`node_modules/${name}`]?.version;
-      if (version === undefined) {
-        throw new Error(`package-lock.json has no version for node_modules/${name}`);
-      }
-      return [name, version];
-    }),
-  );
 }
