@@ -10,7 +10,7 @@ export async function startHttpProxy(target: Address): Promise<Address> {
     const { method, headers, url: path } = request;
     const upstream = sendRequest({ ...target, method, headers, path, agent: false });
     upstream.on('response', (upstreamResponse) => {
-      response.writeHead(upstreamResponse.statusCode!, upstreamResponse.headers);
+      response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers);
       upstreamResponse.on('error', () => response.destroy()).pipe(response);
     });
     upstream.on('error', () => response.destroy());
