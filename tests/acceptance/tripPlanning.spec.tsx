@@ -19,6 +19,31 @@ function getTimeline() {
   return within(screen.getByTestId('trip-timeline'));
 }
 
+describe('an exit chosen for the planned line', () => {
+  beforeEach(async () => {
+    navigationRef.navigate('StartTrip', U8_PLAN);
+    await selectRadio('Kottbusser Tor');
+    await pressButton(/Add a line/);
+    await pressButton(/^U-Bahn U1 toward Warschauer/);
+    await pressButton(/^Where to get off/);
+    await selectRadio('Schlesisches Tor');
+    await pressButton('Start trip');
+    await screen.findByText('Kottbusser Tor – Schlesisches Tor');
+  });
+
+  it('is the exit after the change', async () => {
+    await pressButton(/^Kottbusser Tor · change/);
+    await pressButton('Change to U1');
+    expect(await screen.findByText('Schlesisches Tor · get off')).toBeOnTheScreen();
+  });
+
+  it('is kept in the recent trips', async () => {
+    rider.stores.trip.getState().endTrip();
+    await pressButton(/^Start trip: U-Bahn U8, Alexanderplatz – Schlesisches Tor/);
+    expect(await screen.findByText('Kottbusser Tor – Schlesisches Tor')).toBeOnTheScreen();
+  });
+});
+
 describe('starting a trip', () => {
   it('is possible from the station search, with an exit and a planned change', async () => {
     await enterText('Search stations', 'alexanderplatz');

@@ -39,3 +39,22 @@ describe('the route after an unplanned change', () => {
     expect(getRouteAfterChange(u8Trip, leg, berlin).leg.isExitChosen).toBe(false);
   });
 });
+
+describe('an unplanned change with an exit chosen for the planned line', () => {
+  const plannedLine = { lineId: 'L2', direction: 'toS', stationId: 'E', exitStationId: 'R' };
+  const trip = createTestTrip({}, plannedLine);
+
+  it('keeps that exit if the new line leads to it', () => {
+    const newLeg = getLeg({ lineId: 'L2', direction: 'toS', stationId: 'E' });
+
+    const { leg } = getRouteAfterChange(trip, newLeg, testNetwork);
+
+    expect(getLegPlan(leg).exitStationId).toBe('R');
+  });
+
+  it('has no exit if the new line leads elsewhere', () => {
+    const newLeg = getLeg({ lineId: 'L2', direction: 'toP', stationId: 'E' });
+
+    expect(getRouteAfterChange(trip, newLeg, testNetwork).leg.isExitChosen).toBe(false);
+  });
+});

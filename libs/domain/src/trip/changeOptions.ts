@@ -59,6 +59,7 @@ export function getUnavailableLines(
 /**
  * Returns the route after an unplanned change to `newLeg`. It keeps the chosen exit and the change
  * planned there if `newLeg` leads to that exit, as after a diversion or a ride the wrong way.
+ * Otherwise it keeps the exit chosen for the planned line if `newLeg` leads there.
  */
 export function getRouteAfterChange(
   { leg, nextLeg }: TripRoute,
@@ -74,5 +75,11 @@ export function getRouteAfterChange(
   const isPlannedLine = newLeg.line.id === nextLeg?.line.id;
   const keepsExit = leg.isExitChosen && !isChangeAtExit && !isPlannedLine;
   const legToExit = keepsExit ? findLegToStation(newLeg, exitStationId) : null;
-  return legToExit === null ? { leg: newLeg, nextLeg: null } : { leg: legToExit, nextLeg };
+  if (legToExit !== null) {
+    return { leg: legToExit, nextLeg };
+  }
+  const legToDestination = nextLeg?.isExitChosen
+    ? findLegToStation(newLeg, getStop(nextLeg, nextLeg.exitIndex).stationId)
+    : null;
+  return { leg: legToDestination ?? newLeg, nextLeg: null };
 }

@@ -1,4 +1,4 @@
-import type { LocatedReport, TripLeg } from '@gleisfunk/domain';
+import { getStop, type LocatedReport, type TripLeg } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,10 +15,12 @@ interface NextLegSectionProps {
 
 export function NextLegSection({ nextLeg, reports }: NextLegSectionProps): ReactElement {
   const { t } = useTranslation();
+  const { boardingIndex, exitIndex, isExitChosen } = nextLeg;
+  const stationRange = `${getStop(nextLeg, boardingIndex).name} – ${getStop(nextLeg, exitIndex).name}`;
   return (
     <Section title={t('trip.sections.nextLeg')}>
       <Card isList testID="next-leg">
-        <LegRow leg={nextLeg} />
+        <LegRow leg={nextLeg} subtitle={isExitChosen ? stationRange : undefined} />
         {reports.length > 0 && (
           <View style={styles.reports}>
             {reports.map((report) => (

@@ -68,8 +68,9 @@ function RecentTripRow({ route }: { route: TripRoute }): ReactElement {
   const startTrip = useAppStore('trip', (state) => state.startTrip);
   const { leg, nextLeg } = route;
   const originName = getStop(leg, leg.boardingIndex).name;
-  const title = leg.isExitChosen
-    ? `${originName} – ${getStop(leg, leg.exitIndex).name}`
+  const destinationLeg = nextLeg?.isExitChosen ? nextLeg : leg;
+  const title = destinationLeg.isExitChosen
+    ? `${originName} – ${getStop(destinationLeg, destinationLeg.exitIndex).name}`
     : originName;
   const subtitle = [
     formatDirection(leg.directionLabel, t),

@@ -19,6 +19,7 @@ import { useTimetable } from '../../../store/hooks';
 import { LegRow } from '../LegRow';
 import { ChangeOptionSections } from './ChangeOptionSections';
 import { EditButton } from './EditButton';
+import { ExitRow } from './ExitRow';
 import { StopList } from './StopList';
 
 interface RoutePlannerProps {
@@ -27,7 +28,7 @@ interface RoutePlannerProps {
   onChangeRoute(route: TripRoute | null): void;
 }
 
-/** The optional steps after the platform: where to get off, and a line to change to there. */
+/** The optional steps after the platform: the exit, a line to change to there, and its exit. */
 export function RoutePlanner({ route, onChangeRoute }: RoutePlannerProps): ReactElement {
   const { t } = useTranslation();
   const { leg } = route;
@@ -42,11 +43,7 @@ export function RoutePlanner({ route, onChangeRoute }: RoutePlannerProps): React
         <LegRow
           leg={leg}
           trailing={
-            <EditButton
-              label={t('trip.plan.editLine')}
-
-              onPress={() => onChangeRoute(null)}
-            />
+            <EditButton label={t('trip.plan.editLine')} onPress={() => onChangeRoute(null)} />
           }
         />
       </Card>
@@ -59,11 +56,7 @@ export function RoutePlanner({ route, onChangeRoute }: RoutePlannerProps): React
               title={getStop(leg, leg.exitIndex).name}
               subtitle={`${t('transit.stopCount', { count: stopCount })} · ${t('trip.aboutMinutes', { minutes })}`}
               trailing={
-                <EditButton
-                  label={t('trip.plan.editExit')}
-
-                  onPress={() => selectExit(null)}
-                />
+                <EditButton label={t('trip.plan.editExit')} onPress={() => selectExit(null)} />
               }
             />
           </Card>
@@ -117,7 +110,14 @@ function NextLegPicker({ route, onSelectLeg }: NextLegPickerProps): ReactElement
             onPress={openSheet}
           />
         ) : (
-          <LegRow leg={nextLeg} onPress={openSheet} />
+          <>
+            <LegRow leg={nextLeg} onPress={openSheet} />
+            <ExitRow
+              leg={nextLeg}
+              firstIndex={nextLeg.boardingIndex + 1}
+              onSelectExit={(exitIndex) => onSelectLeg(setLegExit(nextLeg, exitIndex))}
+            />
+          </>
         )}
       </Card>
       <Sheet
