@@ -16,6 +16,17 @@ export function getMapValue<Value>(map: ReadonlyMap<string, Value>, key: string)
   return value;
 }
 
+/** Returns the value of `key` in a `Map` or `WeakMap`, after storing `createValue()` if it has none. */
+export function getOrCreateValue<Key, Value>(
+  map: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
+  key: Key,
+  createValue: () => Value,
+): Value {
+  const value = map.get(key) ?? createValue();
+  map.set(key, value);
+  return value;
+}
+
 export function indexById<Item extends { id: string }>(items: Iterable<Item>): Map<string, Item> {
   const itemsById = new Map<string, Item>();
   for (const item of items) {

@@ -1,3 +1,4 @@
+import { getOrCreateValue } from '@gleisfunk/timetable';
 import * as z from 'zod/mini';
 
 import type { KeyValueStorage } from '../ports';
@@ -29,9 +30,7 @@ export interface PersistedValue<T> {
 }
 
 function getUnreadKeys(storage: KeyValueStorage): Set<string> {
-  const unreadKeys = unreadKeysByStorage.get(storage) ?? new Set();
-  unreadKeysByStorage.set(storage, unreadKeys);
-  return unreadKeys;
+  return getOrCreateValue(unreadKeysByStorage, storage, () => new Set<string>());
 }
 
 function removeValue(storage: KeyValueStorage, storageKey: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { getOrCreateValue } from '@gleisfunk/timetable';
 import { StyleSheet } from 'react-native';
 
 import type { Theme } from './themes';
@@ -10,9 +11,7 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const stylesByTheme = new WeakMap<Theme, Styles>();
 
   function getStyles(theme: Theme): Styles {
-    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
-    stylesByTheme.set(theme, styles);
-    return styles;
+    return getOrCreateValue(stylesByTheme, theme, () => StyleSheet.create(buildStyles(theme)));
   }
 
   return function useStyles() {

@@ -1,5 +1,6 @@
 import {
   createImportanceCalculator,
+  getOrCreateValue,
   isInBounds,
   memoizeByKey,
   memoizeValue,
@@ -55,10 +56,9 @@ export function createMarkerSelector(index: TimetableIndex): MarkerSelector {
 
   /** Panning passes the same `reports` again. */
   function getGroups(reports: readonly LocatedReport[]): ReportGroup[] {
-    const groups =
-      groupsByReports.get(reports) ?? groupReportsByLocation(sortOldestFirst(reports), index);
-    groupsByReports.set(reports, groups);
-    return groups;
+    return getOrCreateValue(groupsByReports, reports, () =>
+      groupReportsByLocation(sortOldestFirst(reports), index),
+    );
   }
 
   function sortByImportance(stations: Station[]): Station[] {

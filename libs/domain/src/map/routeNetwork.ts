@@ -1,4 +1,10 @@
-import { getElement, type Line, type Mode, type TimetableIndex } from '@gleisfunk/timetable';
+import {
+  getElement,
+  getOrCreateValue,
+  type Line,
+  type Mode,
+  type TimetableIndex,
+} from '@gleisfunk/timetable';
 
 /** The connection of two adjacent stations. */
 interface Segment {
@@ -44,8 +50,7 @@ export function createRoutes(index: TimetableIndex, modes: readonly Mode[]): Rou
     let stroke: (typeof strokes)[number] | undefined;
     stationIds.slice(0, -1).forEach((fromStationId, stopIndex) => {
       const key = getSegmentKey(stationIds, stopIndex);
-      const segment = segments.get(key) ?? { fromStationId, colors: [] };
-      segments.set(key, segment);
+      const segment = getOrCreateValue(segments, key, () => ({ fromStationId, colors: [] }));
       if (segment.colors.includes(line.color)) {
         stroke = undefined;
         return;

@@ -1,4 +1,5 @@
 import { isReportActive, locateReport, type LocatedReport, type Report } from '@gleisfunk/domain';
+import { getOrCreateValue } from '@gleisfunk/timetable';
 import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -43,9 +44,9 @@ export function createReportsStore(
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getLocatedReport(report: Report): LocatedReport {
-    const located = locatedReports.get(report) ?? locateReport(report, timetable.getState().index);
-    locatedReports.set(report, located);
-    return located;
+    return getOrCreateValue(locatedReports, report, () =>
+      locateReport(report, timetable.getState().index),
+    );
   }
 
   function isDismissed(report: Report): boolean {
