@@ -104,19 +104,15 @@ describe.each([4, -4, 20, -20])('with the device clock changed by %i minutes', (
     return rider;
   }
 
-  async function expectPublishedAsNew(rider) {
-    await waitForEmptyOutbox(rider);
-    expect(getToastKeys(rider)).toEqual([]);
-    expect(Math.abs(await readReportAgeMs(project))).toBeLessThan(TIME_TOLERANCE_MS);
-  }
-
   it('keeps the time of a report made after the change', async () => {
     const rider = await createOnlineRider(project);
     rider.clock.shiftDeviceTime(minutes * MINUTE_MS);
 
     await submitReport(rider);
+    await waitForEmptyOutbox(rider);
 
-    await expectPublishedAsNew(rider);
+    expect(getToastKeys(rider)).toEqual([]);
+    expect(Math.abs(await readReportAgeMs(project))).toBeLessThan(TIME_TOLERANCE_MS);
   });
 
   it('keeps the time of a report queued before the change and a restart', async () => {
@@ -124,8 +120,10 @@ describe.each([4, -4, 20, -20])('with the device clock changed by %i minutes', (
 
     await rider.restart(() => rider.clock.shiftDeviceTime(minutes * MINUTE_MS));
     rider.network.connect();
+    await waitForEmptyOutbox(rider);
 
-    await expectPublishedAsNew(rider);
+    expect(getToastKeys(rider)).toEqual([]);
+    expect(Math.abs(await readReportAgeMs(project))).toBeLessThan(TIME_TOLERANCE_MS);
   });
 
   it('drops a report that has waited for 16 minutes', async () => {
