@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withInfoPlist, withXcodeProject } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -56,6 +56,20 @@ function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
   return withEntitlementsPlist(config, (plistConfig) => {
     delete plistConfig.modResults['aps-environment'];
     return plistConfig;
+  });
+}
+
+/** The `xcode` package has no type declarations. */
+interface XcodeProject {
+  addBuildProperty(name: string, value: string, configurationName: string): void;
+}
+
+/** Moves Hermes' debug information out of the iOS bundle, as Android's build does by default. */
+function withReleaseSourceMap(config: ExpoConfig): ExpoConfig {
+  return withXcodeProject(config, (projectConfig) => {
+    const project = projectConfig.modResults as XcodeProject;
+    project.addBuildProperty('SOURCEMAP_FILE', '"$(PROJECT_DIR)/main.jsbundle.map"', 'Release');
+    return projectConfig;
   });
 }
 
@@ -143,7 +157,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     ],
     extra: { publisher: { name: PUBLISHER_NAME, contact: PUBLISHER_CONTACT } },
   };
-  return withoutPushEntitlement(withLocationBackgroundModeOnly(config));
+  return withReleaseSourceMap(withoutPushEntitlement(withLocationBackgroundModeOnly(config)));
 }
 
 export default createAppConfig('./assets');
