@@ -3,6 +3,7 @@ import { addCalendarDays } from '@gleisfunk/domain';
 import { navigationRef } from '@gleisfunk/mobile-app/src/navigation/navigationRef';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { findAccessibilityViolations } from '../support/findAccessibilityViolations';
 import { signInAsModerator } from '../support/moderator';
 import { acquireSharedProject, type TestProject } from '../support/projects';
 import { launchApp } from '../support/renderApp';
@@ -48,6 +49,12 @@ async function openDashboard() {
 function pressRefresh() {
   fireEvent.press(screen.getByRole('button', { name: 'Refresh' }));
 }
+
+it('gives every control a role and an accessible name', async () => {
+  await openDashboard();
+
+  expect(findAccessibilityViolations()).toEqual([]);
+});
 
 it('gives a rider neither the screen nor the totals', async () => {
   await rider.stores.usageDashboard.getState().loadSummaries();

@@ -89,7 +89,7 @@ export const scenes: Scene[] = [
       await openSignedInAccount(context);
       await context.goOffline();
       await pressButton(context, /Sign in on another phone/);
-      await context.page.getByText(/No connection/).waitFor();
+      await context.page.getByText('You’re offline').waitFor();
     },
   },
   {

@@ -38,14 +38,14 @@ export const ReportCard = memo(function ReportCard({
   const navigation = useNavigation();
   const index = useTimetable();
   const hasLargeText = useHasLargeText();
-  // The tags need the whole width of a narrow card, so the bar moves below the age.
-  const isFreshnessBelowAge = useIsNarrowWindow() && !hasLargeText;
+  // A compact card moves the freshness bar below the age, so that the tags fit one row.
+  const isCompact = useIsNarrowWindow() && !hasLargeText;
   const ageMinutes = useAgeMinutes(report);
   const isMapPoint = report.stationId === null;
   const stationScope = t(`report.location.${isMapPoint ? 'nearTheStation' : 'wholeStation'}`);
   const headline = formatReportHeadline(report, showsLocation ? 'none' : 'station', index, t);
   const freshness = (
-    <View style={[styles.freshness, isFreshnessBelowAge && styles.freshnessBelowAge]}>
+    <View style={[styles.freshness, isCompact && styles.freshnessBelowAge]}>
       <ProgressBar
         progress={getFreshness(report, report.createdAt + ageMinutes * MINUTE_MS)}
         color={report.type}
@@ -59,7 +59,7 @@ export const ReportCard = memo(function ReportCard({
       <AppText variant="caption" color="textSubtle">
         {t(ageMinutes > 0 ? 'report.age.unit' : 'report.age.justNow')}
       </AppText>
-      {isFreshnessBelowAge && freshness}
+      {isCompact && freshness}
     </View>
   );
 
@@ -67,9 +67,10 @@ export const ReportCard = memo(function ReportCard({
     <Card
       aria-label={`${headline}, ${formatReliability(report, ageMinutes, t)}`}
       onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}
+      style={isCompact && styles.compactCard}
     >
-      <View style={styles.header}>
-        {!hasLargeText && <ReportTypeTile type={report.type} />}
+      <View style={[styles.header, isCompact && styles.compactHeader]}>
+        {!hasLargeText && <ReportTypeTile type={report.type} size={isCompact ? 40 : 48} />}
         <View style={styles.summary}>
           <AppText variant="headline">{formatReportTitle(report, t)}</AppText>
           {hasLargeText && age}
@@ -92,14 +93,16 @@ export const ReportCard = memo(function ReportCard({
           />
           <Tag label={formatOrigin(report, t)} icon={isMapPoint ? 'location' : 'train'} />
         </View>
-        {!isFreshnessBelowAge && freshness}
+        {!isCompact && freshness}
       </View>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
+  compactCard: { padding: 12 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  compactHeader: { gap: 8 },
   summary: { flex: 1, gap: 4 },
   age: { alignItems: 'flex-end' },
   inlineAge: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },

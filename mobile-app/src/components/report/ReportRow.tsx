@@ -10,7 +10,13 @@ import {
 } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
-import { MIN_TARGET_SIZE, REPORT_TYPE_ICONS, createStyles, useAppTheme } from '../../theme';
+import {
+  MIN_TARGET_SIZE,
+  REPORT_TYPE_ICONS,
+  createStyles,
+  useAppTheme,
+  useIsNarrowWindow,
+} from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -32,6 +38,7 @@ export const ReportRow = memo(function ReportRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useAppTheme();
+  const isNarrow = useIsNarrowWindow();
   const navigation = useNavigation();
   const index = useTimetable();
   const headline = title ?? formatReportHeadline(report, context, index, t);
@@ -52,7 +59,7 @@ export const ReportRow = memo(function ReportRow({
           {reliability}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={16} color="textMuted" />
+      {!isNarrow && <Icon name="chevron-forward" size={16} color="textMuted" />}
     </AppPressable>
   );
 });

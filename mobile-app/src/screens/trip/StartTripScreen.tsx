@@ -26,13 +26,16 @@ export function StartTripScreen({ route: { params } }: ScreenProps<'StartTrip'>)
     return leg && { leg, nextLeg: null };
   });
 
+  const hasDepartures = timetable.getBoardingOptions(stationId).length > 0;
+  const instruction = t(route === null ? 'trip.start.pickPlatform' : 'trip.start.pickExit');
+
   return (
     // The key returns the scroll position to the top for each step.
     <Screen
       key={route === null ? 'platform' : `route ${route.leg.isExitChosen}`}
       title={t('trip.start.title')}
       largeTitle={timetable.getStation(stationId)?.name}
-      subtitle={t(route === null ? 'trip.start.pickPlatform' : 'trip.start.pickExit')}
+      subtitle={hasDepartures ? instruction : undefined}
       footer={route && <StartButton route={route} />}
     >
       {route === null ? (

@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 export const trip: Messages['trip'] = {
   minutes: '%{minutes} min',
   aboutMinutes: 'unos %{minutes} min',
-  estimated: 'estimado',
+  estimated: 'estimada',
   fromStation: 'Desde %{station}',
   walk: '%{distance} a pie hasta %{station}',
   replacementBus: 'Bus de sustitución',

@@ -3,7 +3,7 @@ import { usageEvents } from './usageEvents';
 
 export const usage: Messages['usage'] = {
   title: 'Estadísticas de uso',
-  share: 'Compartir estadísticas de uso',
+  share: 'Compartir estadísticas',
   seeCatalog: 'Ver qué se cuenta',
   onSince: 'Activado desde el %{date}',
   off: 'Desactivado. No se cuenta nada.',
@@ -18,9 +18,9 @@ export const usage: Messages['usage'] = {
     location: 'Ubicación',
     stations: 'Estaciones',
     lines: 'Líneas',
-    searchText: 'Texto de búsqueda',
+    searchText: 'Búsquedas',
     comments: 'Comentarios',
-    deviceId: 'ID del dispositivo',
+    deviceId: 'ID del móvil',
   },
   pending: { title: 'Pendiente en este móvil', empty: 'No hay nada pendiente de envío.' },
   catalog: {

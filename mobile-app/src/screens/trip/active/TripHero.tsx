@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
   line: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 10 },
   fullWidth: { flexBasis: '100%' },
   direction: { flex: 1 },
-  remaining: { flexGrow: 1, flexBasis: 100, textAlign: 'right' },
+  remaining: { flexGrow: 1, flexBasis: 92, textAlign: 'right' },
 });

@@ -17,6 +17,7 @@ import { useTimetable } from '../../../store/hooks';
 import { getLineStrokeColor, useAppTheme } from '../../../theme';
 import { StopHeader } from '../timeline/StopHeader';
 import { Track } from '../timeline/Track';
+import { useTransferLineCount } from '../timeline/useTransferLineCount';
 
 interface StopListProps {
   leg: TripLeg;
@@ -31,6 +32,7 @@ interface StopListProps {
 export function StopList(props: StopListProps): ReactElement {
   const { leg, firstIndex, selectedIndex, showsMinutes = true, onSelectStop } = props;
   const { t } = useTranslation();
+  const maxLineCount = useTransferLineCount();
   const timetable = useTimetable();
   const rowLimit = useRowLimit();
   const color = getLineStrokeColor(leg.line.color, useAppTheme());
@@ -69,7 +71,9 @@ export function StopList(props: StopListProps): ReactElement {
                 <StopHeader title={name} time={showsMinutes ? formatMinutes(stopIndex) : null}>
                   {isSelected && <Icon name="checkmark-circle" color="accent" />}
                 </StopHeader>
-                {lines.length > 0 && <LineBadgeList lines={lines} style={styles.lines} />}
+                {lines.length > 0 && (
+                  <LineBadgeList lines={lines} maxCount={maxLineCount} style={styles.lines} />
+                )}
               </View>
             </AppPressable>
           );

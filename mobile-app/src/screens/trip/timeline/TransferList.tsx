@@ -6,11 +6,8 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { LineBadgeList } from '../../../components/LineBadgeList';
 import { formatDistance } from '../../../components/search/formatDistance';
-import { useFittingLineCount } from '../../../components/search/useFittingLineCount';
 import { useTranslation } from '../../../i18n/useTranslation';
-
-/** The screen margins, the card's padding, the track and the count of further lines. */
-const RESERVED_WIDTH = 110;
+import { useTransferLineCount } from './useTransferLineCount';
 
 interface TransferListProps {
   transfers: StopTransfers;
@@ -22,7 +19,7 @@ export function TransferList({
   impairedLineIds,
 }: TransferListProps): ReactElement | null {
   const { t, locale } = useTranslation();
-  const maxLineCount = useFittingLineCount(RESERVED_WIDTH);
+  const maxLineCount = useTransferLineCount();
   if (transfers.lines.length === 0 && transfers.walkingConnections.length === 0) {
     return null;
   }
