@@ -173,6 +173,15 @@ const RIDE_SCENES: Scene[] = [
     },
   },
   {
+    name: 'ride-toast',
+    seed: seedRouteReports,
+    async show(context) {
+      await openTrip(context, U8_PLAN);
+      await pressButton(context, /^Confirm$/);
+      await context.page.getByText('Thanks, that helps other riders.').waitFor();
+    },
+  },
+  {
     name: 'ride-end',
     async show(context) {
       await showRide(context);

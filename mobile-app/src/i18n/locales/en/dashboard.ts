@@ -4,7 +4,7 @@ export const dashboard = {
   period: 'Period',
   days: '%{dayCount} days',
   consentNote:
-    'Only riders who agreed to share are counted. To protect them, every figure leaves out daily counts under %{minimum}, so small figures are too low. “<%{minimum}” means there were no others.',
+    'Only riders who agreed to share are counted. Daily counts under %{minimum} are left out, so small figures are too low or show as “<%{minimum}”.',
   reloadFailed: 'Couldn’t refresh. These are the last loaded figures.',
   empty: {
     title: 'No counts in this period',

@@ -6,7 +6,7 @@ export const dashboard: Messages['dashboard'] = {
   period: 'Periodo',
   days: '%{dayCount} días',
   consentNote:
-    'Solo se cuenta a quienes aceptaron compartir. Para protegerlos, todas las cifras omiten los valores diarios menores de %{minimum}, así que las cifras pequeñas se quedan cortas. “<%{minimum}” indica que no hubo otros.',
+    'Solo se cuenta a quienes aceptaron. Se omiten los valores diarios menores de %{minimum}: las cifras pequeñas se quedan cortas o salen como “<%{minimum}”.',
   reloadFailed: 'No se ha podido actualizar. Estas son las últimas cifras cargadas.',
   empty: {
     title: 'Sin datos en este periodo',
@@ -37,7 +37,7 @@ export const dashboard: Messages['dashboard'] = {
     title: 'Embudo de viajes',
     started: 'Iniciados',
     boarded: 'A bordo',
-    arrived: 'Completados',
+    arrived: 'En destino',
   },
   reportFunnel: {
     title: 'Embudo de avisos',

@@ -6,7 +6,7 @@ export const dashboard: Messages['dashboard'] = {
   period: 'Dönem',
   days: '%{dayCount} gün',
   consentNote:
-    'Yalnızca paylaşmayı kabul eden yolcular sayılır. Onları korumak için %{minimum} altındaki günlük değerler hiçbir sayıya katılmaz; bu yüzden küçük sayılar düşük çıkar. “<%{minimum}”, başka değer olmadığını gösterir.',
+    'Yalnızca kabul eden yolcular sayılır. %{minimum} altındaki günlük değerler katılmaz; küçük sayılar düşük çıkar ya da “<%{minimum}” olarak görünür.',
   reloadFailed: 'Yenilenemedi. Bunlar son yüklenen değerler.',
   empty: {
     title: 'Bu dönemde veri yok',
