@@ -9,15 +9,6 @@ import {
   type TextVariant,
 } from '../theme';
 
-/** A slash before a capital letter, as in the station name "Kantstr./Leibnizstr.". */
-const NAME_SEPARATOR_PATTERN = /\/(?=[A-ZÄÖÜ])/g;
-const ZERO_WIDTH_SPACE = '\u200b';
-
-/** Lets a compound station name wrap after its slash instead of inside a word. */
-function addLineBreakOpportunities(text: string): string {
-  return text.replace(NAME_SEPARATOR_PATTERN, `/${ZERO_WIDTH_SPACE}`);
-}
-
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -36,8 +27,6 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useAppTheme();
-  // Selectable text must be copied as it was written.
-  const shouldAddLineBreaks = typeof children === 'string' && !textProps.selectable;
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
@@ -51,7 +40,7 @@ export function AppText({
         style,
       ]}
     >
-      {shouldAddLineBreaks ? addLineBreakOpportunities(children) : children}
+      {children}
     </Text>
   );
 }
