@@ -80,7 +80,7 @@ describe('during a trip', () => {
     rider.network.connect();
     await waitUntil(() => rider.stores.reports.getState().reports.length === 8);
     expect(getAlerts()).toMatchObject([
-      { title: '8 new reports on your trip', target: { kind: 'trip' } },
+      { title: '8 reports on your trip', target: { kind: 'trip' } },
     ]);
   });
 
@@ -89,7 +89,7 @@ describe('during a trip', () => {
     rider.stores.feed.setState({ serverReports: [report, { ...report, id: randomUUID() }] });
     expect(getAlerts()).toMatchObject([
       { isSilent: false },
-      { id: getAlerts()[0].id, isSilent: true, title: '2 new reports on your trip' },
+      { id: getAlerts()[0].id, isSilent: true, title: '2 reports on your trip' },
     ]);
   });
 

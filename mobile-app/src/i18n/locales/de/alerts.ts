@@ -18,7 +18,7 @@ export const alerts: Messages['alerts'] = {
     elsewhere: 'anderswo auf der Linie',
   },
   groupTitle: {
-    trip: '%{count} neue Meldungen zu deiner Fahrt',
+    trip: '%{count} Meldungen zu deiner Fahrt',
     follow: '%{count} neue Meldungen zu Gemerktem',
   },
   more: 'und %{count} weitere',

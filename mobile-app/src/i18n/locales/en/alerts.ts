@@ -16,7 +16,7 @@ export const alerts = {
     elsewhere: 'elsewhere on the line',
   },
   groupTitle: {
-    trip: '%{count} new reports on your trip',
+    trip: '%{count} reports on your trip',
     follow: '%{count} new reports on what you follow',
   },
   more: 'and %{count} more',

@@ -18,7 +18,7 @@ export const alerts: Messages['alerts'] = {
     elsewhere: 'en otro punto de la línea',
   },
   groupTitle: {
-    trip: '%{count} avisos nuevos en tu viaje',
+    trip: '%{count} avisos en tu viaje',
     follow: '%{count} avisos nuevos de lo que sigues',
   },
   more: 'y %{count} más',

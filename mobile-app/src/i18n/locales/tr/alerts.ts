@@ -18,7 +18,7 @@ export const alerts: Messages['alerts'] = {
     elsewhere: 'hattın başka bir yerinde',
   },
   groupTitle: {
-    trip: 'Yolculuğunda %{count} yeni bildirim',
+    trip: 'Yolculuğunda %{count} bildirim',
     follow: 'Takip ettiklerinde %{count} yeni bildirim',
   },
   more: 've %{count} tane daha',
