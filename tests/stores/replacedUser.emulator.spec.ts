@@ -69,3 +69,44 @@ describe('after a failed sign-in', () => {
     expect(await hasAnonymousUser()).toBe(true);
   });
 });
+
+describe('deleting the data after a failed sign-in', () => {
+  beforeEach(async () => {
+    await getAccount().signIn({ ...credentials, password: 'wrong password' });
+    await getAccount().deleteAccount('');
+  });
+
+  it('leaves no credential of the deleted user', () => {
+    expect(getReplacedUser()).toBeNull();
+  });
+
+  it('does not block a later sign-in', async () => {
+    await waitUntil(() => rider.stores.session.getState().user);
+
+    expect(await getAccount().signIn(credentials)).toBeNull();
+  });
+});
+
+it('deletes an anonymous user that is still retained before it deletes the account', async () => {
+  rider.network.proxies.functions.setMode('refuse');
+  await getAccount().signIn(credentials);
+  rider.network.proxies.functions.setMode('forward');
+
+  await getAccount().deleteAccount(credentials.password);
+
+  expect(getReplacedUser()).toBeNull();
+  expect(await hasAnonymousUser()).toBe(false);
+});
+
+it.each([
+  ['deleted', () => project.auth.deleteUser(anonymousUserId)],
+  ['disabled', () => project.auth.updateUser(anonymousUserId, { disabled: true })],
+])('signs in again after the operator has %s the retained user', async (_change, changeUser) => {
+  rider.network.proxies.functions.setMode('refuse');
+  await getAccount().signIn(credentials);
+  await changeUser();
+  await getAccount().signOut();
+  await waitUntil(() => rider.stores.session.getState().user);
+
+  expect(await getAccount().signIn(credentials)).toBeNull();
+});

@@ -5,6 +5,13 @@ import type { FirebaseClients } from '../../ports';
 import { callFunction } from './callFunction';
 import { getErrorCode } from './errors';
 
+/** What a token refresh reports for a deleted, disabled or revoked user. */
+const INVALID_CREDENTIAL_CODES = new Set([
+  'auth/invalid-refresh-token',
+  'auth/user-disabled',
+  'auth/user-token-expired',
+]);
+
 /** Persists the current user, if anonymous, so that it can be deleted after a sign-in has replaced it. */
 export async function retainAnonymousUser({
   auth,
@@ -15,12 +22,16 @@ export async function retainAnonymousUser({
   }
 }
 
-/** Whether the user is deleted already, or has registered and must stay. */
+/** Whether the user's credential is no longer valid, or the user has registered and must stay. */
 function isDeletionObsolete(error: unknown): boolean {
   return (
-    getErrorCode(error) === 'auth/user-token-expired' ||
+    INVALID_CREDENTIAL_CODES.has(getErrorCode(error) ?? '') ||
     getRefusalReason(error) === 'invalidRequest'
   );
+}
+
+export function removeRetainedCredential({ replacedUserAuth }: FirebaseClients): Promise<void> {
+  return signOut(replacedUserAuth);
 }
 
 /** Deletes the retained user unless it is still the current one. Repeating the call is safe. */

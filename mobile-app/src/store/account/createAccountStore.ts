@@ -12,6 +12,7 @@ import {
   type Credentials,
   type SignInCode,
 } from '../../services/firebase/account';
+import { deleteReplacedUser } from '../../services/firebase/replacedUser';
 import { logError } from '../../services/logError';
 import type { CoreStores } from '../createCoreStores';
 import type { StoreContext } from '../StoreContext';
@@ -92,6 +93,7 @@ export function createAccountStore(
 
   async function deleteAccount(password: string): Promise<null> {
     await waitForSession(session);
+    await deleteReplacedUser(context.firebase);
     await endSession(() => deleteCurrentUser(auth, password));
     await context.eraseLocalData();
     toasts.getState().showToast({ messageKey: 'account.results.deleted', tone: 'success' });

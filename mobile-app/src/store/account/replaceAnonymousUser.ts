@@ -2,7 +2,11 @@ import { MINUTE_MS } from '@gleisfunk/domain';
 
 import { createRetryTimer } from '../../services/createRetryTimer';
 import { logUnlessConnectionError } from '../../services/firebase/errors';
-import { deleteReplacedUser, retainAnonymousUser } from '../../services/firebase/replacedUser';
+import {
+  deleteReplacedUser,
+  removeRetainedCredential,
+  retainAnonymousUser,
+} from '../../services/firebase/replacedUser';
 import { runForEachUser, type SessionStore } from '../core/createSessionStore';
 import type { StoreContext } from '../StoreContext';
 
@@ -34,6 +38,8 @@ export function watchReplacedUser(context: StoreContext, session: SessionStore):
     });
   }
 
+  // After a failed sign-in, the retained user is a copy of the one that the rider has deleted.
+  context.addDataEraser(() => removeRetainedCredential(context.firebase));
   context.addCleanup(runForEachUser(session, attemptDeletion));
   context.addCleanup(() => {
     isDisposed = true;
