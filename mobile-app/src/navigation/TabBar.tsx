@@ -11,6 +11,7 @@ import { useSavedAlertCount } from '../screens/saved/useSavedAlertCount';
 import { TripBar } from '../screens/trip/TripBar';
 import { MIN_TARGET_SIZE, createStyles, type IconName } from '../theme';
 import type { TabParamList } from './routeParams';
+import { useIsInTransition } from './useIsInTransition';
 
 type TabName = keyof TabParamList;
 
@@ -31,6 +32,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const selectedName = state.routeNames[state.index];
   const [height, setHeight] = useState(0);
   useBottomBarRegistration(height);
+  // Android delivers touches during a transition, so the second tap of a double tap on the footer
+  // button of a closing screen would select the tab beneath it.
+  const isInTransition = useIsInTransition();
 
   function selectTab(routeKey: string, name: string): void {
     const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
@@ -42,6 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     // The area behind the trip bar continues the map's sheet or the screen's background.
     <View
+      pointerEvents={isInTransition ? 'none' : 'auto'}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={selectedName === 'Map' ? styles.belowSheet : styles.belowScreen}
     >
