@@ -1,5 +1,5 @@
 import { getElement, getMapValue, groupByKey, indexById } from './collections';
-import { createDirectionLabel } from './directionLabel';
+import { createDirectionLabel, createDirectionLabelAtStation } from './directionLabel';
 import { memoizeValue } from './memoizeValue';
 import type { BoardingOption, Line, StopSequence, Timetable, TimetableIndex } from './model';
 import { createSpatialIndex } from './spatialIndex';
@@ -25,6 +25,17 @@ export function createTimetableIndex(timetable: Timetable): TimetableIndex {
     return getStopSequences(lineId).find((sequence) => sequence.direction === direction);
   }
 
+  function getSameRideSequences(sequence: StopSequence, stopIndex: number): StopSequence[] {
+    if (sequence.isLoop) {
+      return [sequence];
+    }
+    const rideIds = sequence.stationIds.slice(stopIndex);
+    return getStopSequences(sequence.lineId).filter(({ stationIds, isLoop }) => {
+      const offset = stationIds.length - rideIds.length;
+      return !isLoop && rideIds.every((id, index) => id === stationIds[offset + index]);
+    });
+  }
+
   function getLineBoardingOptions(line: Line, stationId: string): BoardingOption[] {
     return getStopSequences(line.id).flatMap((sequence) => {
       const { stationIds, platformIds, isLoop } = sequence;
@@ -39,6 +50,10 @@ export function createTimetableIndex(timetable: Timetable): TimetableIndex {
     });
   }
 
+  function getBoardingOptions(stationId: string): BoardingOption[] {
+    return getStationLines(stationId).flatMap((line) => getLineBoardingOptions(line, stationId));
+  }
+
   return {
     timetable,
     getStation: (stationId) => stationsById.get(stationId),
@@ -47,13 +62,22 @@ export function createTimetableIndex(timetable: Timetable): TimetableIndex {
     getStationLines,
     getStopSequences,
     getStopSequence,
-    getDirectionLabel(lineId, direction) {
+    getDirectionLabel(lineId, direction, stationId = null) {
       const sequence = getStopSequence(lineId, direction);
-      const getStation = (stationId: string) => getMapValue(stationsById, stationId);
-      return sequence && createDirectionLabel(sequence, getStopSequences(lineId), getStation);
+      if (sequence === undefined) {
+        return undefined;
+      }
+      const getStation = (id: string) => getMapValue(stationsById, id);
+      return stationId === null
+        ? createDirectionLabel(sequence, getStopSequences(lineId), getStation)
+        : createDirectionLabelAtStation(sequence, getStopSequences(lineId), stationId, getStation);
     },
-    getBoardingOptions: (stationId) =>
-      getStationLines(stationId).flatMap((line) => getLineBoardingOptions(line, stationId)),
+    getSameRideSequences,
+    getBoardingOptions,
+    getDistinctBoardingOptions: (stationId) =>
+      getBoardingOptions(stationId).filter(
+        ({ sequence, stopIndex }) => getSameRideSequences(sequence, stopIndex)[0] === sequence,
+      ),
     findNearbyStations: (point, maxDistanceMeters) =>
       getSpatialIndex()
         .findNearby(point, maxDistanceMeters)

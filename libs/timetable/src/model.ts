@@ -139,9 +139,18 @@ export interface TimetableIndex {
   getStationLines(stationId: string): Line[];
   getStopSequences(lineId: string): StopSequence[];
   getStopSequence(lineId: string, direction: string): StopSequence | undefined;
-  getDirectionLabel(lineId: string, direction: string): DirectionLabel | undefined;
-  /** In the display order of the lines. */
+  /** With a `stationId` that the direction serves, the label ignores the route before it. */
+  getDirectionLabel(
+    lineId: string,
+    direction: string,
+    stationId?: string | null,
+  ): DirectionLabel | undefined;
+  /** The sequences of the line that serve the same stations from `stopIndex` on, `sequence` included. */
+  getSameRideSequences(sequence: StopSequence, stopIndex: number): StopSequence[];
+  /** In the display order of the lines. Branches that have merged each have an option. */
   getBoardingOptions(stationId: string): BoardingOption[];
+  /** The options to offer a rider: of those that lead to the same ride, only the first. */
+  getDistinctBoardingOptions(stationId: string): BoardingOption[];
   /** Nearest first. */
   findNearbyStations(point: Coordinates, maxDistanceMeters: number): NearbyStation[];
 }

@@ -59,20 +59,24 @@ export function formatReportLocation(
   return name === undefined ? t('report.location.point') : t('report.location.near', { name });
 }
 
+export type ReportLineFields = Pick<LocatedReport, 'lineId' | 'direction' | 'resolvedStationId'>;
+
 /** "toward Hönow", or `null` without a known direction. */
 export function formatReportDirection(
-  { lineId, direction }: Pick<ReportContent, 'lineId' | 'direction'>,
+  { lineId, direction, resolvedStationId }: ReportLineFields,
   index: TimetableIndex,
   t: Translate,
 ): string | null {
   const label =
-    lineId === null || direction === null ? undefined : index.getDirectionLabel(lineId, direction);
+    lineId === null || direction === null
+      ? undefined
+      : index.getDirectionLabel(lineId, direction, resolvedStationId);
   return label === undefined ? null : formatDirection(label, t);
 }
 
 /** "U5 toward Hönow", or `null` without a known line. */
 export function formatReportLine(
-  report: Pick<ReportContent, 'lineId' | 'direction'>,
+  report: ReportLineFields,
   index: TimetableIndex,
   t: Translate,
 ): string | null {

@@ -40,9 +40,10 @@ export function formatDirectionOptions(
   directions: readonly string[],
   index: TimetableIndex,
   t: Translate,
+  stationId?: string | null,
 ): { value: string; label: string }[] {
   return directions.flatMap((value) => {
-    const label = index.getDirectionLabel(lineId, value);
+    const label = index.getDirectionLabel(lineId, value, stationId);
     return label === undefined ? [] : { value, label: formatDirectionName(label, t) };
   });
 }

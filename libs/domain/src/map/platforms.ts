@@ -12,6 +12,8 @@ import type { Report } from '../report';
 export interface PlatformService {
   line: Line;
   direction: string;
+  /** `direction` and the branches that have merged with it, in the line's order. */
+  sameRideDirections: string[];
   /** `null` where the line ends. Tells apart the visits of a line that stops twice. */
   nextStationId: string | null;
 }
@@ -38,6 +40,14 @@ export function getNextStationId(
   return stationIds[isLoop ? (stopIndex + 1) % stationIds.length : stopIndex + 1] ?? null;
 }
 
+export function getSameRideDirections(
+  sequence: StopSequence,
+  stopIndex: number,
+  index: TimetableIndex,
+): string[] {
+  return index.getSameRideSequences(sequence, stopIndex).map(({ direction }) => direction);
+}
+
 /** Returns the platforms of a station in the display order of their lines. */
 export function getServedPlatforms(stationId: string, index: TimetableIndex): ServedPlatform[] {
   const stops = index.getStationLines(stationId).flatMap((line) =>
@@ -46,6 +56,7 @@ export function getServedPlatforms(stationId: string, index: TimetableIndex): Se
         platformId: getElement(sequence.platformIds, stopIndex),
         line,
         direction: sequence.direction,
+        sameRideDirections: getSameRideDirections(sequence, stopIndex, index),
         nextStationId: getNextStationId(sequence, stopIndex),
       })),
     ),
@@ -71,9 +82,12 @@ export function isRepeatedService(
 
 export function isReportOnService(
   { lineId, direction }: Pick<Report, 'lineId' | 'direction'>,
-  service: Pick<PlatformService, 'line' | 'direction'>,
+  service: Pick<PlatformService, 'line' | 'sameRideDirections'>,
 ): boolean {
-  return lineId === service.line.id && (direction === null || direction === service.direction);
+  return (
+    lineId === service.line.id &&
+    (direction === null || service.sameRideDirections.includes(direction))
+  );
 }
 
 /**
@@ -94,12 +108,15 @@ export function selectPlatformReports<T extends Report>(
   );
 }
 
-/** Like `getServedPlatforms`, without the services that only end at the station. */
+/** Like `getServedPlatforms`, without the services that end at the station or repeat a ride. */
 export function getBoardingPlatforms(stationId: string, index: TimetableIndex): ServedPlatform[] {
   return getServedPlatforms(stationId, index)
     .map(({ platform, services }) => ({
       platform,
-      services: services.filter(({ nextStationId }) => nextStationId !== null),
+      services: services.filter(
+        ({ direction, nextStationId, sameRideDirections }) =>
+          nextStationId !== null && direction === sameRideDirections[0],
+      ),
     }))
     .filter(({ services }) => services.length > 0);
 }

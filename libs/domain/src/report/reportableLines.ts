@@ -1,5 +1,6 @@
 import type { Line, TimetableIndex } from '@gleisfunk/timetable';
 
+import { getSameRideDirections } from '../map/platforms';
 import { getRailLines } from '../map/railLines';
 import { getReportPoint, MAX_STATION_DISTANCE_METERS, type ReportLocationFields } from './location';
 
@@ -26,17 +27,23 @@ export function getReportableLines(location: ReportLocationFields, index: Timeta
   return index.timetable.lines.filter((line) => lineIds.has(line.id));
 }
 
-/** Returns the directions of `lineId` that serve `stationId`, or all of them if none does. */
+/**
+ * Returns the directions of `lineId` that serve `stationId`, or all of them if none does. Branches
+ * that have merged there are listed once, as `preferredDirection` if that is one of them.
+ */
 export function getReportableDirections(
   lineId: string,
   stationId: string | null,
   index: TimetableIndex,
+  preferredDirection?: string,
 ): string[] {
   const sequences = index.getStopSequences(lineId);
-  const servingSequences = sequences.filter(({ stationIds }) =>
-    stationIds.some((id) => id === stationId),
-  );
-  return (servingSequences.length > 0 ? servingSequences : sequences).map(
-    (sequence) => sequence.direction,
-  );
+  const servingDirections = sequences.flatMap((sequence) => {
+    const stopIndex = sequence.stationIds.findIndex((id) => id === stationId);
+    const directions = stopIndex === -1 ? [] : getSameRideDirections(sequence, stopIndex, index);
+    return directions.find((direction) => direction === preferredDirection) ?? directions[0] ?? [];
+  });
+  return servingDirections.length > 0
+    ? [...new Set(servingDirections)]
+    : sequences.map(({ direction }) => direction);
 }

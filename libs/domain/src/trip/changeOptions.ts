@@ -18,22 +18,26 @@ export interface UnavailableLine {
 /**
  * Returns the departures of `stationId`, then those of its walking transfers, nearest first. A line
  * and direction is listed at the nearest station only, and that of `excludedLeg` not at all.
+ * Branches that have merged count as one direction.
  */
 export function getChangeOptions(
   stationId: string,
   excludedLeg: TripLeg | null,
   timetable: TimetableIndex,
 ): ChangeOptionGroup[] {
-  const getKey = ({ sequence }: BoardingOption) => `${sequence.lineId} ${sequence.direction}`;
+  const getKeys = ({ sequence, stopIndex }: BoardingOption) =>
+    timetable
+      .getSameRideSequences(sequence, stopIndex)
+      .map(({ lineId, direction }) => `${lineId} ${direction}`);
   const listedKeys = new Set(excludedLeg && [`${excludedLeg.line.id} ${excludedLeg.direction}`]);
   const walkingTransfers = timetable.getStation(stationId)?.walkingTransfers ?? [];
 
   return [{ stationId, distanceMeters: 0 }, ...walkingTransfers].flatMap((transfer) => {
     const station = timetable.getStation(transfer.stationId);
     const options = timetable
-      .getBoardingOptions(transfer.stationId)
-      .filter((option) => !listedKeys.has(getKey(option)));
-    options.forEach((option) => listedKeys.add(getKey(option)));
+      .getDistinctBoardingOptions(transfer.stationId)
+      .filter((option) => !getKeys(option).some((key) => listedKeys.has(key)));
+    options.flatMap(getKeys).forEach((key) => listedKeys.add(key));
     const { distanceMeters } = transfer;
     return station && options.length > 0 ? [{ station, distanceMeters, options }] : [];
   });

@@ -75,7 +75,7 @@ export type LegPlan = z.infer<typeof legPlanSchema>;
 export function createLeg(option: BoardingOption, timetable: TimetableIndex): TripLeg {
   const { line, sequence, stopIndex } = option;
   const { direction, isLoop, platformIds, runTimesSeconds, stationIds } = sequence;
-  const directionLabel = timetable.getDirectionLabel(line.id, direction);
+  const directionLabel = timetable.getDirectionLabel(line.id, direction, stationIds[stopIndex]);
   if (directionLabel === undefined) {
     throw new RangeError(`Line ${line.id} has no direction ${direction} in the timetable`);
   }

@@ -1,4 +1,4 @@
-import type { TimetableIndex } from '@gleisfunk/timetable';
+import type { StopSequence, TimetableIndex } from '@gleisfunk/timetable';
 
 import { getStop, type TripLeg } from './leg';
 import type { LegName, Trip } from './trip';
@@ -17,7 +17,7 @@ export interface LegScope {
   routeStationsById: ReadonlyMap<string, RouteStation>;
   /** By the key of each branch with the leg's heading: the stations that both serve. */
   sharedStationIdsByDirection: ReadonlyMap<string, ReadonlySet<string>>;
-  /** Stations of the line that the leg's sequence does not serve. */
+  /** Stations of the line that neither the leg's sequence nor one with the same ride serves. */
   otherBranchStationIds: ReadonlySet<string>;
 }
 
@@ -54,6 +54,16 @@ function getRouteStations(
   return new Map([...walkingStations, ...routeStations]);
 }
 
+/** A vehicle of any of these sequences can be the rider's, since the rider is offered them as one. */
+function getBoardedSequences(leg: TripLeg, timetable: TimetableIndex): StopSequence[] {
+  const sequence = timetable.getStopSequence(leg.line.id, leg.direction);
+  const { stationId } = getStop(leg, leg.boardingIndex);
+  // A timetable refresh can have changed or removed the sequence.
+  return sequence?.stationIds[leg.boardingIndex] === stationId
+    ? timetable.getSameRideSequences(sequence, leg.boardingIndex)
+    : [];
+}
+
 function createLegScope(
   legName: LegName,
   leg: TripLeg,
@@ -61,7 +71,10 @@ function createLegScope(
   timetable: TimetableIndex,
 ): LegScope {
   const stationIds = leg.stops.map(({ stationId }) => stationId);
-  const ownStationIds = new Set(stationIds);
+  const ownStationIds = new Set([
+    ...stationIds,
+    ...getBoardedSequences(leg, timetable).flatMap((sequence) => sequence.stationIds),
+  ]);
   const otherSequences = timetable
     .getStopSequences(leg.line.id)
     .filter(({ direction }) => direction !== leg.direction);

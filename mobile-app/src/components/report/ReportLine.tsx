@@ -1,15 +1,14 @@
-import type { ReportContent } from '@gleisfunk/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatReportDirection } from '../../i18n/formatReport';
+import { formatReportDirection, type ReportLineFields } from '../../i18n/formatReport';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
 import { AppText } from '../AppText';
 import { LineBadge } from '../LineBadge';
 
 interface ReportLineProps {
-  report: Pick<ReportContent, 'lineId' | 'direction'>;
+  report: ReportLineFields;
   /** Shown if the report names no known line. */
   fallbackText?: string;
 }

@@ -1,4 +1,4 @@
-import { isReportOnService } from '@gleisfunk/domain';
+import { getSameRideDirections, isReportOnService, type LocatedReport } from '@gleisfunk/domain';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
@@ -38,9 +38,15 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
 
   const { direction } = sequence;
   const stations = sequence.stationIds.flatMap((id) => index.getStation(id) ?? []);
-  const directionReports = reports.filter((report) =>
-    isReportOnService(report, { line, direction }),
-  );
+  const getStopReports = (stopIndex: number): LocatedReport[] =>
+    reports.filter(
+      (report) =>
+        report.resolvedStationId === sequence.stationIds[stopIndex] &&
+        isReportOnService(report, {
+          line,
+          sameRideDirections: getSameRideDirections(sequence, stopIndex, index),
+        }),
+    );
   const directionOptions = formatDirectionOptions(lineId, line.directions, index, t);
 
   return (
@@ -75,7 +81,7 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
               key={`${stopIndex} ${station.id}`}
               line={line}
               station={station}
-              reports={directionReports.filter((report) => report.resolvedStationId === station.id)}
+              reports={getStopReports(stopIndex)}
               isFirst={stopIndex === 0}
               isLast={stopIndex === stations.length - 1}
               onPress={openStation}

@@ -28,7 +28,15 @@ export function LineField({ form }: { form: ReportForm }): ReactElement | null {
   // The preselected line comes first, so that it is visible without scrolling.
   const lines = sortPreferredFirst(lineOptions, (line) => line.id === initialLineId);
   const directionChoices =
-    lineId === null ? [] : formatDirectionOptions(lineId, form.directionOptions, index, t);
+    lineId === null
+      ? []
+      : formatDirectionOptions(
+          lineId,
+          form.directionOptions,
+          index,
+          t,
+          form.location?.resolvedStationId,
+        );
 
   return (
     <Section title={t('report.form.line')}>

@@ -66,7 +66,9 @@ export function useReportForm(params: ReportParamList['NewReport']): ReportForm 
   const resolvedStationId =
     locationFields && resolveStationId({ ...locationFields, lineId }, index);
   const directionOptions =
-    lineId === null ? [] : getReportableDirections(lineId, resolvedStationId, index);
+    lineId === null
+      ? []
+      : getReportableDirections(lineId, resolvedStationId, index, params.direction);
   const direction = directionOptions.find((option) => option === input.direction) ?? null;
 
   const { type } = input;

@@ -63,6 +63,7 @@ export function PlatformSection({
               key={`${service.line.id} ${service.direction} ${service.nextStationId}`}
               showsNextStation={isRepeatedService(service, platforms)}
               service={service}
+              stationId={platform.stationId}
               reports={reports.filter((report) => isReportOnService(report, service))}
               onSelectService={onSelectService}
             />
@@ -82,11 +83,13 @@ export function PlatformSection({
 
 interface ServiceRowProps extends Omit<PlatformSectionProps, 'platforms'> {
   service: PlatformService;
+  stationId: string;
   showsNextStation: boolean;
 }
 
 const ServiceRow = memo(function ServiceRow({
   service,
+  stationId,
   showsNextStation,
   reports,
   onSelectService,
@@ -94,7 +97,7 @@ const ServiceRow = memo(function ServiceRow({
   const { t } = useTranslation();
   const index = useTimetable();
   const hasLargeText = useHasLargeText();
-  const label = index.getDirectionLabel(service.line.id, service.direction);
+  const label = index.getDirectionLabel(service.line.id, service.direction, stationId);
   const count = reports.length;
   const type = getMostSevereType(reports);
   const title = label ? formatDirection(label, t) : service.line.shortName;

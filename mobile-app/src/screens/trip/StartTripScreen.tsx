@@ -56,7 +56,7 @@ interface PlatformListProps {
 
 function PlatformList({ stationId, lineId, onSelectLeg }: PlatformListProps): ReactElement {
   const { t } = useTranslation();
-  const allOptions = useTimetable().getBoardingOptions(stationId);
+  const allOptions = useTimetable().getDistinctBoardingOptions(stationId);
   const options = sortPreferredFirst(allOptions, ({ line }) => line.id === lineId);
   if (options.length === 0) {
     return (

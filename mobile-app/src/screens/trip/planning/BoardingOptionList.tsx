@@ -50,7 +50,7 @@ function BoardingOptionRow({
   const { t } = useTranslation();
   const timetable = useTimetable();
   const { line, platform, sequence, stopIndex } = option;
-  const label = timetable.getDirectionLabel(line.id, sequence.direction);
+  const label = timetable.getDirectionLabel(line.id, sequence.direction, platform.stationId);
   const direction = label === undefined ? line.shortName : formatDirection(label, t);
   const nextStationId = getNextStationId(sequence, stopIndex) ?? '';
   const details = [
