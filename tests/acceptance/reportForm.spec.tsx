@@ -79,6 +79,20 @@ describe('a report that has waited offline for 16 minutes', () => {
   });
 });
 
+it('withdraws a report that is waiting to be sent', async () => {
+  rider.network.disconnect();
+  await selectRadio('Crowding');
+  await pressButton('Send report');
+  await waitForStationScreen();
+
+  await pressButton('Withdraw report');
+  await screen.findByText('Withdraw your report?');
+  await pressButton('Withdraw report');
+
+  expect(screen.queryByText('Waiting to send')).toBeNull();
+  expect(rider.stores.outbox.getState().entries).toEqual([]);
+});
+
 it('does not read "No reports" below a report that is waiting to be sent', async () => {
   rider.network.disconnect();
   await selectRadio('Crowding');

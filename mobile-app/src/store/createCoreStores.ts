@@ -8,6 +8,7 @@ import { createSessionStore, type SessionStore } from './core/createSessionStore
 import { createSettingsStore, type SettingsStore } from './core/createSettingsStore';
 import { createToastStore, type ToastStore } from './core/createToastStore';
 import { createOutboxStore, type OutboxStore } from './outbox/createOutboxStore';
+import { watchWithdrawals } from './outbox/watchWithdrawals';
 import type { StoreContext } from './StoreContext';
 import { createTimetableStore, type TimetableStore } from './timetable/createTimetableStore';
 import { createUsageStore, type UsageStore } from './usage/createUsageStore';
@@ -49,5 +50,6 @@ export async function createCoreStores(context: StoreContext): Promise<CoreStore
   const activity = await createActivityStore(context, { ...base, usage });
   const reports = createReportsStore(context, { ...base, activity, feed, timetable });
   const outbox = await createOutboxStore(context, { ...base, activity, feed, usage });
+  watchWithdrawals(context, { ...base, activity, feed });
   return { ...base, activity, feed, outbox, reports, timetable, usage };
 }

@@ -41,6 +41,14 @@ const showOwnDetail: Scene['show'] = async (context) => {
   await showDetail('This is your report')(context);
 };
 
+const showPendingReport: Scene['show'] = async ({ page, navigate, goOffline }) => {
+  await navigate('Station', { stationId: ALEXANDERPLATZ_ID });
+  await navigate('NewReport', DELAY_FORM_PARAMS);
+  await goOffline();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await page.getByText('Waiting to send').last().waitFor();
+};
+
 export const scenes: Scene[] = [
   {
     name: 'new-report',
@@ -76,26 +84,21 @@ export const scenes: Scene[] = [
       await page.getByText('Discard this report?').waitFor();
     },
   },
+  { name: 'report-pending', show: showPendingReport },
   {
-    name: 'report-pending',
-    async show({ page, navigate, goOffline }) {
-      await navigate('Station', { stationId: ALEXANDERPLATZ_ID });
-      await navigate('NewReport', DELAY_FORM_PARAMS);
-      await goOffline();
-      await page.getByRole('button', { name: 'Send report' }).click();
-      await page.getByText('Waiting to send').last().waitFor();
+    name: 'report-pending-withdraw',
+    async show(context) {
+      await showPendingReport(context);
+      await pressButton(context, 'Withdraw report');
+      await context.page.getByText('Withdraw your report?').waitFor();
     },
   },
   {
     name: 'report-overdue',
-    async show({ page, preview, navigate, goOffline }) {
-      await navigate('Station', { stationId: ALEXANDERPLATZ_ID });
-      await navigate('NewReport', DELAY_FORM_PARAMS);
-      await goOffline();
-      await page.getByRole('button', { name: 'Send report' }).click();
-      await page.getByText('Waiting to send').last().waitFor();
-      await preview.evaluate(({ clock }) => clock.advance(16 * 60_000));
-      await page.getByText('Delivery unknown').last().waitFor();
+    async show(context) {
+      await showPendingReport(context);
+      await context.preview.evaluate(({ clock }) => clock.advance(16 * 60_000));
+      await context.page.getByText('Delivery unknown').last().waitFor();
     },
   },
   {

@@ -13,6 +13,7 @@ import { Tag } from '../Tag';
 import { ReportLine } from './ReportLine';
 import { useOutboxStatus } from './useOutboxStatus';
 import { usePendingReports, type PendingReportFilter } from './usePendingReports';
+import { WithdrawPendingButton } from './WithdrawPendingButton';
 
 /** Renders one card per report of the rider that is still in the outbox. */
 export function PendingReports(filter: PendingReportFilter): ReactElement {
@@ -32,7 +33,7 @@ function PendingReportCard({ entry }: { entry: ReportEntry }): ReactElement {
   const index = useTimetable();
   const isOverdue = useOutboxStatus(entry.reportId) === 'overdue';
   const status = isOverdue ? 'overdue' : 'pending';
-  const location = { ...content, resolvedStationId: resolveStationId(content, index) };
+  const report = { ...content, resolvedStationId: resolveStationId(content, index) };
 
   return (
     <Card>
@@ -41,9 +42,9 @@ function PendingReportCard({ entry }: { entry: ReportEntry }): ReactElement {
         <View style={styles.summary}>
           <AppText variant="headline">{formatReportTitle(content, t)}</AppText>
           <AppText variant="callout" color="textMuted">
-            {formatReportLocation(location, index, t)}
+            {formatReportLocation(report, index, t)}
           </AppText>
-          <ReportLine report={content} />
+          <ReportLine report={report} />
         </View>
       </View>
       <View style={styles.status}>
@@ -56,6 +57,7 @@ function PendingReportCard({ entry }: { entry: ReportEntry }): ReactElement {
           {t(`report.${status}.message`, { minutes: MAX_QUEUE_AGE_MINUTES })}
         </AppText>
       </View>
+      <WithdrawPendingButton reportId={entry.reportId} />
     </Card>
   );
 }

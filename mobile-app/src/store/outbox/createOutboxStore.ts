@@ -40,11 +40,13 @@ interface OutboxState {
   submitReport(reportId: string, content: ReportContent): Promise<SubmitResult>;
   /** Queues a vote. A refusal is shown as a toast. */
   submitVote(reportId: string, voteKind: VoteKind): Promise<void>;
+  /** Stops sending a report. If an attempt has published it, `watchWithdrawals` ends it. */
+  withdrawQueuedReport(reportId: string): void;
 }
 
 export type OutboxStore = StoreApi<OutboxState>;
 
-interface OutboxSources extends DeliverySources {
+interface OutboxSources extends Omit<DeliverySources, 'isQueued'> {
   activity: ActivityStore;
   feed: FeedStore;
   toasts: ToastStore;
@@ -69,6 +71,7 @@ export async function createOutboxStore(
     entries: initialEntries,
     submitReport,
     submitVote,
+    withdrawQueuedReport,
   }));
   const retryTimer = createRetryTimer(flushInBackground, MAX_RETRY_DELAY_MS);
   const outcomeListeners = new Map<string, (outcome: DeliveryOutcome) => void>();
@@ -86,7 +89,7 @@ export async function createOutboxStore(
     return store.getState().entries.some((entry) => entry.reportId === reportId);
   }
 
-  function removeEntry({ reportId }: OutboxEntry): void {
+  function removeEntry(reportId: string): void {
     replaceEntries(store.getState().entries.filter((entry) => entry.reportId !== reportId));
   }
 
@@ -107,7 +110,7 @@ export async function createOutboxStore(
       return true;
     } catch (error) {
       logError('Saving the outbox', error);
-      removeEntry(entry);
+      removeEntry(entry.reportId);
       activity.getState().removeAction(entry.reportId);
       return false;
     }
@@ -149,12 +152,18 @@ export async function createOutboxStore(
     }
   }
 
+  function withdrawQueuedReport(reportId: string): void {
+    activity.getState().recordAction(reportId, 'withdraw');
+    removeEntry(reportId);
+    usage.getState().track({ name: 'reportWithdrawn' });
+  }
+
   function completeEntry(entry: OutboxEntry, outcome: DeliveryOutcome): void {
-    // A sign-out or the feed can have completed the entry during its attempt.
+    // A sign-out, a withdrawal or the feed can have removed the entry during its attempt.
     if (!isQueued(entry.reportId)) {
       return;
     }
-    removeEntry(entry);
+    removeEntry(entry.reportId);
     trackOutcome(usage, entry, { outcome, isDelayed: !newEntries.has(entry) });
     if (outcome === 'ownReport') {
       activity.getState().recordAction(entry.reportId, 'author');
@@ -183,7 +192,7 @@ export async function createOutboxStore(
 
   async function flushEntries(): Promise<void> {
     for (let [entry] = store.getState().entries; entry; [entry] = store.getState().entries) {
-      const outcome = await deliverEntry(context, sources, entry);
+      const outcome = await deliverEntry(context, { ...sources, isQueued }, entry);
       if (isDisposed) {
         return;
       }

@@ -25,10 +25,11 @@ export interface DeliverySources {
   connectivity: ConnectivityStore;
   profile: ProfileStore;
   session: SessionStore;
+  isQueued(reportId: string): boolean;
 }
 
 /**
- * Makes one attempt. Resolves to `null` if the entry must stay in the outbox. That includes an
+ * Makes one attempt. Resolves to `null` if it leaves the entry undecided. That includes an
  * overdue entry without a connection: an earlier attempt can have lost only its acknowledgment.
  */
 export async function deliverEntry(
@@ -64,9 +65,9 @@ export async function deliverEntry(
 
 async function sendEntry(
   { firebase: { firestore } }: StoreContext,
-  { clock, profile }: DeliverySources,
+  { clock, profile, isQueued }: DeliverySources,
   { entry, uid }: { entry: OutboxEntry; uid: string },
-): Promise<DeliveryOutcome> {
+): Promise<DeliveryOutcome | null> {
   const { readClocks, waitForSynchronization } = clock.getState();
   if (entry.kind === 'vote') {
     const vote = { uid, reportId: entry.reportId, kind: entry.voteKind };
@@ -80,6 +81,10 @@ async function sendEntry(
     profile.getState().ensureProfile(),
     waitForSynchronization(),
   ]);
+  // The rider can have withdrawn the report during that wait.
+  if (!isQueued(entry.reportId)) {
+    return null;
+  }
   const now = readClocks();
   const report = createReport(entry.content, {
     id: entry.reportId,

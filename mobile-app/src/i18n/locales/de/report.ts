@@ -38,6 +38,10 @@ export const report: Messages['report'] = {
   pending: {
     title: 'Wartet auf Versand',
     message: 'Geht raus, wenn du innerhalb von %{minutes} Minuten Netz hast.',
+    withdrawMessage:
+      'Sie wird nicht gesendet. Falls sie schon angekommen ist, entfernen wir sie, sobald die App wieder online ist.',
+    withdrawDelayed:
+      'Deine zurückgezogene Meldung war schon raus und ist noch sichtbar. Wir versuchen weiter, sie zu entfernen.',
   },
   overdue: {
     title: 'Versand unklar',

@@ -36,6 +36,10 @@ export const report = {
   pending: {
     title: 'Waiting to send',
     message: 'Goes out if you’re online within %{minutes} minutes.',
+    withdrawMessage:
+      'It won’t be sent. If it already got through, we’ll take it down as soon as the app is online again.',
+    withdrawDelayed:
+      'The report you withdrew had already gone out and is still visible. We’ll keep trying to take it down.',
   },
   overdue: {
     title: 'Delivery unknown',

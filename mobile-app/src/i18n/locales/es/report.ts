@@ -38,6 +38,10 @@ export const report: Messages['report'] = {
   pending: {
     title: 'Pendiente de envío',
     message: 'Se enviará si recuperas la conexión en %{minutes} minutos.',
+    withdrawMessage:
+      'No se enviará. Si ya había llegado, lo quitaremos en cuanto la app vuelva a tener conexión.',
+    withdrawDelayed:
+      'El aviso que retiraste ya se había enviado y sigue visible. Seguiremos intentando quitarlo.',
   },
   overdue: {
     title: 'Envío sin confirmar',

@@ -38,6 +38,10 @@ export const report: Messages['report'] = {
   pending: {
     title: 'Gönderilmeyi bekliyor',
     message: '%{minutes} dakika içinde bağlanırsan hemen gönderilir.',
+    withdrawMessage:
+      'Gönderilmeyecek. Daha önce ulaştıysa uygulama yeniden bağlanır bağlanmaz kaldıracağız.',
+    withdrawDelayed:
+      'Geri çektiğin bildirim zaten gönderilmişti ve hâlâ görünüyor. Kaldırmayı denemeye devam edeceğiz.',
   },
   overdue: {
     title: 'Gönderim belirsiz',
