@@ -110,6 +110,7 @@ it('lets the author withdraw a report', async () => {
   const project = await acquireSharedProject();
   const { reportId } = await publishOwnReport(project);
   navigationRef.navigate('ReportDetail', { reportId });
+  await screen.findByText('This is your report');
 
   await pressButton('Withdraw report');
   await screen.findByText('Withdraw your report?');

@@ -79,18 +79,30 @@ describe('a report that has waited offline for 16 minutes', () => {
   });
 });
 
-it('withdraws a report that is waiting to be sent', async () => {
-  rider.network.disconnect();
-  await selectRadio('Crowding');
-  await pressButton('Send report');
-  await waitForStationScreen();
+describe('the withdrawal of a report that is waiting to be sent', () => {
+  beforeEach(async () => {
+    rider.network.disconnect();
+    await selectRadio('Crowding');
+    await pressButton('Send report');
+    await waitForStationScreen();
+    await pressButton('Withdraw report');
+    await screen.findByText('Withdraw your report?');
+  });
 
-  await pressButton('Withdraw report');
-  await screen.findByText('Withdraw your report?');
-  await pressButton('Withdraw report');
+  it('removes the report', async () => {
+    await pressButton('Withdraw report');
 
-  expect(screen.queryByText('Waiting to send')).toBeNull();
-  expect(rider.stores.outbox.getState().entries).toEqual([]);
+    expect(screen.queryByText('Waiting to send')).toBeNull();
+    expect(rider.stores.outbox.getState().entries).toEqual([]);
+  });
+
+  it('can still be confirmed after the report has gone out', async () => {
+    rider.network.connect();
+
+    await waitFor(() => expect(screen.queryByText('Waiting to send')).toBeNull());
+
+    expect(screen.getByText('Withdraw your report?')).toBeOnTheScreen();
+  });
 });
 
 it('does not read "No reports" below a report that is waiting to be sent', async () => {

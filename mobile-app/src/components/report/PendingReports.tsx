@@ -1,5 +1,5 @@
 import { MAX_QUEUE_AGE_MINUTES, resolveStationId } from '@gleisfunk/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatReportLocation, formatReportTitle } from '../../i18n/formatReport';
@@ -7,27 +7,45 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
 import type { ReportEntry } from '../../store/outbox/outboxEntry';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { ReportTypeTile } from '../ReportTypeTile';
 import { Tag } from '../Tag';
 import { ReportLine } from './ReportLine';
 import { useOutboxStatus } from './useOutboxStatus';
 import { usePendingReports, type PendingReportFilter } from './usePendingReports';
-import { WithdrawPendingButton } from './WithdrawPendingButton';
+import { WithdrawPendingSheet } from './WithdrawPendingSheet';
 
 /** Renders one card per report of the rider that is still in the outbox. */
 export function PendingReports(filter: PendingReportFilter): ReactElement {
   const pendingReports = usePendingReports(filter);
+  // Held above the cards, so that the sheet stays open if the report is sent meanwhile.
+  const [reportIdToWithdraw, setReportIdToWithdraw] = useState<string | null>(null);
   return (
     <>
       {pendingReports.map((entry) => (
-        <PendingReportCard key={entry.reportId} entry={entry} />
+        <PendingReportCard
+          key={entry.reportId}
+          entry={entry}
+          onWithdraw={() => setReportIdToWithdraw(entry.reportId)}
+        />
       ))}
+      {reportIdToWithdraw !== null && (
+        <WithdrawPendingSheet
+          reportId={reportIdToWithdraw}
+          onClose={() => setReportIdToWithdraw(null)}
+        />
+      )}
     </>
   );
 }
 
-function PendingReportCard({ entry }: { entry: ReportEntry }): ReactElement {
+interface PendingReportCardProps {
+  entry: ReportEntry;
+  onWithdraw: () => void;
+}
+
+function PendingReportCard({ entry, onWithdraw }: PendingReportCardProps): ReactElement {
   const { content } = entry;
   const { t } = useTranslation();
   const index = useTimetable();
@@ -57,7 +75,13 @@ function PendingReportCard({ entry }: { entry: ReportEntry }): ReactElement {
           {t(`report.${status}.message`, { minutes: MAX_QUEUE_AGE_MINUTES })}
         </AppText>
       </View>
-      <WithdrawPendingButton reportId={entry.reportId} />
+      <Button
+        label={t('report.detail.withdraw')}
+        icon="arrow-undo-outline"
+        variant="muted"
+        isCompact
+        onPress={onWithdraw}
+      />
     </Card>
   );
 }
