@@ -11,6 +11,7 @@ import { formatDirectionOptions, formatLineName } from '../../i18n/formatTransit
 import { useTranslation } from '../../i18n/useTranslation';
 import { useTimetable } from '../../store/hooks';
 import { MIN_TARGET_SIZE, createStyles } from '../../theme';
+import { TRAILING_FADE_WIDTH, TrailingFade } from './TrailingFade';
 import type { ReportForm } from './useReportForm';
 
 /** Tapping the selected line or direction again clears it. */
@@ -41,29 +42,32 @@ export function LineField({ form }: { form: ReportForm }): ReactElement | null {
   return (
     <Section title={t('report.form.line')}>
       <Card style={styles.card}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          role="radiogroup"
-          aria-label={t('report.form.line')}
-          contentContainerStyle={styles.inset}
-        >
-          {lines.map((line) => (
-            <AppPressable
-              key={line.id}
-              role="radio"
-              aria-label={formatLineName(line, t)}
-              aria-checked={line.id === lineId}
-              onPress={() =>
-                setValues({ lineId: line.id === lineId ? null : line.id, direction: null })
-              }
-              style={[styles.line, line.id === lineId && styles.selectedLine]}
-            >
-              <LineBadge line={line} size="large" />
-            </AppPressable>
-          ))}
-        </ScrollView>
+        <View>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            role="radiogroup"
+            aria-label={t('report.form.line')}
+            contentContainerStyle={styles.lines}
+          >
+            {lines.map((line) => (
+              <AppPressable
+                key={line.id}
+                role="radio"
+                aria-label={formatLineName(line, t)}
+                aria-checked={line.id === lineId}
+                onPress={() =>
+                  setValues({ lineId: line.id === lineId ? null : line.id, direction: null })
+                }
+                style={[styles.line, line.id === lineId && styles.selectedLine]}
+              >
+                <LineBadge line={line} size="large" />
+              </AppPressable>
+            ))}
+          </ScrollView>
+          <TrailingFade />
+        </View>
         {directionChoices.length > 0 && (
           <View style={styles.inset}>
             <ChoiceGroup
@@ -82,6 +86,7 @@ export function LineField({ form }: { form: ReportForm }): ReactElement | null {
 const useStyles = createStyles(({ colors, radii }) => ({
   card: { paddingHorizontal: 0, paddingVertical: 12, gap: 8, overflow: 'hidden' },
   inset: { paddingHorizontal: 12 },
+  lines: { paddingLeft: 12, paddingRight: TRAILING_FADE_WIDTH },
   line: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
