@@ -14,6 +14,7 @@ import {
   getToastKeys,
   readReportAgeMs,
   submitReport,
+  submitWithLostAcknowledgment,
 } from './testing/outboxSteps';
 
 let project;
@@ -139,20 +140,9 @@ describe.each([4, -4, 20, -20])('with the device clock changed by %i minutes', (
 });
 
 describe('a lost acknowledgment', () => {
-  /** Leaves the entry of `submitEntry` both on the server and in the outbox, for `offlineMs`. */
   async function createRiderWithLostAcknowledgment(submitEntry, offlineMs) {
     const rider = await createOnlineRider(project);
-    rider.network.disconnect();
-    await submitEntry(rider);
-    const unacknowledgedOutbox = rider.storage.values.get('gleisfunk.outbox');
-    rider.network.connect();
-    await waitForEmptyOutbox(rider);
-    rider.network.disconnect();
-    await rider.restart(() => {
-      rider.storage.values.set('gleisfunk.outbox', unacknowledgedOutbox);
-      rider.storage.values.delete('gleisfunk.reportFeed');
-      rider.clock.advance(offlineMs);
-    });
+    await submitWithLostAcknowledgment(rider, submitEntry, offlineMs);
     return rider;
   }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { acquireSharedProject } from '../support/projects';
 import { createOnlineRider, readDocuments, waitForEmptyOutbox } from '../support/reportData';
 import { waitUntil } from '../support/waitUntil';
-import { getToastKeys, submitReport } from './testing/outboxSteps';
+import { getToastKeys, submitReport, submitWithLostAcknowledgment } from './testing/outboxSteps';
 
 let project;
 let rider;
@@ -48,16 +48,7 @@ it('never sends a report that was withdrawn while its attempt waited for the clo
 
 describe('a report that was withdrawn after a lost acknowledgment', () => {
   beforeEach(async () => {
-    rider.network.disconnect();
-    await submitReport(rider, reportId);
-    const unacknowledgedOutbox = rider.storage.values.get('gleisfunk.outbox');
-    rider.network.connect();
-    await waitForEmptyOutbox(rider);
-    rider.network.disconnect();
-    await rider.restart(() => {
-      rider.storage.values.set('gleisfunk.outbox', unacknowledgedOutbox);
-      rider.storage.values.delete('gleisfunk.reportFeed');
-    });
+    await submitWithLostAcknowledgment(rider, () => submitReport(rider, reportId));
     withdrawReport();
   });
 

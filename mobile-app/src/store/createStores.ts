@@ -36,7 +36,6 @@ export async function createStores(dependencies: AppDependencies): Promise<Store
     ...(await createAccountStores(context, { ...core, ...trip })),
     ...(await createMapStores(context, core)),
     ...(await createAdminStores(context, core)),
-
     dispose: () => cleanups.forEach((cleanup) => cleanup()),
   };
 }

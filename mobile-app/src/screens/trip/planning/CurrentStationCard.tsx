@@ -60,7 +60,6 @@ export function CurrentStationCard(props: CurrentStationCardProps): ReactElement
         trailing={
           <EditButton
             label={t('trip.change.correctStation')}
-
             onPress={() => setIsSheetVisible(true)}
           />
         }
