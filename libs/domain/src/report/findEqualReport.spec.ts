@@ -1,13 +1,19 @@
+import { createTimetableIndex } from '@gleisfunk/timetable';
+import { createTestTimetable } from '@gleisfunk/timetable/src/testing/createTestTimetable';
+
 import { createTestReport } from '../testing/fixtures';
 import { findEqualReport } from './findEqualReport';
 import type { LocatedReport } from './location';
+
+const directions = { east: ['W', 'A', 'E'], west: ['E', 'A', 'W'], merging: ['N', 'A', 'E'] };
+const index = createTimetableIndex(createTestTimetable({ lines: [{ id: 'U1', directions }] }));
 
 function hasEqualReport(draft: Partial<LocatedReport>, active: Partial<LocatedReport> = {}) {
   const report = {
     ...createTestReport({ lineId: 'U1', direction: 'east' }),
     resolvedStationId: 'A',
   };
-  return findEqualReport({ ...report, ...draft }, [{ ...report, ...active }]) !== undefined;
+  return findEqualReport({ ...report, ...draft }, [{ ...report, ...active }], index) !== undefined;
 }
 
 const createPoint = (pointLat: number, resolvedStationId: string | null) => ({
@@ -20,6 +26,7 @@ const createPoint = (pointLat: number, resolvedStationId: string | null) => ({
 it.each([
   ['another comment and delay', { comment: 'Again', delayMin: 9 }],
   ['no direction', { direction: null }],
+  ['a branch that has merged at the station', { direction: 'merging' }],
   ['a map point at the same station', createPoint(50, 'A')],
 ])('matches a draft with %s', (_name, draft) => {
   expect(hasEqualReport(draft)).toBe(true);

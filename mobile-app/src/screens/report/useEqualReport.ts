@@ -22,7 +22,7 @@ export function useEqualReport(form: ReportForm | null): EqualReport {
       : undefined;
   const activeReport = useAppStore(
     'reports',
-    ({ reports }) => draft && findEqualReport(draft, reports),
+    ({ reports }) => draft && findEqualReport(draft, reports, index),
   );
   const canConfirm = useAppStore(
     'activity',
@@ -32,6 +32,7 @@ export function useEqualReport(form: ReportForm | null): EqualReport {
     .filter((entry) => entry.kind === 'report')
     .filter((entry) => !isEntryOverdue(entry, readClocks()))
     .map(({ content }) => ({ ...content, resolvedStationId: resolveStationId(content, index) }));
-  const isQueued = draft !== undefined && findEqualReport(draft, queuedReports) !== undefined;
+  const isQueued =
+    draft !== undefined && findEqualReport(draft, queuedReports, index) !== undefined;
   return { activeReport, canConfirm, isQueued };
 }
