@@ -14,7 +14,6 @@ import {
   type UsageSeries,
   type UsageSummary,
 } from './summarySchema';
-import { suppressSmallCounts } from './suppressSmallCounts';
 
 const PUBLISHED_REPORTS: UsageEventFilter = { name: 'outboxEntrySent', entry: 'report' };
 
@@ -86,18 +85,17 @@ function getSuccessRates(counts: UsageCounts): UsageSummary['successRates'] {
 }
 
 export function summarizeUsage(
-  exactTotals: DailyUsageCounts,
+  totals: DailyUsageCounts,
   today: string,
   period: UsagePeriod,
 ): UsageSummary {
   const firstDay = addCalendarDays(today, 1 - period);
   const days = Array.from({ length: period }, (_, index) => addCalendarDays(firstDay, index));
-  const totals = suppressSmallCounts(exactTotals);
   const counts = mergeUsageCounts(days.map((day) => totals[day] ?? {}));
   return {
     firstDay,
     lastDay: today,
-    hasCounts: days.some((day) => Object.keys(exactTotals[day] ?? {}).length > 0),
+    hasCounts: Object.keys(counts).length > 0,
     series: {
       activeDevices: getSeries(totals, days, { name: 'deviceActive' }),
       trips: getSeries(totals, days, { name: 'tripStarted' }),

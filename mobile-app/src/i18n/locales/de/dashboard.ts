@@ -6,7 +6,7 @@ export const dashboard: Messages['dashboard'] = {
   period: 'Zeitraum',
   days: '%{dayCount} Tage',
   consentNote:
-    'Gezählt wird nur, wer zugestimmt hat. Tageswerte unter %{minimum} fehlen, kleine Zahlen sind daher zu niedrig oder erscheinen als „<%{minimum}“.',
+    'Gezählt werden nur Fahrgäste, die zugestimmt haben. Werte unter %{minimum} erscheinen als „<%{minimum}“.',
   reloadFailed: 'Aktualisieren hat nicht geklappt. Du siehst die zuletzt geladenen Zahlen.',
   empty: {
     title: 'Keine Zahlen in diesem Zeitraum',

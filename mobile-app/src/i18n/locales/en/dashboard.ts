@@ -4,7 +4,7 @@ export const dashboard = {
   period: 'Period',
   days: '%{dayCount} days',
   consentNote:
-    'Only riders who agreed to share are counted. Daily counts under %{minimum} are left out, so small figures are too low or show as “<%{minimum}”.',
+    'Only riders who agreed to share are counted. Values under %{minimum} show as “<%{minimum}”.',
   reloadFailed: 'Couldn’t refresh. These are the last loaded figures.',
   empty: {
     title: 'No counts in this period',

@@ -6,7 +6,7 @@ export const dashboard: Messages['dashboard'] = {
   period: 'Periodo',
   days: '%{dayCount} días',
   consentNote:
-    'Solo se cuenta a quienes aceptaron. Se omiten los valores diarios menores de %{minimum}: las cifras pequeñas se quedan cortas o salen como “<%{minimum}”.',
+    'Solo se cuenta a quienes aceptaron compartir. Los valores menores de %{minimum} aparecen como “<%{minimum}”.',
   reloadFailed: 'No se ha podido actualizar. Estas son las últimas cifras cargadas.',
   empty: {
     title: 'Sin datos en este periodo',

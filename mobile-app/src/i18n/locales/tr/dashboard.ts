@@ -6,7 +6,7 @@ export const dashboard: Messages['dashboard'] = {
   period: 'Dönem',
   days: '%{dayCount} gün',
   consentNote:
-    'Yalnızca kabul eden yolcular sayılır. %{minimum} altındaki günlük değerler katılmaz; küçük sayılar düşük çıkar ya da “<%{minimum}” olarak görünür.',
+    'Yalnızca paylaşmayı kabul eden yolcular sayılır. %{minimum} altındaki değerler “<%{minimum}” olarak görünür.',
   reloadFailed: 'Yenilenemedi. Bunlar son yüklenen değerler.',
   empty: {
     title: 'Bu dönemde veri yok',
