@@ -34,6 +34,10 @@ describe('summarizeUsage', () => {
     expect(counts).toEqual([null, null, null, null, null, null, 5]);
   });
 
+  it('includes masked days in the total', () => {
+    expect(summarizeDevices([4, 4, 4]).total).toBe(12);
+  });
+
   it('averages the complete days', () => {
     expect(summarizeDevices([10, 10, 10, 20, 20, 20, 1]).dailyAverage).toBe(15);
   });
